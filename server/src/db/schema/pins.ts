@@ -1,0 +1,124 @@
+import { sql } from 'drizzle-orm';
+import {
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { FLOOD_DEPTHS, PIN_CATEGORIES, PIN_STATUSES } from '../../modules/pins/pins.rules.js';
+import {
+  createdAtColumn,
+  pointColumns,
+  TIMESTAMP_OPTIONS,
+  toSqlPoint,
+  visibilityColumn,
+} from '../columns.js';
+import { communities } from './communities.js';
+import { places } from './places.js';
+import { photos, users } from './users.js';
+
+export const pins = pgTable(
+  'pins',
+  {
+    id: uuid().primaryKey(),
+    authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    category: text({ enum: PIN_CATEGORIES }).notNull(),
+    title: text().notNull(),
+    body: text().notNull().default(''),
+    photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
+    ...pointColumns,
+    placeId: uuid().references(() => places.id, { onDelete: 'set null' }),
+    communityId: uuid().references(() => communities.id, { onDelete: 'set null' }),
+    eventAt: timestamp(TIMESTAMP_OPTIONS),
+    ...createdAtColumn,
+    expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    editedAt: timestamp(TIMESTAMP_OPTIONS),
+    lastActivityAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
+    confirmCount: integer().notNull().default(0),
+    reportCount: integer().notNull().default(0),
+    /** "It's gone" votes since the last confirmation. */
+    goneVoteCount: integer().notNull().default(0),
+    floodDepth: text({ enum: FLOOD_DEPTHS }),
+    floodDepthAt: timestamp(TIMESTAMP_OPTIONS),
+    status: text({ enum: PIN_STATUSES }).notNull().default('active'),
+  },
+  (table) => [
+    index('pins_active_point_index')
+      .using('gist', toSqlPoint(table))
+      .where(sql`${table.status} = 'active'`),
+    index('pins_history_index').using(
+      'gist',
+      toSqlPoint(table),
+      sql`tstzrange(${table.createdAt}, ${table.expiresAt})`,
+    ),
+    index()
+      .on(table.lastActivityAt)
+      .where(sql`${table.status} = 'active'`),
+    index().on(table.status, table.expiresAt),
+    index().on(table.createdAt),
+    index().on(table.authorId, table.createdAt),
+    index()
+      .on(table.placeId, table.createdAt)
+      .where(sql`${table.placeId} is not null`),
+    index()
+      .on(table.communityId, table.createdAt)
+      .where(sql`${table.communityId} is not null`),
+    index()
+      .on(table.photoId)
+      .where(sql`${table.photoId} is not null`),
+  ],
+);
+
+export const confirmations = pgTable(
+  'confirmations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    pinId: uuid()
+      .notNull()
+      .references(() => pins.id, { onDelete: 'cascade' }),
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    /** The confirming device's position. The purge job clears it after an hour. */
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    ...createdAtColumn,
+  },
+  (table) => [
+    unique().on(table.pinId, table.userId),
+    index().on(table.userId),
+    index().on(table.createdAt),
+  ],
+);
+
+export const comments = pgTable(
+  'comments',
+  {
+    id: uuid().primaryKey(),
+    pinId: uuid()
+      .notNull()
+      .references(() => pins.id, { onDelete: 'cascade' }),
+    authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    body: text().notNull(),
+    ...visibilityColumn,
+    ...createdAtColumn,
+  },
+  (table) => [index().on(table.pinId, table.createdAt), index().on(table.authorId)],
+);
+
+export const goneVotes = pgTable(
+  'gone_votes',
+  {
+    pinId: uuid()
+      .notNull()
+      .references(() => pins.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+  },
+  (table) => [unique().on(table.pinId, table.userId), index().on(table.userId)],
+);
+
+export type PinRow = typeof pins.$inferSelect;

@@ -1,0 +1,1 @@
+export const EXPLORATION_RULES = { geohashPrecision: 7, maxAccuracyM: 50 };

@@ -1,0 +1,95 @@
+import { and, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import type { Executor } from '../../db/database.js';
+import { isAfterCursor, orderByNewest } from '../../db/keyset.js';
+import { comments, confirmations, goneVotes, pins, type PinRow } from '../../db/schema/pins.js';
+import { users } from '../../db/schema/users.js';
+import { isInBounds, isWithinRadius } from '../../db/spatial.js';
+import type { Bounds, Point } from '../../utils/geo.js';
+import type { PageRequest } from '../../utils/pagination.js';
+import { isAuthorNotBlocked } from '../blocks/blocks.repository.js';
+import { authorColumns, type AuthorRow } from '../users/users.repository.js';
+import type { PinCategory } from './pins.rules.js';
+
+/** A pin with its author and with what the viewer has done to it. */
+export interface PinView extends PinRow {
+  author: AuthorRow | null;
+  commentCount: number;
+  hasConfirmed: boolean;
+  hasVotedGone: boolean;
+}
+
+export interface PinFilter {
+  ids?: string[];
+  bounds?: Bounds;
+  circle?: { center: Point; radiusM: number };
+  /** Empty means all. */
+  categories?: PinCategory[];
+  communityId?: string;
+}
+
+/** Compares `expiresAt` with the clock, so that a read does not wait for the expiry job. */
+export function isLivePin(now: Date): SQL {
+  // The literal status lets PostgreSQL use the partial indexes in a prepared statement.
+  return sql`(${pins.status} = 'active' and ${gt(pins.expiresAt, now)})`;
+}
+
+/** Live or expired, but neither hidden nor deleted. */
+export function isPublicPin(): SQL {
+  return sql`${pins.status} in ('active', 'expired')`;
+}
+
+export function selectPinViews(
+  executor: Executor,
+  viewerId: string | undefined,
+  where: SQL | undefined,
+  limit: number,
+): Promise<PinView[]> {
+  const hasViewerRow = (table: typeof confirmations | typeof goneVotes): SQL<boolean> =>
+    sql`exists (select from ${table} where ${table.pinId} = ${pins.id} and ${table.userId} = ${viewerId ?? null})`;
+  const isVisibleComment = and(
+    eq(comments.pinId, pins.id),
+    eq(comments.status, 'visible'),
+    isAuthorNotBlocked(comments.authorId, viewerId),
+  );
+  return executor
+    .select({
+      ...getTableColumns(pins),
+      author: authorColumns,
+      commentCount: executor.$count(comments, isVisibleComment),
+      hasConfirmed: hasViewerRow(confirmations),
+      hasVotedGone: hasViewerRow(goneVotes),
+    })
+    .from(pins)
+    .leftJoin(users, eq(users.id, pins.authorId))
+    .where(where)
+    .orderBy(orderByNewest(pins))
+    .limit(limit);
+}
+
+export function selectLivePinViews(
+  executor: Executor,
+  query: PinFilter & PageRequest & { viewerId: string | undefined; now: Date },
+): Promise<PinView[]> {
+  const { ids, bounds, circle, categories, communityId, viewerId } = query;
+  const where = and(
+    isLivePin(query.now),
+    isAuthorNotBlocked(pins.authorId, viewerId),
+    isAfterCursor(pins, query.cursor),
+    ids && inArray(pins.id, ids),
+    bounds && isInBounds(pins, bounds),
+    circle && isWithinRadius(pins, circle.center, circle.radiusM),
+    categories?.length ? inArray(pins.category, categories) : undefined,
+    communityId ? eq(pins.communityId, communityId) : undefined,
+  );
+  return selectPinViews(executor, viewerId, where, query.limit + 1);
+}
+
+/** Returns the pin in any status; the caller decides who may see it. */
+export async function findPinView(
+  executor: Executor,
+  pinId: string,
+  viewerId: string | undefined,
+): Promise<PinView | undefined> {
+  const [pin] = await selectPinViews(executor, viewerId, eq(pins.id, pinId), 1);
+  return pin;
+}

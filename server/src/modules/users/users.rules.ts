@@ -1,0 +1,1 @@
+export const USER_RULES = { minDisplayNameLength: 2, maxDisplayNameLength: 30 };
