@@ -156,6 +156,99 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "unlocks" (
+	"user_id" uuid NOT NULL,
+	"checkpoint_id" uuid NOT NULL,
+	"photo_id" uuid,
+	"reward_outcome" text DEFAULT 'none' NOT NULL,
+	"reward_item_id" uuid,
+	"badge_item_id" uuid,
+	"is_world_completed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "unlocks_user_id_checkpoint_id_pk" PRIMARY KEY("user_id","checkpoint_id")
+);
+--> statement-breakpoint
+CREATE TABLE "wallet_items" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"ref_id" uuid NOT NULL,
+	"world_id" uuid,
+	"world_title" text NOT NULL,
+	"earned_at" timestamp (3) with time zone NOT NULL,
+	"code" text,
+	"shop_name" text,
+	"offer" text,
+	"offered_by_id" uuid,
+	"valid_until" date,
+	"expires_at" timestamp (3) with time zone,
+	"redeemed_at" timestamp (3) with time zone,
+	CONSTRAINT "wallet_items_userId_kind_refId_unique" UNIQUE("user_id","kind","ref_id"),
+	CONSTRAINT "wallet_items_refId_code_unique" UNIQUE("ref_id","code")
+);
+--> statement-breakpoint
+CREATE TABLE "checkpoints" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"world_id" uuid NOT NULL,
+	"order" integer NOT NULL,
+	"title" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"radius_m" integer NOT NULL,
+	"story" text NOT NULL,
+	"hint" text DEFAULT '' NOT NULL,
+	"puzzle_type" text NOT NULL,
+	"prompt" text NOT NULL,
+	"options" text[] DEFAULT '{}' NOT NULL,
+	"correct_index" integer DEFAULT 0 NOT NULL,
+	"answer_hashes" text[] DEFAULT '{}' NOT NULL,
+	"reward_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "progress" (
+	"user_id" uuid NOT NULL,
+	"world_id" uuid NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"completed_at" timestamp (3) with time zone,
+	CONSTRAINT "progress_user_id_world_id_pk" PRIMARY KEY("user_id","world_id")
+);
+--> statement-breakpoint
+CREATE TABLE "rewards" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"world_id" uuid,
+	"creator_id" uuid,
+	"shop_name" text NOT NULL,
+	"offer" text NOT NULL,
+	"quantity" integer NOT NULL,
+	"remaining" integer NOT NULL,
+	"redeemed_count" integer DEFAULT 0 NOT NULL,
+	"valid_until" date NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"is_paused" boolean DEFAULT false NOT NULL,
+	"shop_token_hash" text,
+	CONSTRAINT "rewards_shopTokenHash_unique" UNIQUE("shop_token_hash"),
+	CONSTRAINT "rewards_remaining_check" CHECK ("rewards"."remaining" between 0 and "rewards"."quantity")
+);
+--> statement-breakpoint
+CREATE TABLE "worlds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"creator_id" uuid,
+	"is_official" boolean DEFAULT false NOT NULL,
+	"title" text NOT NULL,
+	"description" text NOT NULL,
+	"epilogue" text DEFAULT '' NOT NULL,
+	"cover_photo_id" uuid,
+	"locale" text NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"published_at" timestamp (3) with time zone,
+	"featured_at" timestamp (3) with time zone,
+	"lat" double precision,
+	"lng" double precision,
+	"checkpoint_count" integer DEFAULT 0 NOT NULL,
+	"route_length_m" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "communities" ADD CONSTRAINT "communities_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -182,6 +275,22 @@ ALTER TABLE "places" ADD CONSTRAINT "places_creator_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_users_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_avatar_photo_id_photos_id_fk" FOREIGN KEY ("avatar_photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_checkpoint_id_checkpoints_id_fk" FOREIGN KEY ("checkpoint_id") REFERENCES "public"."checkpoints"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_photo_id_photos_id_fk" FOREIGN KEY ("photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_reward_item_id_wallet_items_id_fk" FOREIGN KEY ("reward_item_id") REFERENCES "public"."wallet_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "unlocks" ADD CONSTRAINT "unlocks_badge_item_id_wallet_items_id_fk" FOREIGN KEY ("badge_item_id") REFERENCES "public"."wallet_items"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_items" ADD CONSTRAINT "wallet_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_items" ADD CONSTRAINT "wallet_items_world_id_worlds_id_fk" FOREIGN KEY ("world_id") REFERENCES "public"."worlds"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "wallet_items" ADD CONSTRAINT "wallet_items_offered_by_id_users_id_fk" FOREIGN KEY ("offered_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_world_id_worlds_id_fk" FOREIGN KEY ("world_id") REFERENCES "public"."worlds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checkpoints" ADD CONSTRAINT "checkpoints_reward_id_rewards_id_fk" FOREIGN KEY ("reward_id") REFERENCES "public"."rewards"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress" ADD CONSTRAINT "progress_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress" ADD CONSTRAINT "progress_world_id_worlds_id_fk" FOREIGN KEY ("world_id") REFERENCES "public"."worlds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rewards" ADD CONSTRAINT "rewards_world_id_worlds_id_fk" FOREIGN KEY ("world_id") REFERENCES "public"."worlds"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rewards" ADD CONSTRAINT "rewards_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "worlds" ADD CONSTRAINT "worlds_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "worlds" ADD CONSTRAINT "worlds_cover_photo_id_photos_id_fk" FOREIGN KEY ("cover_photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "presences_cell_index" ON "presences" USING btree ("cell");--> statement-breakpoint
@@ -205,4 +314,19 @@ CREATE INDEX "memories_photo_id_index" ON "memories" USING btree ("photo_id");--
 CREATE INDEX "places_point_index" ON "places" USING gist (point("lng", "lat"));--> statement-breakpoint
 CREATE INDEX "places_creator_id_index" ON "places" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
-CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "unlocks_checkpoint_id_index" ON "unlocks" USING btree ("checkpoint_id");--> statement-breakpoint
+CREATE INDEX "unlocks_photo_id_index" ON "unlocks" USING btree ("photo_id");--> statement-breakpoint
+CREATE INDEX "unlocks_reward_item_id_index" ON "unlocks" USING btree ("reward_item_id");--> statement-breakpoint
+CREATE INDEX "unlocks_badge_item_id_index" ON "unlocks" USING btree ("badge_item_id");--> statement-breakpoint
+CREATE INDEX "wallet_items_world_id_index" ON "wallet_items" USING btree ("world_id");--> statement-breakpoint
+CREATE INDEX "wallet_items_offered_by_id_index" ON "wallet_items" USING btree ("offered_by_id");--> statement-breakpoint
+CREATE INDEX "checkpoints_world_id_order_index" ON "checkpoints" USING btree ("world_id","order");--> statement-breakpoint
+CREATE INDEX "checkpoints_reward_id_index" ON "checkpoints" USING btree ("reward_id");--> statement-breakpoint
+CREATE INDEX "progress_world_id_index" ON "progress" USING btree ("world_id");--> statement-breakpoint
+CREATE INDEX "rewards_world_id_index" ON "rewards" USING btree ("world_id");--> statement-breakpoint
+CREATE INDEX "rewards_creator_id_index" ON "rewards" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "worlds_point_index" ON "worlds" USING gist (point("lng", "lat"));--> statement-breakpoint
+CREATE INDEX "worlds_creator_id_index" ON "worlds" USING btree ("creator_id");--> statement-breakpoint
+CREATE INDEX "worlds_cover_photo_id_index" ON "worlds" USING btree ("cover_photo_id");--> statement-breakpoint
+CREATE INDEX "worlds_featured_at_index" ON "worlds" USING btree ("featured_at");

@@ -55,9 +55,31 @@ export const DEFAULT_CONFIG: AppConfig = {
     "maxAccuracyM": 50
   },
   "world": {
+    "minTitleLength": 3,
+    "maxTitleLength": 80,
+    "maxDescriptionLength": 1000,
+    "maxEpilogueLength": 1000,
+    "maxWorldsPerCreator": 50,
+    "nearbyRadiusM": 20000,
     "minCheckpointCount": 2,
     "maxCheckpointCount": 20,
-    "minCheckpointSpacingM": 30
+    "minCheckpointSpacingM": 30,
+    "minRadiusM": 20,
+    "maxRadiusM": 200,
+    "maxAccuracyM": 50,
+    "maxCheckpointTitleLength": 80,
+    "maxStoryLength": 1500,
+    "maxPromptLength": 200,
+    "maxHintLength": 200,
+    "minOptionCount": 2,
+    "maxOptionCount": 6,
+    "maxOptionLength": 80,
+    "maxAnswerCount": 10,
+    "maxShopNameLength": 60,
+    "maxOfferLength": 100,
+    "maxRewardQuantity": 10000,
+    "maxWrongAnswerCount": 5,
+    "wrongAnswerWindowSeconds": 300
   },
   "follow": {
     "minRadiusM": 200,
