@@ -1,1 +1,9 @@
-export const COMMUNITY_RULES = { minNameLength: 3, maxNameLength: 50, maxDescriptionLength: 300 };
+export const COMMUNITY_KINDS = ['interest', 'neighborhood'] as const;
+
+export const COMMUNITY_RULES = {
+  minNameLength: 3,
+  maxNameLength: 50,
+  maxDescriptionLength: 300,
+  maxCreatedCount: 10,
+  maxMembershipCount: 100,
+};

@@ -88,7 +88,9 @@ export const DEFAULT_CONFIG: AppConfig = {
   "community": {
     "minNameLength": 3,
     "maxNameLength": 50,
-    "maxDescriptionLength": 300
+    "maxDescriptionLength": 300,
+    "maxCreatedCount": 10,
+    "maxMembershipCount": 100
   },
   "xp": {
     "pin": 10,
