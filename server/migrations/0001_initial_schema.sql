@@ -391,10 +391,12 @@ CREATE INDEX "comments_pin_id_created_at_index" ON "comments" USING btree ("pin_
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "confirmations_user_id_index" ON "confirmations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "confirmations_created_at_index" ON "confirmations" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "confirmations_with_coordinates_index" ON "confirmations" USING btree ("created_at") WHERE "confirmations"."lat" is not null;--> statement-breakpoint
 CREATE INDEX "gone_votes_user_id_index" ON "gone_votes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "pins_active_point_index" ON "pins" USING gist (point("lng", "lat")) WHERE "pins"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "pins_history_index" ON "pins" USING gist (point("lng", "lat"),tstzrange("created_at", "expires_at"));--> statement-breakpoint
 CREATE INDEX "pins_last_activity_at_index" ON "pins" USING btree ("last_activity_at") WHERE "pins"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "pins_flooding_point_index" ON "pins" USING gist (point("lng", "lat")) WHERE "pins"."category" = 'flooding';--> statement-breakpoint
 CREATE INDEX "pins_status_expires_at_index" ON "pins" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE INDEX "pins_created_at_index" ON "pins" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "pins_author_id_created_at_index" ON "pins" USING btree ("author_id","created_at");--> statement-breakpoint

@@ -58,6 +58,9 @@ export const pins = pgTable(
     index()
       .on(table.lastActivityAt)
       .where(sql`${table.status} = 'active'`),
+    index('pins_flooding_point_index')
+      .using('gist', toSqlPoint(table))
+      .where(sql`${table.category} = 'flooding'`),
     index().on(table.status, table.expiresAt),
     index().on(table.createdAt),
     index().on(table.authorId, table.createdAt),
@@ -90,6 +93,9 @@ export const confirmations = pgTable(
     unique().on(table.pinId, table.userId),
     index().on(table.userId),
     index().on(table.createdAt),
+    index('confirmations_with_coordinates_index')
+      .on(table.createdAt)
+      .where(sql`${table.lat} is not null`),
   ],
 );
 
@@ -122,3 +128,4 @@ export const goneVotes = pgTable(
 );
 
 export type PinRow = typeof pins.$inferSelect;
+export type CommentRow = typeof comments.$inferSelect;

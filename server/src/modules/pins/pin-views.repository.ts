@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
 import { isAfterCursor, orderByNewest } from '../../db/keyset.js';
 import { comments, confirmations, goneVotes, pins, type PinRow } from '../../db/schema/pins.js';
@@ -82,6 +82,19 @@ export function selectLivePinViews(
     communityId ? eq(pins.communityId, communityId) : undefined,
   );
   return selectPinViews(executor, viewerId, where, query.limit + 1);
+}
+
+export function selectAuthorPinViews(
+  executor: Executor,
+  authorId: string,
+  { cursor, limit }: PageRequest,
+): Promise<PinView[]> {
+  const where = and(
+    eq(pins.authorId, authorId),
+    ne(pins.status, 'deleted'),
+    isAfterCursor(pins, cursor),
+  );
+  return selectPinViews(executor, authorId, where, limit + 1);
 }
 
 /** Returns the pin in any status; the caller decides who may see it. */

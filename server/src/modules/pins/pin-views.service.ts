@@ -1,15 +1,22 @@
 import type { Context } from '../../context.js';
+import type { Executor } from '../../db/database.js';
 import type { UserRow } from '../../db/schema/users.js';
-import { assertFound } from '../../http/api-error.js';
-import { buildPage, type Page, type PageRequest } from '../../utils/pagination.js';
+import { ApiError, assertFound } from '../../http/api-error.js';
+import type { Point } from '../../utils/geo.js';
+import { buildPage, buildSinglePage, type Page, type PageRequest } from '../../utils/pagination.js';
 import {
   findPinView,
+  selectAuthorPinViews,
   selectLivePinViews,
   type PinFilter,
   type PinView,
 } from './pin-views.repository.js';
+import { decodeGeohashBox } from './geohash-box.rules.js';
 import { toPin } from './pins.mappers.js';
-import type { Pin } from './pins.schemas.js';
+import { PIN_RULES, type PinCategory } from './pins.rules.js';
+import type { Pin, PinListQuery } from './pins.schemas.js';
+
+const MAX_DUPLICATE_COUNT = 5;
 
 function canViewPin(pin: PinView, viewer: UserRow | null): boolean {
   if (pin.status === 'hidden') return viewer?.id === pin.authorId || viewer?.role === 'moderator';
@@ -27,6 +34,18 @@ export async function getPin(
   return toPin(context, pin, viewer?.id);
 }
 
+/** Reads a pin in the transaction that wrote it, in any status, for the response to that write. */
+export async function getWrittenPin(
+  context: Context,
+  transaction: Executor,
+  pinId: string,
+  userId: string,
+): Promise<Pin> {
+  const pin = await findPinView(transaction, pinId, userId);
+  assertFound(pin, `pinId=${pinId}`);
+  return toPin(context, pin, userId);
+}
+
 /** Lists live pins, newest first, without those of authors whom `viewer` has blocked. */
 export async function listLivePins(
   context: Context,
@@ -42,5 +61,51 @@ export async function listLivePins(
   return buildPage(
     rows.map((row) => toPin(context, row, viewerId)),
     query.limit,
+  );
+}
+
+/** Lists the live pins of a geohash box, or those of `ids` in one page. */
+export function listPins(
+  context: Context,
+  viewer: UserRow | null,
+  query: PinListQuery,
+): Promise<Page<Pin>> {
+  const { southWestGeohash, northEastGeohash, ids } = query;
+  if (ids) return listLivePins(context, viewer, { ...query, limit: ids.length });
+  if (!southWestGeohash || !northEastGeohash) {
+    throw new ApiError(
+      'validation_failed',
+      'ids, or southWestGeohash and northEastGeohash, are required',
+      {
+        fields: ['southWestGeohash', 'northEastGeohash'],
+      },
+    );
+  }
+  const bounds = decodeGeohashBox(southWestGeohash, northEastGeohash);
+  return listLivePins(context, viewer, { ...query, bounds });
+}
+
+export async function listDuplicatePins(
+  context: Context,
+  viewer: UserRow | null,
+  { category, ...center }: Point & { category: PinCategory },
+): Promise<Page<Pin>> {
+  const { items } = await listLivePins(context, viewer, {
+    circle: { center, radiusM: PIN_RULES.duplicateRadiusM },
+    categories: [category],
+    limit: MAX_DUPLICATE_COUNT,
+  });
+  return buildSinglePage(items);
+}
+
+export async function listOwnPins(
+  context: Context,
+  user: UserRow,
+  page: PageRequest,
+): Promise<Page<Pin>> {
+  const rows = await selectAuthorPinViews(context.database, user.id, page);
+  return buildPage(
+    rows.map((row) => toPin(context, row, user.id)),
+    page.limit,
   );
 }

@@ -26,6 +26,7 @@ export function toPin(
     geohash: geohash.encode(pin.lat, pin.lng),
     status: pin.status === 'active' && isExpired ? 'expired' : pin.status,
     isProbablyCleared: isProbablyCleared(pin),
+    shareUrl: `${settings.PUBLIC_URL}/p/${pin.id}`,
     isMine: pin.authorId === viewerId,
   };
 }

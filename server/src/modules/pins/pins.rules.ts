@@ -16,6 +16,7 @@ export const PIN_STATUSES = ['active', 'expired', 'hidden', 'deleted'] as const;
 export const FLOOD_DEPTHS = ['ankle', 'exhaust', 'seat', 'impassable'] as const;
 
 export type PinCategory = (typeof PIN_CATEGORIES)[number];
+export type FloodDepth = (typeof FLOOD_DEPTHS)[number];
 
 export const HAZARD_CATEGORIES: PinCategory[] = ['traffic', 'flooding', 'alert'];
 
@@ -31,6 +32,8 @@ export const PIN_RULES = {
   maxPinsPerHour: 10,
   maxEventLeadDays: 30,
   clearedVoteCount: 2,
+  hazardRadiusM: 200,
+  maxPinIdsPerRequest: 100,
 };
 
 export const BASE_SPAN_MS: Record<PinCategory, number> = {
@@ -52,7 +55,7 @@ export const SCHEDULED_CATEGORIES: PinCategory[] = ['event', 'meetup'];
 const EXTENSION_PER_CONFIRMATION = 0.5;
 const MAX_LIFETIME_FACTOR = 3;
 
-interface PinTiming {
+export interface PinTiming {
   category: PinCategory;
   createdAt: Date;
   eventAt: Date | null;

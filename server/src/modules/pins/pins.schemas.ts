@@ -1,7 +1,16 @@
 import { z } from 'zod';
-import { pointSchema } from '../../http/schemas.js';
+import {
+  createPageSchema,
+  createTextSchema,
+  devicePositionSchema,
+  idSchema,
+  pageQuerySchema,
+  pointQuerySchema,
+  pointSchema,
+  timestampSchema,
+} from '../../http/schemas.js';
 import { authorSchema } from '../users/users.schemas.js';
-import { FLOOD_DEPTHS, PIN_CATEGORIES, PIN_STATUSES } from './pins.rules.js';
+import { FLOOD_DEPTHS, PIN_CATEGORIES, PIN_RULES, PIN_STATUSES } from './pins.rules.js';
 
 export const pinCategorySchema = z.enum(PIN_CATEGORIES).meta({ id: 'PinCategory' });
 export const floodDepthSchema = z.enum(FLOOD_DEPTHS).meta({ id: 'FloodDepth' });
@@ -14,8 +23,10 @@ export const pinSchema = pointSchema
     category: pinCategorySchema,
     title: z.string(),
     body: z.string(),
+    photoId: z.uuid().nullable(),
     photoUrl: z.string().nullable(),
     thumbnailUrl: z.string().nullable(),
+    shareUrl: z.string(),
     geohash: z.string(),
     placeId: z.uuid().nullable(),
     communityId: z.uuid().nullable(),
@@ -37,4 +48,60 @@ export const pinSchema = pointSchema
   })
   .meta({ id: 'Pin' });
 
+export const pinPageSchema = createPageSchema(pinSchema);
+
+const titleSchema = createTextSchema(PIN_RULES.minTitleLength, PIN_RULES.maxTitleLength);
+const bodySchema = createTextSchema(0, PIN_RULES.maxBodyLength);
+
+export const pinCreationSchema = pointSchema
+  .extend({
+    id: idSchema,
+    category: pinCategorySchema,
+    title: titleSchema,
+    body: bodySchema.optional(),
+    eventAt: timestampSchema.nullish(),
+    photoId: idSchema.nullish(),
+    communityId: idSchema.nullish(),
+    floodDepth: floodDepthSchema.optional(),
+    devicePosition: devicePositionSchema,
+  })
+  .meta({ id: 'PinCreation' });
+
+export const pinUpdateSchema = pinCreationSchema
+  .omit({ id: true, communityId: true, floodDepth: true })
+  .partial()
+  .meta({
+    id: 'PinUpdate',
+    description:
+      'category, lat, lng and eventAt are fixed after the first confirmation. A change of lat or lng requires devicePosition.',
+  });
+
+/** Reads a list from a query string, as repeated keys (`a=1&a=2`) or with commas (`a=1,2`). */
+function createListParameter<Item>(
+  itemSchema: z.ZodType<Item>,
+  maxLength: number,
+): z.ZodType<Item[]> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' ? value.split(',') : value),
+    z.array(itemSchema).max(maxLength),
+  );
+}
+
+const geohashSchema = z
+  .string()
+  .toLowerCase()
+  .regex(/^[0-9b-hjkmnp-z]{1,12}$/);
+
+export const pinListQuerySchema = pageQuerySchema.extend({
+  southWestGeohash: geohashSchema.optional(),
+  northEastGeohash: geohashSchema.optional(),
+  ids: createListParameter(idSchema, PIN_RULES.maxPinIdsPerRequest).optional(),
+  categories: createListParameter(pinCategorySchema, PIN_CATEGORIES.length).optional(),
+});
+
+export const duplicateQuerySchema = pointQuerySchema.extend({ category: pinCategorySchema });
+
 export type Pin = z.output<typeof pinSchema>;
+export type PinCreation = z.output<typeof pinCreationSchema>;
+export type PinUpdate = z.output<typeof pinUpdateSchema>;
+export type PinListQuery = z.output<typeof pinListQuerySchema>;

@@ -22,7 +22,9 @@ export const DEFAULT_CONFIG: AppConfig = {
     "duplicateRadiusM": 100,
     "maxPinsPerHour": 10,
     "maxEventLeadDays": 30,
-    "clearedVoteCount": 2
+    "clearedVoteCount": 2,
+    "hazardRadiusM": 200,
+    "maxPinIdsPerRequest": 100
   },
   "pinBaseSpanMs": {
     "traffic": 7200000,

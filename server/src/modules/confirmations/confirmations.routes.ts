@@ -1,0 +1,40 @@
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { pinSchema } from '../pins/pins.schemas.js';
+import { confirmationCreationSchema, goneVoteCreationSchema } from './confirmations.schemas.js';
+import { confirmPin, votePinGone } from './confirmations.service.js';
+
+export const confirmationRoutes = [
+  defineRoute(
+    {
+      operationId: 'confirmPin',
+      summary: 'Confirm a nearby pin ("I see it too"), which extends its lifetime',
+      method: 'post',
+      path: '/pins/{id}/confirmations',
+      access: 'member',
+      params: idParamsSchema,
+      body: confirmationCreationSchema,
+      responses: { 201: pinSchema },
+    },
+    async ({ context, user, params, body }) => ({
+      status: 201,
+      body: await confirmPin(context, user.id, params.id, body),
+    }),
+  ),
+  defineRoute(
+    {
+      operationId: 'votePinGone',
+      summary: 'Vote that the subject of a nearby pin is gone',
+      method: 'post',
+      path: '/pins/{id}/gone-votes',
+      access: 'member',
+      params: idParamsSchema,
+      body: goneVoteCreationSchema,
+      responses: { 201: pinSchema },
+    },
+    async ({ context, user, params, body }) => ({
+      status: 201,
+      body: await votePinGone(context, user.id, params.id, body.devicePosition),
+    }),
+  ),
+];

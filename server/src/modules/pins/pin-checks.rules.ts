@@ -1,0 +1,74 @@
+import { addHours, differenceInSeconds } from 'date-fns';
+import { ApiError } from '../../http/api-error.js';
+import { assertWithinRadius, type Point } from '../../utils/geo.js';
+import {
+  calculateExpiresAt,
+  PIN_RULES,
+  type FloodDepth,
+  type PinCategory,
+  type PinTiming,
+} from './pins.rules.js';
+
+export function assertTimingValid(pin: PinTiming, now: Date): void {
+  const { eventAt } = pin;
+  const expiresAt = calculateExpiresAt(pin);
+  const createError = (message: string): ApiError =>
+    new ApiError('event_time_invalid', message, { fields: ['eventAt'] });
+
+  if (expiresAt <= now) throw createError(`expiresAt=${expiresAt.toISOString()} is in the past`);
+  if (!eventAt) return;
+  if (eventAt > addHours(now, PIN_RULES.maxEventLeadDays * 24)) {
+    throw createError(`eventAt exceeds maxEventLeadDays=${PIN_RULES.maxEventLeadDays}`);
+  }
+  if (eventAt >= expiresAt) {
+    throw createError(`eventAt must precede expiresAt=${expiresAt.toISOString()}`);
+  }
+}
+
+export function assertFloodDepthAllowed(
+  category: PinCategory,
+  floodDepth: FloodDepth | undefined,
+): void {
+  if (floodDepth && category !== 'flooding') {
+    throw new ApiError('validation_failed', `floodDepth is invalid for category=${category}`, {
+      fields: ['floodDepth'],
+    });
+  }
+}
+
+/** `latestCreationTimes` are those of the author's latest pins, newest first. */
+export function assertBelowHourlyLimit(latestCreationTimes: Date[], now: Date): void {
+  const oldestCreatedAt = latestCreationTimes[PIN_RULES.maxPinsPerHour - 1];
+  if (!oldestCreatedAt) return;
+  const retryAfterSeconds = differenceInSeconds(addHours(oldestCreatedAt, 1), now, {
+    roundingMethod: 'ceil',
+  });
+  if (retryAfterSeconds > 0) {
+    throw new ApiError(
+      'rate_limited',
+      `The author reached maxPinsPerHour=${PIN_RULES.maxPinsPerHour}`,
+      {
+        retryAfterSeconds,
+      },
+    );
+  }
+}
+
+export function assertNotExpired({ expiresAt }: { expiresAt: Date }, now: Date): void {
+  if (expiresAt <= now) {
+    throw new ApiError('pin_expired', `expiresAt=${expiresAt.toISOString()} is in the past`);
+  }
+}
+
+/** The conditions that a confirmation and a gone vote share: the pin is current and nearby. */
+export function assertObservable(
+  pin: Point & { eventAt: Date | null; expiresAt: Date },
+  devicePosition: Point,
+  now: Date,
+): void {
+  assertNotExpired(pin, now);
+  if (pin.eventAt && pin.eventAt > now) {
+    throw new ApiError('pin_scheduled', `eventAt=${pin.eventAt.toISOString()} is in the future`);
+  }
+  assertWithinRadius(devicePosition, pin, PIN_RULES.confirmRadiusM);
+}
