@@ -184,9 +184,14 @@ CREATE TABLE "places" (
 	"type" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"geohash" text GENERATED ALWAYS AS (encode_geohash7(lat, lng)) STORED NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(name || coalesce(' | ' || name_vi, ''))) STORED NOT NULL,
 	"source" text NOT NULL,
+	"import_key" text,
+	"activity_7d" integer DEFAULT 0 NOT NULL,
 	"status" text DEFAULT 'visible' NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "places_importKey_unique" UNIQUE("import_key")
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limits" (
@@ -404,9 +409,11 @@ CREATE INDEX "pins_place_id_created_at_index" ON "pins" USING btree ("place_id",
 CREATE INDEX "pins_community_id_created_at_index" ON "pins" USING btree ("community_id","created_at") WHERE "pins"."community_id" is not null;--> statement-breakpoint
 CREATE INDEX "pins_photo_id_index" ON "pins" USING btree ("photo_id") WHERE "pins"."photo_id" is not null;--> statement-breakpoint
 CREATE INDEX "memories_place_id_created_at_index" ON "memories" USING btree ("place_id","created_at");--> statement-breakpoint
+CREATE INDEX "memories_created_at_index" ON "memories" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "memories_author_id_index" ON "memories" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "memories_photo_id_index" ON "memories" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "places_point_index" ON "places" USING gist (point("lng", "lat"));--> statement-breakpoint
+CREATE INDEX "places_search_text_index" ON "places" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "places_creator_id_index" ON "places" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -5,10 +5,11 @@ import { users } from '../../db/schema/users.js';
 
 export type XpEvent = typeof xpEvents.$inferSelect;
 
-/** Returns false when the event was recorded before. */
-export async function insertXpEvent(executor: Executor, event: XpEvent): Promise<boolean> {
-  const { rowCount } = await executor.insert(xpEvents).values(event).onConflictDoNothing();
-  return rowCount === 1;
+/** Returns the number of events that were not recorded before. */
+export async function insertXpEvents(executor: Executor, events: XpEvent[]): Promise<number> {
+  if (events.length === 0) return 0;
+  const { rowCount } = await executor.insert(xpEvents).values(events).onConflictDoNothing();
+  return rowCount ?? 0;
 }
 
 /** Returns false when there was no such event. */

@@ -45,16 +45,36 @@ export const DEFAULT_CONFIG: AppConfig = {
   },
   "place": {
     "pinRadiusM": 150,
-    "maxMemoryLength": 500
+    "maxMemoryLength": 500,
+    "minNameLength": 2,
+    "maxNameLength": 120,
+    "addRadiusM": 2000,
+    "duplicateRadiusM": 50,
+    "maxMarkerCount": 80,
+    "maxPlacesPerDay": 20,
+    "maxMemoriesPerHour": 20,
+    "surpriseRadiusM": 3000,
+    "maxSurpriseExcludeCount": 100,
+    "maxSearchQueryLength": 100
   },
   "radar": {
     "radiusM": 1000,
     "cellSizeM": 200,
-    "minUsersPerCell": 3
+    "minUsersPerCell": 3,
+    "minMoodCount": 3,
+    "minMood": -2,
+    "maxMood": 2,
+    "activeMinutes": 15,
+    "retentionMinutes": 60,
+    "presenceIntervalSeconds": 60
   },
   "exploration": {
     "geohashPrecision": 7,
-    "maxAccuracyM": 50
+    "maxAccuracyM": 50,
+    "maxCellsPerRequest": 500,
+    "maxCellsPerDay": 5000,
+    "maxCellCount": 50000,
+    "maxBacklogDays": 30
   },
   "world": {
     "minTitleLength": 3,
