@@ -1,6 +1,7 @@
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import type { Database } from '../src/db/database.js';
+import { publishCacheReset } from '../src/modules/events/events.repository.js';
 
 /** `DATABASE_URL`, or a database on localhost under the operating system's user name. */
 export const DEV_DATABASE_URL =
@@ -42,7 +43,7 @@ export async function dropDatabases(namePrefix: string): Promise<void> {
   }
 }
 
-/** Empties every table and the job queue. `DELETE` is faster than `TRUNCATE` on small tables. */
+/** Empties every table, the job queue and the caches. On small tables `DELETE` beats `TRUNCATE`. */
 export async function deleteAllRows(database: Database): Promise<void> {
   const { rows } = await database.$client.query<{ tablename: string }>(
     "select tablename from pg_tables where schemaname = 'public'",
@@ -52,4 +53,5 @@ export async function deleteAllRows(database: Database): Promise<void> {
     ...rows.map((row) => pg.escapeIdentifier(row.tablename)),
   ];
   await database.$client.query(tables.map((table) => `delete from ${table};`).join(''));
+  await publishCacheReset(database);
 }

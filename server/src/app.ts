@@ -1,23 +1,15 @@
-import compression from 'compression';
-import express, { type Express } from 'express';
-import helmet from 'helmet';
+import express, { type Express, type RequestHandler } from 'express';
 import type { Context } from './context.js';
 import { ApiError } from './http/api-error.js';
 import { createErrorHandler } from './http/error-handler.js';
+import { createMiddleware } from './http/middleware.js';
 import { PAGE_ROUTERS, ROUTES } from './modules/index.js';
 
-const MAX_JSON_BODY_SIZE = '256kb';
-
-export function createApp(context: Context): Express {
+/** `entryMiddleware` runs before the application's own. */
+export function createApp(context: Context, entryMiddleware: RequestHandler[] = []): Express {
   const app = express();
   app.set('trust proxy', context.settings.TRUSTED_PROXY_COUNT);
-  app.use(helmet(), compression(), express.json({ limit: MAX_JSON_BODY_SIZE }));
-
-  // The app corrects a wrong phone clock from this header, so it must come from the rules' clock.
-  app.use((_request, response, next) => {
-    response.setHeader('Date', context.clock.now().toUTCString());
-    next();
-  });
+  app.use(...entryMiddleware, ...createMiddleware(context.logger, context.clock));
 
   for (const route of ROUTES) {
     const expressPath = route.path.replace(/\{(\w+)\}/g, ':$1');

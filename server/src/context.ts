@@ -5,6 +5,8 @@ import type { Mailer } from './adapters/mailer.js';
 import type { PhotoStore } from './adapters/photo-store.js';
 import type { PushSender } from './adapters/push-sender.js';
 import type { Database } from './db/database.js';
+import { EventHub } from './modules/events/event-hub.js';
+import { createMapCaches, type MapCaches } from './modules/tiles/map-caches.js';
 import type { Settings } from './settings.js';
 
 /** What an entry point hands to `startServer`. */
@@ -20,4 +22,14 @@ export interface Dependencies {
 }
 
 /** What routes, jobs and services receive. */
-export type Context = Dependencies;
+export interface Context extends Dependencies {
+  eventHub: EventHub;
+  mapCaches: MapCaches;
+}
+
+/** Adds the state that each instance keeps in memory. */
+export function createContext(dependencies: Dependencies): Context {
+  const eventHub = new EventHub();
+  const mapCaches = createMapCaches((tile) => eventHub.publishEvent(tile, { type: 'tile', tile }));
+  return { ...dependencies, eventHub, mapCaches };
+}

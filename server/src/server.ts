@@ -1,13 +1,15 @@
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import express, { type RequestHandler } from 'express';
+import type { RequestHandler } from 'express';
 import { createApp } from './app.js';
-import type { Context, Dependencies } from './context.js';
+import { createContext, type Context, type Dependencies } from './context.js';
+import { createHttpServer, drainHttpServer } from './http/http-server.js';
+import { startEventListener } from './modules/events/events.service.js';
 
 export interface RunningServer {
   context: Context;
   port: number;
-  /** Stops accepting connections and waits for the requests in progress. */
+  /** Stops accepting connections, ends the event streams and waits for the requests in progress. */
   stop(): Promise<void>;
 }
 
@@ -16,15 +18,17 @@ export async function startServer(
   dependencies: Dependencies,
   middleware: RequestHandler[] = [],
 ): Promise<RunningServer> {
-  const context: Context = dependencies;
-  const app = express().use(...middleware, createApp(context));
-  const httpServer = app.listen(context.settings.PORT, context.settings.HOST);
-  await once(httpServer, 'listening');
+  const context = createContext(dependencies);
+  const listener = await startEventListener(context);
+  const httpServer = createHttpServer(createApp(context, middleware));
+  await once(httpServer.listen(context.settings.PORT, context.settings.HOST), 'listening');
   return {
     context,
     port: (httpServer.address() as AddressInfo).port,
     async stop() {
-      await once(httpServer.close(), 'close');
+      context.eventHub.close();
+      await drainHttpServer(httpServer);
+      await listener.stop();
     },
   };
 }

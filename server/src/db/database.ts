@@ -10,12 +10,17 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
+const STATEMENT_TIMEOUT_MS = 30_000;
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
     connectionString,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
+    // Compiling a query takes longer than running any of ours.
+    options: '-c jit=off',
   });
   // Without these listeners, a dropped connection is an uncaught exception.
   const logConnectionError = (error: Error): void =>

@@ -21,8 +21,7 @@ async function getWorkerDatabaseUrl() {
   return buildDatabaseUrl(name);
 }
 
-/** Starts a server on this worker's database. `overrides` replaces dependencies. */
-export async function startTestServer(overrides = {}) {
+async function createTestDependencies() {
   const photoDirectory = await mkdtemp(join(tmpdir(), 'quanh-photos-'));
   const environment = {
     DATABASE_URL: await getWorkerDatabaseUrl(),
@@ -32,10 +31,10 @@ export async function startTestServer(overrides = {}) {
     LOG_LEVEL: 'error',
     BLOCKED_WORDS: 'scam, lừa đảo',
   };
-  const dependencies = {
-    ...createDevDependencies(environment, { now: () => START_TIME }),
-    ...overrides,
-  };
+  return createDevDependencies(environment, { now: () => START_TIME });
+}
+
+async function startServerWith(dependencies) {
   const { context, port, stop } = await startServer(dependencies);
   const { database, clock } = dependencies;
   const url = `http://127.0.0.1:${port}`;
@@ -62,17 +61,24 @@ export async function startTestServer(overrides = {}) {
     async stop() {
       await stop();
       await database.$client.end();
-      await rm(photoDirectory, { recursive: true, force: true });
+      await rm(dependencies.settings.PHOTO_DIRECTORY, { recursive: true, force: true });
     },
   };
+}
+
+/** Starts a server on this worker's database. `overrides` replaces dependencies. */
+export async function startTestServer(overrides = {}) {
+  return startServerWith({ ...(await createTestDependencies()), ...overrides });
 }
 
 /** Vitest's `it`, with a running `server` on an empty database. */
 export const it = test.extend({
   server: async ({ onTestFinished }, use) => {
-    const server = await startTestServer();
+    const dependencies = await createTestDependencies();
+    // Before the start, so that the cache reset which this publishes cannot arrive during the test.
+    await deleteAllRows(dependencies.database);
+    const server = await startServerWith(dependencies);
     onTestFinished(server.stop);
-    await deleteAllRows(server.database);
     await use(server);
   },
 });

@@ -4,6 +4,7 @@ import type { Point } from '../../utils/geo.js';
 
 export const PIN_CHANNEL = 'pin_changed';
 export const USER_CHANNEL = 'user_event';
+export const RESET_CHANNEL = 'cache_reset';
 
 export interface PinChange extends Point {
   /** True after a hide or delete, when no cached tile may show the pin again. */
@@ -32,4 +33,9 @@ export function publishPinChanges(executor: Executor, changes: PinChange[]): Pro
 
 export function publishUserEvents(executor: Executor, events: UserEvent[]): Promise<void> {
   return publish(executor, USER_CHANNEL, events);
+}
+
+/** Clears the caches of every instance and makes clients refetch. For use after a bulk write. */
+export function publishCacheReset(executor: Executor): Promise<void> {
+  return publish(executor, RESET_CHANNEL, [{}]);
 }

@@ -1,1 +1,38 @@
-export const TILE_RULES = { minZoom: 8, maxZoom: 18, timeMachineRangeDays: 30 };
+import { tz } from '@date-fns/tz';
+import { addDays, startOfDay } from 'date-fns';
+import type { Point } from '../../utils/geo.js';
+import { findNearestCity } from '../config/cities.rules.js';
+
+export const TILE_RULES = {
+  minZoom: 8,
+  maxZoom: 18,
+  timeMachineRangeDays: 30,
+  /** A marker compresses to about 60 bytes, and the six tiles of a viewport may take 12,000. */
+  maxMarkersPerTile: 30,
+  clusterGridSize: 8,
+  maxSubscribedTiles: 32,
+};
+
+/** From this zoom a tile is cheap to build, so its rebuilds are not throttled. */
+export const STREET_ZOOM = 16;
+
+/** Which pins a tile shows. */
+export type TileView =
+  | { kind: 'live' }
+  | { kind: 'past'; timestamp: Date }
+  | { kind: 'future'; dayStart: Date; dayEnd: Date };
+
+/** Returns the midnight `dayOffset` days after the day of `time`, in the city nearest to `point`. */
+export function calculateDayStart(point: Point, time: Date, dayOffset: number): Date {
+  const options = { in: tz(findNearestCity(point).timeZone) };
+  return new Date(addDays(startOfDay(time, options), dayOffset).getTime());
+}
+
+export function resolveTimeMachineView(point: Point, timestamp: Date, now: Date): TileView {
+  if (timestamp <= now) return { kind: 'past', timestamp };
+  return {
+    kind: 'future',
+    dayStart: calculateDayStart(point, timestamp, 0),
+    dayEnd: calculateDayStart(point, timestamp, 1),
+  };
+}

@@ -41,7 +41,10 @@ export const DEFAULT_CONFIG: AppConfig = {
   "tile": {
     "minZoom": 8,
     "maxZoom": 18,
-    "timeMachineRangeDays": 30
+    "timeMachineRangeDays": 30,
+    "maxMarkersPerTile": 30,
+    "clusterGridSize": 8,
+    "maxSubscribedTiles": 32
   },
   "place": {
     "pinRadiusM": 150,
