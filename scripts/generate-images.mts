@@ -1,0 +1,5 @@
+import { writeBrandImages } from './images/writeBrandImages';
+import { writeMarkerImages } from './images/writeMarkerImages';
+
+await writeMarkerImages();
+await writeBrandImages();
