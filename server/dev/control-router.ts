@@ -14,12 +14,13 @@ const loginSchema = z.object({
   displayName: z.string(),
   role: z.enum(['user', 'moderator']).default('user'),
 });
+const appleCredentialSchema = z.object({ nonce: z.string() });
 const clockSchema = z.object({ offsetMs: z.number() });
 const resetSchema = z.object({ isSeeded: z.boolean() });
 
 /** The routes under `/dev` that the preview's control panel and the end-to-end tests call. */
 export function createControlRouter(
-  { clock, mailer, pushSender, database, settings }: DevDependencies,
+  { appleServer, clock, mailer, pushSender, database, settings }: DevDependencies,
   getContext: () => Context,
 ): Router {
   const router = Router().use('/dev', express.json());
@@ -39,6 +40,10 @@ export function createControlRouter(
       token: await createSession(database, user.id, clock.now()),
       user: toUser(settings, user),
     });
+  });
+
+  router.post('/dev/apple-credential', async (request, response) => {
+    response.json(await appleServer.issueCredential(appleCredentialSchema.parse(request.body)));
   });
 
   router.put('/dev/clock', async (request, response) => {

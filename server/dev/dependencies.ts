@@ -7,6 +7,7 @@ import type { Dependencies } from '../src/context.js';
 import { createDatabase } from '../src/db/database.js';
 import { parseSettings, settingsSchema } from '../src/settings.js';
 import { AdjustableClock } from './fakes/adjustable-clock.js';
+import { FAKE_APPLE_ENVIRONMENT, FakeAppleServer } from './fakes/fake-apple-server.js';
 import { InMemoryMailer } from './fakes/in-memory-mailer.js';
 import { RecordingPushSender } from './fakes/recording-push-sender.js';
 
@@ -14,6 +15,7 @@ export interface DevDependencies extends Dependencies {
   clock: AdjustableClock;
   mailer: InMemoryMailer;
   pushSender: RecordingPushSender;
+  appleServer: FakeAppleServer;
 }
 
 const DEFAULT_ENVIRONMENT = {
@@ -28,17 +30,24 @@ export function createDevDependencies(
   environment: NodeJS.ProcessEnv,
   baseClock: Clock,
 ): DevDependencies {
-  const settings = parseSettings(settingsSchema, { ...DEFAULT_ENVIRONMENT, ...environment });
+  const settings = parseSettings(settingsSchema, {
+    ...DEFAULT_ENVIRONMENT,
+    ...environment,
+    ...FAKE_APPLE_ENVIRONMENT,
+  });
   const logger = createLogger(settings.LOG_LEVEL);
   const database = createDatabase(settings.DATABASE_URL, logger);
+  const clock = new AdjustableClock(baseClock);
+  const appleServer = new FakeAppleServer(settings.APP_ID, clock);
   return {
     settings,
     logger,
     database,
-    clock: new AdjustableClock(baseClock),
+    clock,
     mailer: new InMemoryMailer(),
     pushSender: new RecordingPushSender(createEventStreamPushSender(database)),
-    appleClient: createAppleClient(settings),
+    appleServer,
+    appleClient: createAppleClient(settings, appleServer.fetch),
     photoStore: createDirectoryPhotoStore(settings.PHOTO_DIRECTORY),
   };
 }

@@ -1,3 +1,22 @@
+CREATE TABLE "apple_identities" (
+	"subject" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"refresh_token" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "email_codes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email_hash" text NOT NULL,
+	"code_hash" text NOT NULL,
+	"purpose" text NOT NULL,
+	"locale" text NOT NULL,
+	"wrong_attempt_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"used_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "blocks" (
 	"user_id" uuid NOT NULL,
 	"blocked_user_id" uuid NOT NULL,
@@ -20,6 +39,13 @@ CREATE TABLE "memberships" (
 	"user_id" uuid NOT NULL,
 	"joined_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "memberships_community_id_user_id_pk" PRIMARY KEY("community_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "diagnostics" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid,
+	"report" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "achievements" (
@@ -321,11 +347,13 @@ CREATE TABLE "worlds" (
 	"edited_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+ALTER TABLE "apple_identities" ADD CONSTRAINT "apple_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_user_id_users_id_fk" FOREIGN KEY ("blocked_user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "communities" ADD CONSTRAINT "communities_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_community_id_communities_id_fk" FOREIGN KEY ("community_id") REFERENCES "public"."communities"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "diagnostics" ADD CONSTRAINT "diagnostics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "achievements" ADD CONSTRAINT "achievements_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "explored_cells" ADD CONSTRAINT "explored_cells_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presences" ADD CONSTRAINT "presences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -373,10 +401,14 @@ ALTER TABLE "rewards" ADD CONSTRAINT "rewards_world_id_worlds_id_fk" FOREIGN KEY
 ALTER TABLE "rewards" ADD CONSTRAINT "rewards_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worlds" ADD CONSTRAINT "worlds_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worlds" ADD CONSTRAINT "worlds_cover_photo_id_photos_id_fk" FOREIGN KEY ("cover_photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "email_codes_email_hash_created_at_index" ON "email_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "communities_name_index" ON "communities" USING btree (lower("name"));--> statement-breakpoint
 CREATE INDEX "communities_creator_id_index" ON "communities" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "diagnostics_user_id_index" ON "diagnostics" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "diagnostics_created_at_index" ON "diagnostics" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "presences_cell_index" ON "presences" USING btree ("cell");--> statement-breakpoint
 CREATE INDEX "follows_box_index" ON "follows" USING gist (box(point("lng" - "radius_m" / 110000::float8 / cos(radians("lat")), "lat" - "radius_m" / 110000::float8), point("lng" + "radius_m" / 110000::float8 / cos(radians("lat")), "lat" + "radius_m" / 110000::float8)));--> statement-breakpoint
 CREATE INDEX "follows_user_id_index" ON "follows" USING btree ("user_id");--> statement-breakpoint
@@ -417,6 +449,8 @@ CREATE INDEX "places_search_text_index" ON "places" USING gin ("search_text" gin
 CREATE INDEX "places_creator_id_index" ON "places" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "users_avatar_photo_id_index" ON "users" USING btree ("avatar_photo_id");--> statement-breakpoint
 CREATE INDEX "unlocks_checkpoint_id_index" ON "unlocks" USING btree ("checkpoint_id");--> statement-breakpoint
 CREATE INDEX "unlocks_photo_id_index" ON "unlocks" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "unlocks_reward_item_id_index" ON "unlocks" USING btree ("reward_item_id");--> statement-breakpoint

@@ -7,27 +7,42 @@ const listSchema = z
 
 const integerSchema = z.string().regex(/^\d+$/, 'expected an integer').transform(Number);
 
+// Many hosts keep a variable on one line, with `\n` in place of each line break.
+const privateKeySchema = z
+  .string()
+  .trim()
+  .startsWith('-----BEGIN PRIVATE KEY-----', 'expected the content of a .p8 file')
+  .overwrite((text) => text.replaceAll('\\n', '\n'));
+
 export const databaseSettingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
 });
 
-export const settingsSchema = databaseSettingsSchema.extend({
-  PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
-  PHOTO_DIRECTORY: z.string(),
-  PORT: integerSchema.pipe(z.number().max(65_535)).default(4000),
-  HOST: z.string().default('0.0.0.0'),
-  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
-  TRUSTED_PROXY_COUNT: integerSchema.default(0),
-  CONTACT_EMAIL: z.email().optional(),
-  BLOCKED_WORDS: listSchema.default([]),
-  APP_ID: z.string().default('app.quanh'),
-  APPLE_TEAM_ID: z.string().optional(),
-  APPLE_KEY_ID: z.string().optional(),
-  APPLE_PRIVATE_KEY: z.string().optional(),
-  ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.default([]),
-});
+export const settingsSchema = databaseSettingsSchema
+  .extend({
+    PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, '')),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.string().includes('@'),
+    PHOTO_DIRECTORY: z.string(),
+    PORT: integerSchema.pipe(z.number().max(65_535)).default(4000),
+    HOST: z.string().default('0.0.0.0'),
+    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    TRUSTED_PROXY_COUNT: integerSchema.default(0),
+    CONTACT_EMAIL: z.email().optional(),
+    BLOCKED_WORDS: listSchema.default([]),
+    APP_ID: z.string().default('app.quanh'),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: privateKeySchema.optional(),
+    ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.default([]),
+  })
+  .refine(
+    (settings) => !settings.APPLE_PRIVATE_KEY || (settings.APPLE_TEAM_ID && settings.APPLE_KEY_ID),
+    {
+      path: ['APPLE_PRIVATE_KEY'],
+      error: 'requires APPLE_TEAM_ID and APPLE_KEY_ID',
+    },
+  );
 
 export type Settings = z.output<typeof settingsSchema>;
 

@@ -1,3 +1,4 @@
+import { withTimeout } from 'es-toolkit';
 import { createTransport } from 'nodemailer';
 import type { Settings } from '../settings.js';
 
@@ -13,18 +14,22 @@ export interface Mailer {
 }
 
 // Below the app's 10 s request timeout, so that the user sees the cause of a failure.
-const SMTP_TIMEOUT_MS = 6000;
+const SMTP_TIMEOUT_MS = 8000;
 
-export function createSmtpMailer(settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>): Mailer {
+export function createSmtpMailer(
+  settings: Pick<Settings, 'SMTP_URL' | 'MAIL_FROM'>,
+  timeoutMs = SMTP_TIMEOUT_MS,
+): Mailer {
   const transport = createTransport({
     url: settings.SMTP_URL,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
+    connectionTimeout: timeoutMs,
+    greetingTimeout: timeoutMs,
+    socketTimeout: timeoutMs,
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from: settings.MAIL_FROM });
+      // The transport's timeouts close an idle socket, but they restart at each SMTP command.
+      await withTimeout(() => transport.sendMail({ ...mail, from: settings.MAIL_FROM }), timeoutMs);
     },
   };
 }

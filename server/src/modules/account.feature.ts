@@ -1,4 +1,17 @@
+import { createAppLinkRouter } from '../pages/app-links.js';
+import { authJobs } from './auth/auth.jobs.js';
+import { authRoutes } from './auth/auth.routes.js';
+import { createSignInRouter } from './auth/sign-in.page.js';
+import { diagnosticJobs } from './diagnostics/diagnostics.jobs.js';
+import { diagnosticRoutes } from './diagnostics/diagnostics.routes.js';
 import type { Feature } from './feature.js';
+import { photoJobs } from './photos/photos.jobs.js';
+import { photoRoutes } from './photos/photos.routes.js';
+import { rateLimitJobs } from './rate-limits/rate-limits.jobs.js';
 import { userRoutes } from './users/users.routes.js';
 
-export const accountFeature: Feature = { routes: userRoutes };
+export const accountFeature: Feature = {
+  routes: [...photoRoutes, ...authRoutes, ...userRoutes, ...diagnosticRoutes],
+  jobs: [...authJobs, ...photoJobs, ...diagnosticJobs, ...rateLimitJobs],
+  pageRouters: [createSignInRouter, createAppLinkRouter],
+};

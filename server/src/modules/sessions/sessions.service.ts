@@ -4,7 +4,12 @@ import type { Executor } from '../../db/database.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import { generateToken, hashSecret } from '../../utils/secrets.js';
-import { findSessionUser, insertSession } from './sessions.repository.js';
+import {
+  deleteExpiredSessions,
+  deleteSession,
+  findSessionUser,
+  insertSession,
+} from './sessions.repository.js';
 
 const SESSION_LIFETIME_DAYS = 180;
 
@@ -32,4 +37,12 @@ export async function authenticateToken(
   const user = await findSessionUser(database, hashSecret(token), clock.now());
   if (!user) throw new ApiError('unauthenticated', 'The token is unknown, revoked or expired');
   return user;
+}
+
+export function revokeSession({ database }: Context, token: string): Promise<void> {
+  return deleteSession(database, hashSecret(token));
+}
+
+export function purgeSessions({ database, clock }: Context): Promise<void> {
+  return deleteExpiredSessions(database, clock.now());
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../../db/database.js';
+import { presences } from '../../db/schema/exploration.js';
 import { users, type UserRow } from '../../db/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 
@@ -40,4 +41,18 @@ export async function lockUser(transaction: Executor, userId: string): Promise<U
     .for('no key update');
   if (!user) throw new ApiError('unauthenticated', 'The account was deleted');
   return user;
+}
+
+export async function updateUser(
+  executor: Executor,
+  userId: string,
+  changes: Partial<UserRow>,
+): Promise<UserRow> {
+  return getOnlyRow(
+    await executor.update(users).set(changes).where(eq(users.id, userId)).returning(),
+  );
+}
+
+export async function deleteUserPresence(executor: Executor, userId: string): Promise<void> {
+  await executor.delete(presences).where(eq(presences.userId, userId));
 }

@@ -1,6 +1,7 @@
 import { defineRoute } from '../../http/route.js';
 import { toUser } from './users.mappers.js';
-import { userSchema } from './users.schemas.js';
+import { profileChangesSchema, userSchema } from './users.schemas.js';
+import { updateProfile } from './users.service.js';
 
 export const userRoutes = [
   defineRoute(
@@ -13,5 +14,20 @@ export const userRoutes = [
       responses: { 200: userSchema },
     },
     ({ context, user }) => ({ status: 200, body: toUser(context.settings, user) }),
+  ),
+  defineRoute(
+    {
+      operationId: 'updateMe',
+      summary: 'Change the display name, avatar, language or Invisible mode',
+      method: 'patch',
+      path: '/me',
+      access: 'account',
+      body: profileChangesSchema,
+      responses: { 200: userSchema },
+    },
+    async ({ context, user, body }) => ({
+      status: 200,
+      body: toUser(context.settings, await updateProfile(context, user.id, body)),
+    }),
   ),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { localeSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema, localeSchema } from '../../http/schemas.js';
+import { USER_RULES } from './users.rules.js';
 
 /** The public part of a user, shown beside their content. */
 export const authorSchema = z
@@ -30,5 +31,18 @@ export const userSchema = z
   })
   .meta({ id: 'User' });
 
+export const displayNameSchema = createTextSchema(
+  USER_RULES.minDisplayNameLength,
+  USER_RULES.maxDisplayNameLength,
+);
+
+export const profileChangesSchema = z.object({
+  displayName: displayNameSchema.optional(),
+  locale: localeSchema.optional(),
+  avatarPhotoId: idSchema.nullish().meta({ description: 'Null removes the avatar.' }),
+  invisible: z.boolean().optional(),
+});
+
+export type ProfileChanges = z.output<typeof profileChangesSchema>;
 export type Author = z.output<typeof authorSchema>;
 export type User = z.output<typeof userSchema>;
