@@ -307,6 +307,8 @@ CREATE TABLE "progress" (
 	"world_id" uuid NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"completed_at" timestamp (3) with time zone,
+	"wrong_answer_count" integer DEFAULT 0 NOT NULL,
+	"last_wrong_answer_at" timestamp (3) with time zone,
 	CONSTRAINT "progress_user_id_world_id_pk" PRIMARY KEY("user_id","world_id")
 );
 --> statement-breakpoint

@@ -9,8 +9,8 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { REWARD_OUTCOMES } from '../../modules/rewards/rewards.rules.js';
 import { WALLET_ITEM_KINDS } from '../../modules/wallet/wallet.rules.js';
-import { REWARD_OUTCOMES } from '../../modules/worlds/worlds.rules.js';
 import { TIMESTAMP_OPTIONS } from '../columns.js';
 import { photos, users } from './users.js';
 import { checkpoints, worlds } from './worlds.js';

@@ -12,7 +12,8 @@ import {
   timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { PUZZLE_TYPES, WORLD_STATUSES } from '../../modules/worlds/worlds.rules.js';
+import { PUZZLE_TYPES } from '../../modules/checkpoints/checkpoints.rules.js';
+import { WORLD_STATUSES } from '../../modules/worlds/worlds.rules.js';
 import { LOCALES } from '../../utils/locales.js';
 import { createdAtColumn, pointColumns, TIMESTAMP_OPTIONS, toSqlPoint } from '../columns.js';
 import { photos, users } from './users.js';
@@ -110,6 +111,9 @@ export const progress = pgTable(
       .references(() => worlds.id, { onDelete: 'cascade' }),
     startedAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     completedAt: timestamp(TIMESTAMP_OPTIONS),
+    /** Consecutive wrong answers at the next checkpoint. */
+    wrongAnswerCount: integer().notNull().default(0),
+    lastWrongAnswerAt: timestamp(TIMESTAMP_OPTIONS),
   },
   (table) => [primaryKey({ columns: [table.userId, table.worldId] }), index().on(table.worldId)],
 );

@@ -1,18 +1,6 @@
+import { ApiError } from '../../http/api-error.js';
+
 export const WORLD_STATUSES = ['draft', 'published', 'hidden'] as const;
-export const PUZZLE_TYPES = ['choice', 'text', 'photo'] as const;
-
-/** Why an unlock did or did not issue the checkpoint's reward. */
-export const REWARD_OUTCOMES = [
-  'none',
-  'issued',
-  'sold_out',
-  'expired',
-  'paused',
-  'withdrawn',
-  'own_reward',
-] as const;
-
-export type RewardOutcome = (typeof REWARD_OUTCOMES)[number];
 
 export const WORLD_RULES = {
   minTitleLength: 3,
@@ -39,5 +27,29 @@ export const WORLD_RULES = {
   maxOfferLength: 100,
   maxRewardQuantity: 10_000,
   maxWrongAnswerCount: 5,
-  wrongAnswerWindowSeconds: 300,
+  wrongAnswerCooldownSeconds: 300,
 };
+
+const WALKING_METERS_PER_MINUTE = 70;
+const MINUTES_PER_CHECKPOINT = 6;
+
+export function estimateDurationMinutes(world: {
+  routeLengthM: number;
+  checkpointCount: number;
+}): number {
+  const walkingMinutes = world.routeLengthM / WALKING_METERS_PER_MINUTE;
+  return Math.round(walkingMinutes + world.checkpointCount * MINUTES_PER_CHECKPOINT);
+}
+
+export function assertWorldCreator(
+  world: { id: string; creatorId: string | null },
+  userId: string,
+): void {
+  if (world.creatorId !== userId)
+    throw new ApiError('forbidden', `worldId=${world.id} belongs to another creator`);
+}
+
+export function assertWorldNotHidden(world: { id: string; status: string }): void {
+  if (world.status === 'hidden')
+    throw new ApiError('world_unavailable', `worldId=${world.id} has status=hidden`);
+}

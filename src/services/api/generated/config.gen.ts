@@ -104,7 +104,7 @@ export const DEFAULT_CONFIG: AppConfig = {
     "maxOfferLength": 100,
     "maxRewardQuantity": 10000,
     "maxWrongAnswerCount": 5,
-    "wrongAnswerWindowSeconds": 300
+    "wrongAnswerCooldownSeconds": 300
   },
   "follow": {
     "minRadiusM": 200,

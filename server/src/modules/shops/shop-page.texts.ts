@@ -1,0 +1,76 @@
+import type { Locale } from '../../utils/locales.js';
+
+const en = {
+  describeOffer: (name: string | undefined, date: string): string =>
+    `Offered by ${name ?? 'a former explorer'} · valid until ${date}`,
+  codeLabel: 'Customer’s code',
+  codeHelp: '8 letters and digits, shown in their Quanh Wallet.',
+  check: 'Check code',
+  redeem: 'Redeem now',
+  checkAnother: 'Check another code',
+  results: {
+    held: 'Valid code',
+    accepted: 'Redeemed. Hand over the reward.',
+    redeemed: 'Already used',
+    expired: 'Expired',
+    unknown: 'No such code for this offer. Check it and try again.',
+    throttled: 'Too many codes were tried. Wait a minute, then try again.',
+  },
+  redeemedAt: 'Used',
+  validUntil: 'Last valid day',
+  totals: 'This offer so far',
+  issued: 'Issued',
+  redeemed: 'Redeemed',
+  remaining: 'Left',
+  statuses: {
+    available: 'Running',
+    paused: 'Paused',
+    sold_out: 'All issued',
+    expired: 'Ended',
+    withdrawn: 'Ended',
+  },
+  pause: 'Pause the offer',
+  resume: 'Resume the offer',
+  pauseHelp: 'While paused, no new codes are given out. Codes already issued stay valid.',
+  secrecy: 'Anyone with this link can redeem codes. Share it with staff only.',
+  revokedTitle: 'This link no longer works',
+  revokedBody: 'It was replaced or turned off. Ask the person who sent it for a new one.',
+};
+
+const vi: typeof en = {
+  describeOffer: (name, date) => `Do ${name ?? 'một cựu thành viên'} tặng · dùng đến hết ${date}`,
+  codeLabel: 'Mã của khách',
+  codeHelp: 'Gồm 8 chữ và số, nằm trong Ví Quanh của khách.',
+  check: 'Kiểm tra mã',
+  redeem: 'Đổi quà ngay',
+  checkAnother: 'Kiểm tra mã khác',
+  results: {
+    held: 'Mã hợp lệ',
+    accepted: 'Đã đổi xong. Bạn trao quà cho khách nhé.',
+    redeemed: 'Mã đã được dùng',
+    expired: 'Mã đã hết hạn',
+    unknown: 'Ưu đãi này không có mã đó. Bạn xem lại rồi thử lần nữa nhé.',
+    throttled: 'Bạn đã thử quá nhiều mã. Chờ một phút rồi thử lại nhé.',
+  },
+  redeemedAt: 'Dùng lúc',
+  validUntil: 'Hạn dùng',
+  totals: 'Tình hình ưu đãi',
+  issued: 'Đã phát',
+  redeemed: 'Đã đổi',
+  remaining: 'Còn lại',
+  statuses: {
+    available: 'Đang chạy',
+    paused: 'Tạm dừng',
+    sold_out: 'Đã phát hết',
+    expired: 'Đã kết thúc',
+    withdrawn: 'Đã kết thúc',
+  },
+  pause: 'Tạm dừng ưu đãi',
+  resume: 'Mở lại ưu đãi',
+  pauseHelp: 'Khi tạm dừng, Quanh không phát thêm mã mới. Mã đã phát vẫn dùng được.',
+  secrecy: 'Ai có liên kết này cũng đổi được mã. Chỉ gửi cho nhân viên của quán.',
+  revokedTitle: 'Liên kết này không còn dùng được',
+  revokedBody: 'Liên kết đã được thay hoặc thu hồi. Bạn nhắn người gửi để lấy liên kết mới nhé.',
+};
+
+export const SHOP_TEXTS: Record<Locale, typeof en> = { en, vi };
