@@ -1,10 +1,10 @@
 import { commentRoutes } from './comments/comments.routes.js';
-import { purgeConfirmationCoordinatesJob } from './confirmations/confirmations.jobs.js';
 import { confirmationRoutes } from './confirmations/confirmations.routes.js';
 import type { Feature } from './feature.js';
 import { hazardRoutes } from './hazards/hazards.routes.js';
+import { createPinPageRouter } from './pins/pin-page.routes.js';
 import { pinViewRoutes } from './pins/pin-views.routes.js';
-import { expirePinsJob, purgePinsJob } from './pins/pins.jobs.js';
+import { pinJobs } from './pins/pins.jobs.js';
 import { pinRoutes } from './pins/pins.routes.js';
 import { pulseRoutes } from './pulse/pulse.routes.js';
 
@@ -18,5 +18,6 @@ export const pinFeature: Feature = {
     ...commentRoutes,
     ...pulseRoutes,
   ],
-  jobs: [expirePinsJob, purgePinsJob, purgeConfirmationCoordinatesJob],
+  jobs: pinJobs,
+  pageRouters: [createPinPageRouter],
 };

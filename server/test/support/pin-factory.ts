@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { pins } from '../../src/db/schema/pins.js';
 import { calculateExpiresAt } from '../../src/modules/pins/pins.rules.js';
-import { BEN_THANH, toDevicePosition } from './points.js';
+import { BEN_THANH, moveNorth, toDevicePosition } from './points.js';
 
 const DEFAULT_PIN = { category: 'flooding', title: 'Lê Lợi is under water', ...BEN_THANH };
 
@@ -26,4 +26,28 @@ export async function insertTestPin(server, fields = {}) {
     .values({ expiresAt: calculateExpiresAt(pin), lastActivityAt: pin.createdAt, ...pin })
     .returning();
   return row;
+}
+
+/** Posts a pin as `user` and returns the response body. */
+export async function postTestPin(user, fields = {}) {
+  const { body } = await user.api.post('/pins').send(buildPinRequest(fields)).expect(201);
+  return body;
+}
+
+/** Sends "I see it too" from `distanceM` north of the pin. */
+export function sendConfirmation(user, pin, { distanceM = 0, ...fields } = {}) {
+  const devicePosition = toDevicePosition(moveNorth(pin, distanceM));
+  return user.api.post(`/pins/${pin.id}/confirmations`).send({ devicePosition, ...fields });
+}
+
+/** Sends "It's gone" from `distanceM` north of the pin. */
+export function sendGoneVote(user, pin, { distanceM = 0 } = {}) {
+  const devicePosition = toDevicePosition(moveNorth(pin, distanceM));
+  return user.api.post(`/pins/${pin.id}/gone-votes`).send({ devicePosition });
+}
+
+export function sendComment(user, pin, fields = {}) {
+  return user.api
+    .post(`/pins/${pin.id}/comments`)
+    .send({ id: randomUUID(), body: 'Nước đang rút', ...fields });
 }

@@ -23,15 +23,24 @@ function canViewPin(pin: PinView, viewer: UserRow | null): boolean {
   return pin.status !== 'deleted';
 }
 
+/** Returns undefined when the pin does not exist or `viewer` may not see it. */
+export async function findPin(
+  context: Context,
+  viewer: UserRow | null,
+  pinId: string,
+): Promise<Pin | undefined> {
+  const pin = await findPinView(context.database, pinId, viewer?.id);
+  return pin && canViewPin(pin, viewer) ? toPin(context, pin, viewer?.id) : undefined;
+}
+
 export async function getPin(
   context: Context,
   viewer: UserRow | null,
   pinId: string,
 ): Promise<Pin> {
-  const storedPin = await findPinView(context.database, pinId, viewer?.id);
-  const pin = storedPin && canViewPin(storedPin, viewer) ? storedPin : undefined;
+  const pin = await findPin(context, viewer, pinId);
   assertFound(pin, `pinId=${pinId}`);
-  return toPin(context, pin, viewer?.id);
+  return pin;
 }
 
 /** Reads a pin in the transaction that wrote it, in any status, for the response to that write. */
