@@ -4,6 +4,7 @@ import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
 import type { Point } from '../../utils/geo.js';
 import { buildPage, buildSinglePage, type Page, type PageRequest } from '../../utils/pagination.js';
+import { decodeGeohashBox } from './geohash-box.rules.js';
 import {
   findPinView,
   selectAuthorPinViews,
@@ -11,7 +12,6 @@ import {
   type PinFilter,
   type PinView,
 } from './pin-views.repository.js';
-import { decodeGeohashBox } from './geohash-box.rules.js';
 import { toPin } from './pins.mappers.js';
 import { PIN_RULES, type PinCategory } from './pins.rules.js';
 import type { Pin, PinListQuery } from './pins.schemas.js';
