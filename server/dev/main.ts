@@ -4,6 +4,7 @@ import { systemClock } from '../src/adapters/clock.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { startWorker } from '../src/jobs/worker.js';
 import { startServer } from '../src/server.js';
+import { createBasemapRouter } from './basemap/basemap-router.js';
 import { createControlRouter } from './control-router.js';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases.js';
 import { createDevDependencies } from './dependencies.js';
@@ -37,6 +38,7 @@ const server = await startServer(dependencies, [
     exposedHeaders: ['Date'],
     maxAge: 600,
   }),
+  createBasemapRouter(process.env.DEV_BASEMAP_DIRECTORY),
   createControlRouter(dependencies, () => server.context),
 ]);
 await seedCity(server.context);
