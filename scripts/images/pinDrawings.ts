@@ -65,7 +65,7 @@ function drawBadges(): Drawing[] {
     drawDepthBadge('seat', -4.5),
     drawBadge('impassable', drawCircle(BADGE_RADIUS, HUES.red.solid) + noEntryBar),
     drawBadge('scheduled', drawIcon('clock', 21, COLORS.light.text)),
-    drawBadge('cleared', drawIcon('check-circle', 21, COLORS.light.success)),
+    drawBadge('cleared', drawIcon('check-circle', 21, HUES.gray.solid)),
   ];
 }
 

@@ -13,40 +13,40 @@ interface RoadGroup {
   classes: string[];
   minzoom: number;
   color: 'street' | 'mainRoad';
-  /** Line widths in points at zoom 11, 15 and 18. */
-  widths: [number, number, number];
+  /** Line widths in points at zoom 11, 13, 15 and 18. */
+  widths: [number, number, number, number];
 }
 
 /** From the lowest group to the topmost one. */
 const ROAD_GROUPS: RoadGroup[] = [
-  { id: 'service', classes: ['service'], minzoom: 14.5, color: 'street', widths: [0, 1.2, 7] },
+  { id: 'service', classes: ['service'], minzoom: 14.5, color: 'street', widths: [0, 0, 1.2, 7] },
   {
     id: 'street',
     classes: ['street', 'street_limited', 'pedestrian'],
     minzoom: 12,
     color: 'street',
-    widths: [0.1, 2.8, 15],
+    widths: [0.1, 0.9, 2.8, 15],
   },
   {
     id: 'tertiary',
     classes: ['tertiary', 'tertiary_link', 'secondary_link', 'primary_link'],
     minzoom: 11,
     color: 'mainRoad',
-    widths: [0.4, 4.2, 21],
+    widths: [0.5, 1.8, 4.2, 21],
   },
   {
     id: 'secondary',
     classes: ['secondary', 'trunk_link', 'motorway_link'],
     minzoom: 10,
     color: 'mainRoad',
-    widths: [0.8, 5.4, 26],
+    widths: [1, 2.6, 5.4, 26],
   },
   {
     id: 'primary',
     classes: ['primary', 'trunk', 'motorway'],
     minzoom: 10,
     color: 'mainRoad',
-    widths: [1.3, 7.4, 34],
+    widths: [1.7, 3.6, 7.4, 34],
   },
 ];
 
@@ -59,8 +59,8 @@ export function buildLineFilter(classes: string[]): ExpressionSpecification {
   ];
 }
 
-function buildWidth([city, district, street]: RoadGroup['widths']): ExpressionSpecification {
-  return ['interpolate', ['exponential', 1.6], ['zoom'], 11, city, 15, district, 18, street];
+function buildWidth([z11, z13, z15, z18]: RoadGroup['widths']): ExpressionSpecification {
+  return ['interpolate', ['exponential', 1.6], ['zoom'], 11, z11, 13, z13, 15, z15, 18, z18];
 }
 
 function buildRoadLayer(
@@ -92,15 +92,15 @@ export function buildRoadLayers(colors: MapColors): LayerSpecification[] {
     paint: {
       'line-color': colors.street,
       'line-opacity': 0.75,
-      'line-width': buildWidth([0, 1, 3.5]),
+      'line-width': buildWidth([0, 0, 1.2, 4]),
     },
   };
   // All casings lie under all surfaces, so that junctions have no seams.
   const casings = ROAD_GROUPS.filter(({ id }) => id !== 'service').map((group) => {
-    const [city, district, street] = group.widths;
+    const [z11, z13, z15, z18] = group.widths;
     return buildRoadLayer(`road-${group.id}-casing`, group, {
       'line-color': colors.casing,
-      'line-width': buildWidth([city * 1.8, district + 1.2, street + 2]),
+      'line-width': buildWidth([z11 * 1.8, z13 + 1.2, z15 + 1.3, z18 + 2]),
     });
   });
   const surfaces = ROAD_GROUPS.map((group) =>
@@ -129,7 +129,7 @@ export function buildGroundLayers(colors: MapColors): LayerSpecification[] {
       source,
       'source-layer': 'waterway',
       layout: { 'line-cap': 'round', 'line-join': 'round' },
-      paint: { 'line-color': colors.water, 'line-width': buildWidth([0.5, 2.5, 10]) },
+      paint: { 'line-color': colors.water, 'line-width': buildWidth([0.5, 1, 2.5, 10]) },
     },
     {
       id: 'water',

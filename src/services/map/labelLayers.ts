@@ -10,8 +10,8 @@ import { BASEMAP_SOURCE_ID, buildLineFilter } from './basemapLayers';
 export const LABEL_FONT_STACK: [string] = ['Roboto Medium'];
 
 const STREET_LABEL_GROUPS = [
-  { id: 'street', classes: ['street', 'street_limited', 'pedestrian'], minzoom: 15.5 },
-  { id: 'tertiary', classes: ['tertiary'], minzoom: 14.5 },
+  { id: 'street', classes: ['street', 'street_limited', 'pedestrian'], minzoom: 15 },
+  { id: 'tertiary', classes: ['tertiary'], minzoom: 14 },
   { id: 'primary', classes: ['secondary', 'primary', 'trunk', 'motorway'], minzoom: 13.5 },
 ];
 
@@ -29,7 +29,7 @@ function buildStreetLabelLayers(colors: MapColors): SymbolLayerSpecification[] {
     filter: buildLineFilter(classes),
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 300,
+      'symbol-spacing': 230,
       // Streets keep the name on their signs in every locale.
       'text-field': ['get', 'name'],
       'text-font': LABEL_FONT_STACK,
@@ -61,7 +61,7 @@ export function buildLabelLayers(colors: MapColors, locale: Locale): SymbolLayer
       layout: {
         ...text,
         'symbol-placement': 'line',
-        'symbol-spacing': 420,
+        'symbol-spacing': 600,
         'text-size': ['interpolate', ['linear'], ['zoom'], 12, 10, 17, 13],
         'text-letter-spacing': 0.08,
       },

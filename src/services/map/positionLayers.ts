@@ -46,7 +46,7 @@ export const POSITION_LAYERS: LayerSpecification[] = [
     paint: {
       'circle-radius': ['interpolate', ['exponential', 2], ['zoom'], ...HALO_STOPS],
       'circle-color': MARKER_COLORS.position,
-      'circle-opacity': 0.16,
+      'circle-opacity': 0.2,
     },
   },
   {
