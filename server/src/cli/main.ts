@@ -6,6 +6,7 @@ import { createLogger } from '../adapters/logger.js';
 import type { Context } from '../context.js';
 import { createDatabase } from '../db/database.js';
 import { users, type UserRow } from '../db/schema/users.js';
+import { loadFeaturedWorlds } from '../modules/featured-worlds/featured-worlds.service.js';
 import { formatImportReport } from '../modules/place-import/import-report.js';
 import { importPlaces } from '../modules/place-import/place-import.service.js';
 import { databaseSettingsSchema, parseSettings } from '../settings.js';
@@ -45,6 +46,16 @@ program
     runTask(async (context) =>
       formatImportReport(await importPlaces(context, await readFile(file), console.error)),
     ),
+  );
+
+program
+  .command('load-featured-worlds')
+  .description('add the featured Worlds that are missing, without rewards')
+  .action(() =>
+    runTask(async ({ database, clock }) => {
+      const addedCount = await loadFeaturedWorlds(database, clock.now());
+      return `Featured Worlds added: ${addedCount}`;
+    }),
   );
 
 program
