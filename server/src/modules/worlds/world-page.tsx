@@ -17,11 +17,11 @@ const TEXTS = {
   vi: {
     by: 'Tác giả:',
     formerExplorer: 'cựu thành viên',
-    checkpoints: 'điểm dừng',
+    checkpoints: 'trạm',
     about: 'Khoảng',
     minutes: 'phút',
     rewardsLeft: 'Quà còn lại',
-    invitation: 'Đi bộ tới từng điểm dừng, giải câu đố và mở phần tiếp theo của câu chuyện.',
+    invitation: 'Đi bộ tới từng trạm, giải câu đố và mở phần tiếp theo của câu chuyện.',
   },
 };
 
