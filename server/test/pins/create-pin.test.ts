@@ -1,23 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
 import { communities, memberships } from '../../src/db/schema/communities.js';
-import { places } from '../../src/db/schema/places.js';
 import { buildPinRequest, postTestPin } from '../support/pin-factory.js';
+import { insertTestPhotoId, insertTestPlace } from '../support/place-factory.js';
 import { BEN_THANH, moveNorth, toDevicePosition } from '../support/points.js';
 import { it, START_TIME } from '../support/test-server.js';
-import { getUserXp, insertPhoto } from './support.js';
-
-async function insertPlace(server, distanceM) {
-  const place = {
-    id: randomUUID(),
-    name: 'Market',
-    type: 'market',
-    source: 'import',
-    createdAt: START_TIME,
-  };
-  await server.database.insert(places).values({ ...place, ...moveNorth(BEN_THANH, distanceM) });
-  return place;
-}
+import { getUserXp } from './support.js';
 
 async function insertCommunity(server) {
   const community = {
@@ -124,8 +112,8 @@ describe('POST /pins', () => {
   });
 
   it('links the nearest place', async ({ server }) => {
-    await insertPlace(server, 140);
-    const nearestPlace = await insertPlace(server, 60);
+    await insertTestPlace(server, moveNorth(BEN_THANH, 140));
+    const nearestPlace = await insertTestPlace(server, moveNorth(BEN_THANH, 60));
 
     const pin = await postTestPin(await server.createUser());
 
@@ -133,7 +121,7 @@ describe('POST /pins', () => {
   });
 
   it('links no place beyond 150 m', async ({ server }) => {
-    await insertPlace(server, 151);
+    await insertTestPlace(server, moveNorth(BEN_THANH, 151));
 
     const pin = await postTestPin(await server.createUser());
 
@@ -142,18 +130,19 @@ describe('POST /pins', () => {
 
   it('attaches a photo of the author', async ({ server }) => {
     const author = await server.createUser();
-    const photo = await insertPhoto(server, author);
+    const photoId = await insertTestPhotoId(server, author.id);
 
-    const pin = await postTestPin(author, { photoId: photo.id });
+    const pin = await postTestPin(author, { photoId });
 
-    expect(pin.photoUrl).toBe(`https://quanh.test/photos/${photo.id}`);
+    expect(pin.photoUrl).toBe(`https://quanh.test/photos/${photoId}`);
   });
 
   it('refuses a photo of another user', async ({ server }) => {
     const author = await server.createUser();
-    const photo = await insertPhoto(server, await server.createUser());
+    const uploader = await server.createUser();
+    const photoId = await insertTestPhotoId(server, uploader.id);
 
-    const { body } = await author.api.post('/pins').send(buildPinRequest({ photoId: photo.id }));
+    const { body } = await author.api.post('/pins').send(buildPinRequest({ photoId }));
 
     expect(body.code).toBe('photo_invalid');
   });

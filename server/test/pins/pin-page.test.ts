@@ -1,8 +1,8 @@
 import { subHours } from 'date-fns';
 import { describe, expect } from 'vitest';
 import { insertTestPin } from '../support/pin-factory.js';
+import { insertTestPhotoId } from '../support/place-factory.js';
 import { it, START_TIME } from '../support/test-server.js';
-import { insertPhoto } from './support.js';
 
 async function getPageHtml(server, pinFields, language = 'en') {
   const pin = await insertTestPin(server, pinFields);
@@ -21,10 +21,10 @@ describe('GET /p/{id}', () => {
   });
 
   it('gives the photo to link previews', async ({ server }) => {
-    const photo = await insertPhoto(server, await server.createUser());
+    const photoId = await insertTestPhotoId(server);
 
-    expect(await getPageHtml(server, { photoId: photo.id })).toContain(
-      `property="og:image" content="https://quanh.test/photos/${photo.id}"`,
+    expect(await getPageHtml(server, { photoId })).toContain(
+      `property="og:image" content="https://quanh.test/photos/${photoId}"`,
     );
   });
 

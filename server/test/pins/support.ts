@@ -1,6 +1,4 @@
-import { randomUUID } from 'node:crypto';
 import { blocks } from '../../src/db/schema/blocks.js';
-import { photos } from '../../src/db/schema/users.js';
 import { enqueueJob } from '../../src/jobs/job.js';
 
 export async function getUserXp(user) {
@@ -16,12 +14,6 @@ export async function insertBlock(server, user, blockedUser) {
   await server.database
     .insert(blocks)
     .values({ userId: user.id, blockedUserId: blockedUser.id, createdAt: server.clock.now() });
-}
-
-export async function insertPhoto(server, uploader) {
-  const photo = { id: randomUUID(), uploaderId: uploader.id, createdAt: server.clock.now() };
-  await server.database.insert(photos).values(photo);
-  return photo;
 }
 
 export async function runJob(server, jobName) {

@@ -1,9 +1,9 @@
 import { hoursToMilliseconds } from 'date-fns';
 import { describe, expect } from 'vitest';
 import { insertTestPin } from '../support/pin-factory.js';
+import { insertTestPhotoId } from '../support/place-factory.js';
 import { BEN_THANH, moveNorth, toDevicePosition } from '../support/points.js';
 import { it, START_TIME } from '../support/test-server.js';
-import { insertPhoto } from './support.js';
 
 /** Inserts a pin with `pinFields`, then sends `changes` as its author. */
 async function patchOwnPin(server, pinFields, changes) {
@@ -39,9 +39,9 @@ describe('PATCH /pins/{id}', () => {
   });
 
   it('removes the photo for photoId=null', async ({ server }) => {
-    const photo = await insertPhoto(server, await server.createUser());
+    const photoId = await insertTestPhotoId(server);
 
-    const pin = await patchOwnPin(server, { photoId: photo.id }, { photoId: null });
+    const pin = await patchOwnPin(server, { photoId }, { photoId: null });
 
     expect(pin.photoUrl).toBeNull();
   });
