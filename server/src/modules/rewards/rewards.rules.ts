@@ -1,5 +1,5 @@
-import { addDays, parseISO } from 'date-fns';
 import { tz } from '@date-fns/tz';
+import { addDays, parseISO } from 'date-fns';
 
 const UNAVAILABLE_STATUSES = ['withdrawn', 'expired', 'paused', 'sold_out'] as const;
 

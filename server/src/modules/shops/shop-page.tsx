@@ -83,7 +83,7 @@ function CodeResult({
       <p class="code">{item.code?.replace(/^.{4}/, '$& ')}</p>
       <strong>{item.offer}</strong>
       {item.redeemedAt ? (
-        <p class="secondary">{`${texts.redeemedAt}: ${formatTime(item.redeemedAt, locale)}`}</p>
+        <p class="secondary">{`${texts.redeemedAt} ${formatTime(item.redeemedAt, locale)}`}</p>
       ) : (
         item.validUntil && (
           <p class="secondary">{`${texts.validUntil}: ${formatDay(item.validUntil, locale)}`}</p>

@@ -25,7 +25,7 @@ const TEXTS = {
   },
 };
 
-const SKETCH = { width: 320, height: 200, padding: 28, markerRadius: 12 };
+const SKETCH = { width: 320, height: 240, padding: 22, markerRadius: 10 };
 
 /** Fits `points` into the sketch with north up. Over a walk, degrees are close enough to square. */
 function projectPoints(points: Point[]): { x: number; y: number }[] {
@@ -67,7 +67,7 @@ function RouteSketch({ points }: { points: Point[] }): VNode {
           <text
             dy="4"
             fill="var(--on-accent)"
-            font-size="12"
+            font-size="11"
             font-weight="700"
             text-anchor="middle"
           >
@@ -106,10 +106,10 @@ export function WorldPage({ locale, world }: { locale: Locale; world: WorldDetai
           <span class="badge success">{`${texts.rewardsLeft}: ${world.rewardsLeft}`}</span>
         )}
       </div>
+      <OpenAppButton locale={locale} path={`w/${world.id}`} />
       <p class="user-text" lang={world.locale}>
         {world.description}
       </p>
-      <OpenAppButton locale={locale} path={`w/${world.id}`} />
       <p class="caption">{texts.invitation}</p>
     </article>
   );
