@@ -61,7 +61,7 @@ export class BrowserMap {
     this.map = map;
     map.touchZoomRotate.disableRotation();
     map.getCanvas().tabIndex = -1;
-    map.once('style.load', () => {
+    void map.once('style.load', () => {
       this.hasLoadedStyle = true;
       this.queueStyleUpdate();
     });
