@@ -18,12 +18,15 @@ export function selectMatchingPlaces(
   mode: MatchMode,
   search: SearchQuery,
 ): Promise<NearbyPlace[]> {
-  const distanceM = selectDistanceM(places, search);
-  const { where, orderBy } = buildTextMatch(mode, search.query, places.searchText, distanceM);
+  const { where, orderBy } = buildTextMatch(mode, search, {
+    table: places,
+    searchText: places.searchText,
+    isListed: isVisiblePlace(),
+  });
   return executor
-    .select({ ...placeSummaryColumns, distanceM })
+    .select({ ...placeSummaryColumns, distanceM: selectDistanceM(places, search) })
     .from(places)
-    .where(and(isVisiblePlace(), where))
+    .where(where)
     .orderBy(...orderBy, places.id)
     .limit(MAX_RESULT_COUNT);
 }
@@ -33,13 +36,16 @@ export async function selectMatchingPins(
   mode: MatchMode,
   search: SearchQuery & { viewerId: string | undefined; now: Date },
 ): Promise<PinView[]> {
-  const { query, viewerId, now } = search;
-  const searchText = sql`normalize_search_text(${pins.title})`;
-  const { where, orderBy } = buildTextMatch(mode, query, searchText, selectDistanceM(pins, search));
+  const { viewerId, now } = search;
+  const { where, orderBy } = buildTextMatch(mode, search, {
+    table: pins,
+    searchText: sql`normalize_search_text(${pins.title})`,
+    isListed: and(isLivePin(now), isAuthorNotBlocked(pins.authorId, viewerId)),
+  });
   const matches = await executor
     .select({ id: pins.id })
     .from(pins)
-    .where(and(isLivePin(now), isAuthorNotBlocked(pins.authorId, viewerId), where))
+    .where(where)
     .orderBy(...orderBy, pins.id)
     .limit(MAX_RESULT_COUNT);
   const ids = matches.map((match) => match.id);

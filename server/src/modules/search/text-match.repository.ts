@@ -1,8 +1,20 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { toSqlPoint } from '../../db/columns.js';
 import type { Executor } from '../../db/database.js';
+import type { pins } from '../../db/schema/pins.js';
+import type { places } from '../../db/schema/places.js';
+import { selectDistanceM } from '../../db/spatial.js';
+import type { SearchQuery } from './search.schemas.js';
 
 /** `substring` needs the query as typed; `similar` tolerates typos and another word order. */
 export type MatchMode = 'substring' | 'similar';
+
+interface SearchSource {
+  table: typeof places | typeof pins;
+  /** Normalized names, separated by ` | `. */
+  searchText: SQLWrapper;
+  isListed: SQL | undefined;
+}
 
 interface TextMatch {
   where: SQL;
@@ -13,6 +25,8 @@ interface TextMatch {
 const MIN_WORD_SIMILARITY = '0.4';
 // Keeps the quality of a match relevant among results that are all a few steps away.
 const DISTANCE_OFFSET_M = 500;
+// A common word matches thousands of rows, so only the nearest ones are ranked.
+const MAX_CANDIDATE_COUNT = 200;
 
 /** Sets the threshold of the `<%` operator until `transaction` ends. */
 export async function setSimilarityThreshold(transaction: Executor): Promise<void> {
@@ -21,17 +35,16 @@ export async function setSimilarityThreshold(transaction: Executor): Promise<voi
   );
 }
 
-/** `searchText` holds normalized names, separated by ` | `. */
 export function buildTextMatch(
   mode: MatchMode,
-  query: string,
-  searchText: SQLWrapper,
-  distanceM: SQL,
+  search: SearchQuery,
+  { table, searchText, isListed }: SearchSource,
 ): TextMatch {
-  const normalizedQuery = sql`normalize_search_text(${query})`;
+  const distanceM = selectDistanceM(table, search);
+  const normalizedQuery = sql`normalize_search_text(${search.query})`;
   if (mode === 'similar') {
     return {
-      where: sql`${normalizedQuery} <% ${searchText}`,
+      where: sql`${isListed} and ${normalizedQuery} <% ${searchText}`,
       orderBy: [
         sql`round(word_similarity(${normalizedQuery}, ${searchText}) * 10) desc`,
         distanceM,
@@ -48,7 +61,11 @@ export function buildTextMatch(
     when ${names} like '% ' || ${pattern} || '%' then 3
     else 20 end`;
   return {
-    where: sql`${searchText} like '%' || ${pattern} || '%'`,
+    where: sql`${table.id} in (
+      select ${table.id} from ${table}
+      where ${isListed} and ${searchText} like '%' || ${pattern} || '%'
+      order by ${toSqlPoint(table)} <-> point(${search.lng}, ${search.lat})
+      limit ${MAX_CANDIDATE_COUNT})`,
     orderBy: [sql`(${distanceM} + ${DISTANCE_OFFSET_M}) * ${distanceFactor}`],
   };
 }
