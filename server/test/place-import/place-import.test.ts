@@ -60,6 +60,7 @@ describe('importPlaces', () => {
     ['CSV with Vietnamese headers', 'Tên\tLoại\tVĩ độ\tKinh độ\nChợ Mới\tChợ\t10.77\t106.69'],
     ['CSV with a title row', `Places, January\n\n${MARKET_CSV}`],
     ['CSV with empty rows', 'name,type,lat,lng\n\n,,,\nChợ Mới,market,10.77,106.69\n,,,\n'],
+    ['CSV with full-width characters', 'name,type,lat,lng\nChợ Mới,ｍａｒｋｅｔ,１０.７７,106.69'],
     ['CSV in NFD', MARKET_CSV.normalize('NFD')],
   ])('reads %s', async ([, content], { server }) => {
     await importFile(server, content);

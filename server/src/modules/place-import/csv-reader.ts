@@ -27,7 +27,7 @@ function findHeader(text: string): { lineNumber: number; delimiter: string } {
 
 /** A coordinate has no thousands, so a comma in it is always the decimal separator. */
 function parseCoordinate(text: string | undefined): number | undefined {
-  const decimal = text?.replace(',', '.').replace('−', '-');
+  const decimal = text?.normalize('NFKC').replace(',', '.').replace('−', '-');
   return decimal && /^[+-]?\d+(\.\d+)?(e[+-]?\d+)?$/i.test(decimal) ? Number(decimal) : undefined;
 }
 

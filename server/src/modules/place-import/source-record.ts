@@ -12,8 +12,8 @@ export interface SourceRecord {
 /** Lower case without diacritics or punctuation: `Vĩ độ` gives `vido`, `name:en` gives `nameen`. */
 export function normalizeKey(key: string): string {
   return key
+    .normalize('NFKD')
     .toLowerCase()
-    .normalize('NFD')
     .replaceAll('đ', 'd')
     .replace(/[^a-z0-9]/g, '');
 }
