@@ -21,7 +21,7 @@ const EXPLORED_AREA = [
   '..######....',
   '.#####.##...',
   '.########...',
-  '######......',
+  '#######.....',
 ];
 
 export async function seedExploration(
