@@ -103,7 +103,6 @@ CREATE TABLE "moderation_actions" (
 CREATE TABLE "moderation_states" (
 	"target_type" text NOT NULL,
 	"target_id" uuid NOT NULL,
-	"previous_status" text NOT NULL,
 	"is_auto_hidden" boolean NOT NULL,
 	"restored_content_hash" text,
 	CONSTRAINT "moderation_states_target_type_target_id_pk" PRIMARY KEY("target_type","target_id")

@@ -36,8 +36,6 @@ export const moderationStates = pgTable(
   'moderation_states',
   {
     ...targetColumns,
-    /** The status that a restore returns the target to. */
-    previousStatus: text().notNull(),
     isAutoHidden: boolean().notNull(),
     /** A hash of the content that a moderator restored. Reports do not hide that content again. */
     restoredContentHash: text(),

@@ -6,4 +6,6 @@ export const COMMUNITY_RULES = {
   maxDescriptionLength: 300,
   maxCreatedCount: 10,
   maxMembershipCount: 100,
+  /** At least `maxMembershipCount`, so that one list holds all of a user's communities. */
+  maxListLength: 100,
 };

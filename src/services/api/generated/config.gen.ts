@@ -108,14 +108,19 @@ export const DEFAULT_CONFIG: AppConfig = {
   },
   "follow": {
     "minRadiusM": 200,
-    "maxRadiusM": 5000
+    "maxRadiusM": 5000,
+    "maxLabelLength": 80,
+    "maxFollowCount": 20,
+    "maxPinCount": 100,
+    "notificationIntervalMinutes": 10
   },
   "community": {
     "minNameLength": 3,
     "maxNameLength": 50,
     "maxDescriptionLength": 300,
     "maxCreatedCount": 10,
-    "maxMembershipCount": 100
+    "maxMembershipCount": 100,
+    "maxListLength": 100
   },
   "xp": {
     "pin": 10,
