@@ -1,23 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { describe, expect } from 'vitest';
-import { communities, memberships } from '../../src/db/schema/communities.js';
 import { buildPinRequest, postTestPin } from '../support/pin-factory.js';
 import { insertTestPhotoId, insertTestPlace } from '../support/place-factory.js';
 import { BEN_THANH, moveNorth, toDevicePosition } from '../support/points.js';
-import { it, START_TIME } from '../support/test-server.js';
-import { getUserXp } from './support.js';
-
-async function insertCommunity(server) {
-  const community = {
-    id: randomUUID(),
-    name: 'Riders',
-    kind: 'interest',
-    description: '',
-    createdAt: START_TIME,
-  };
-  await server.database.insert(communities).values(community);
-  return community;
-}
+import { it } from '../support/test-server.js';
+import { getUserXp, insertCommunity, insertMembership } from './support.js';
 
 describe('POST /pins', () => {
   it('creates a flooding pin that expires in 2 hours', async ({ server }) => {
@@ -150,9 +136,7 @@ describe('POST /pins', () => {
   it('tags a community of the author', async ({ server }) => {
     const author = await server.createUser();
     const { id: communityId } = await insertCommunity(server);
-    await server.database
-      .insert(memberships)
-      .values({ communityId, userId: author.id, joinedAt: START_TIME });
+    await insertMembership(server, communityId, author);
 
     const pin = await postTestPin(author, { communityId });
 

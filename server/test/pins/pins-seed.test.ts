@@ -1,10 +1,12 @@
 import { hoursToMilliseconds } from 'date-fns';
+import { eq } from 'drizzle-orm';
 import { describe, expect } from 'vitest';
 import { seedPins } from '../../dev/seed/pins.seed.js';
 import { seedUsers } from '../../dev/seed/users.seed.js';
 import { pins } from '../../src/db/schema/pins.js';
 import { isLivePin } from '../../src/modules/pins/pin-views.repository.js';
 import { it } from '../support/test-server.js';
+import { insertCommunity, insertMembership } from './support.js';
 
 async function runSeed({ context }) {
   await seedPins(context, await seedUsers(context));
@@ -27,6 +29,16 @@ describe('seedPins', () => {
     await runSeed(server);
 
     expect(await server.database.$count(pins, isLivePin(server.clock.now()))).toBe(90);
+  });
+
+  it('tags pins to a community whose name matches their topic', async ({ server }) => {
+    const users = await seedUsers(server.context);
+    const { id: communityId } = await insertCommunity(server, { name: 'Saigon Runners' });
+    await insertMembership(server, communityId, users.neighbors[0]);
+
+    await seedPins(server.context, users);
+
+    expect(await server.database.$count(pins, eq(pins.communityId, communityId))).toBe(3);
   });
 
   it('gives Lê Lợi a history of evening floods', async ({ server }) => {

@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { createSeedId } from '../seed-id.js';
 import type { SeedUsers } from '../users.seed.js';
-import { getLocation, LIVE_PIN_SAMPLES } from './sample-data.js';
+import { COMMUNITY_NAME_PATTERNS, getLocation, LIVE_PIN_SAMPLES } from './sample-data.js';
 import { calculateCityTime, pickItem, type PinFields } from './seed-pin.js';
 
 export interface CommunityMember {
@@ -18,19 +18,19 @@ export function buildLivePins(
   return LIVE_PIN_SAMPLES.map((sample) => {
     const { category, title, body, confirmCount, goneVoteCount, floodDepth, eventInDays } = sample;
     const { lat, lng } = getLocation(sample.location);
-    // Only a member tags a community, so a tagged pin takes its author from the members.
-    const communityMembers = members.filter(
-      ({ communityName }) => communityName === sample.community,
-    );
     const candidates = sample.login ? [users[sample.login]] : users.neighbors;
-    const memberCandidates = candidates.filter((user) =>
-      communityMembers.some(({ userId }) => userId === user.id),
+    // Only a member tags a community, so a tagged pin takes its author from the members.
+    const topicMembers = members.filter(
+      ({ communityName, userId }) =>
+        sample.topic &&
+        COMMUNITY_NAME_PATTERNS[sample.topic].test(communityName) &&
+        candidates.some((user) => user.id === userId),
     );
-    const isTagged = memberCandidates.length > 0;
+    const member = topicMembers.length > 0 ? pickItem(topicMembers, title) : undefined;
     return {
       id: createSeedId(`pin:${title}`),
-      authorId: pickItem(isTagged ? memberCandidates : candidates, title).id,
-      communityId: isTagged ? communityMembers[0]?.communityId : null,
+      authorId: member?.userId ?? pickItem(candidates, title).id,
+      communityId: member?.communityId,
       category,
       title,
       body,

@@ -11,6 +11,29 @@ function readRows<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
   return records.map((record) => rowSchema.parse(omitBy(record, (cell) => cell === '')));
 }
 
+const topicSchema = z.enum([
+  'floods',
+  'food',
+  'coffee',
+  'running',
+  'photo',
+  'music',
+  'language',
+  'pets',
+]);
+
+/** A sample with a topic is tagged to a seeded community whose name matches. */
+export const COMMUNITY_NAME_PATTERNS: Record<z.output<typeof topicSchema>, RegExp> = {
+  floods: /ngập|flood|rider|commut|xe máy/i,
+  food: /ăn |ẩm thực|food|eats/i,
+  coffee: /cà phê|coffee/i,
+  running: /chạy|run/i,
+  photo: /ảnh|photo/i,
+  music: /nhạc|music/i,
+  language: /language|newcomer|new in|new to|expat/i,
+  pets: /mèo|thú cưng|pets/i,
+};
+
 const numberSchema = z.coerce.number();
 const pinTextSchema = z.object({
   category: pinCategorySchema,
@@ -34,7 +57,7 @@ export const LIVE_PIN_SAMPLES = readRows(
     eventInDays: numberSchema.optional(),
     eventHour: numberSchema.default(0),
     login: z.enum(['commuter', 'creator']).optional(),
-    community: z.string().optional(),
+    topic: topicSchema.optional(),
   }),
 );
 
