@@ -66,31 +66,31 @@ describe('markers', () => {
 });
 
 describe('clusters', () => {
-  it('returns 30 pins as markers', async ({ server }) => {
-    await insertTestPins(server, 30);
+  it('returns 25 pins as markers', async ({ server }) => {
+    await insertTestPins(server, 25);
 
-    expect(await getTilePinIds(server, STREET_TILE)).toHaveLength(30);
+    expect(await getTilePinIds(server, STREET_TILE)).toHaveLength(25);
   });
 
-  it('returns 31 pins as a cluster with counts by category', async ({ server }) => {
-    await insertTestPins(server, 30);
+  it('returns 26 pins as a cluster with counts by category', async ({ server }) => {
+    await insertTestPins(server, 25);
     await insertTestPin(server, { category: 'food' });
 
     expect(await getTile(server, STREET_TILE)).toEqual({
       pins: [],
       clusters: [
-        { lat: 10.77257, lng: 106.69801, pinCount: 31, categoryCounts: { flooding: 30, food: 1 } },
+        { lat: 10.77257, lng: 106.69801, pinCount: 26, categoryCounts: { flooding: 25, food: 1 } },
       ],
     });
   });
 
   it('keeps a pin that is alone in its cell as a marker', async ({ server }) => {
-    await insertTestPins(server, 30);
+    await insertTestPins(server, 25);
     const pin = await insertTestPin(server, { lng: 106.695 });
 
     expect(await getTile(server, STREET_TILE)).toMatchObject({
       pins: [{ id: pin.id, lng: 106.695, expiresAt: '2027-01-08T12:00:00.000Z' }],
-      clusters: [{ pinCount: 30 }],
+      clusters: [{ pinCount: 25 }],
     });
   });
 });
@@ -108,13 +108,13 @@ describe('expiry of a cached tile', () => {
   });
 
   it('drops a clustered pin at expiresAt', async ({ server }) => {
-    await insertTestPins(server, 31);
+    await insertTestPins(server, 26);
     await insertTestPin(server, { expiresAt });
     await getTile(server, STREET_TILE);
 
     server.clock.advance(1000);
 
-    expect((await getTile(server, STREET_TILE)).clusters).toMatchObject([{ pinCount: 31 }]);
+    expect((await getTile(server, STREET_TILE)).clusters).toMatchObject([{ pinCount: 26 }]);
   });
 
   it('shows the pin again when the clock moves back', async ({ server }) => {
@@ -129,7 +129,7 @@ describe('expiry of a cached tile', () => {
 });
 
 describe('HTTP', () => {
-  it('returns 304 for the current ETag', async ({ server }) => {
+  it('returns 254 for the current ETag', async ({ server }) => {
     const { headers } = await server.guest.get(`/tiles/${STREET_TILE}`);
 
     const response = await server.guest

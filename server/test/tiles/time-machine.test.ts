@@ -39,11 +39,11 @@ describe('past tiles', () => {
   });
 
   it('clusters a dense tile', async ({ server }) => {
-    await insertTestPins(server, 31, EXPIRED_PIN);
+    await insertTestPins(server, 26, EXPIRED_PIN);
 
     const tile = await getTile(server, STREET_TILE, ONE_HOUR_AGO);
 
-    expect(tile.clusters).toMatchObject([{ pinCount: 31 }]);
+    expect(tile.clusters).toMatchObject([{ pinCount: 26 }]);
   });
 
   it('drops a hidden pin from a cached tile', async ({ server }) => {

@@ -1,4 +1,4 @@
-import { groupBy, round, sortBy, sumBy } from 'es-toolkit';
+import { round, sortBy } from 'es-toolkit';
 import { isProbablyCleared } from '../pins/pins.rules.js';
 import type { MarkerRow, PinGroup } from './tiles.repository.js';
 import type { TileView } from './tiles.rules.js';
@@ -14,9 +14,9 @@ function toMarker(row: MarkerRow, view: TileView): PinMarker {
     lat: round(row.lat, MARKER_DECIMALS),
     lng: round(row.lng, MARKER_DECIMALS),
     category: row.category,
-    createdAt: row.createdAt,
-    expiresAt: row.expiresAt,
-    eventAt: row.eventAt ?? undefined,
+    createdAt: new Date(row.createdAt),
+    expiresAt: new Date(row.expiresAt),
+    eventAt: row.eventAt ? new Date(row.eventAt) : undefined,
     // Past tiles with author ids would let anyone rebuild a person's movements.
     authorId: view.kind === 'live' ? (row.authorId ?? undefined) : undefined,
     floodDepth: row.floodDepth ?? undefined,
@@ -25,30 +25,20 @@ function toMarker(row: MarkerRow, view: TileView): PinMarker {
   };
 }
 
-function toCluster(groups: PinGroup[]): PinCluster {
-  const pinCount = sumBy(groups, (group) => group.pinCount);
-  const calculateMean = (axis: 'lat' | 'lng'): number =>
-    round(sumBy(groups, (group) => group[axis] * group.pinCount) / pinCount, CENTROID_DECIMALS);
+function toCluster({ lat, lng, pinCount, categoryCounts }: PinGroup): PinCluster {
   return {
-    lat: calculateMean('lat'),
-    lng: calculateMean('lng'),
+    lat: round(lat, CENTROID_DECIMALS),
+    lng: round(lng, CENTROID_DECIMALS),
     pinCount,
-    categoryCounts: Object.fromEntries(groups.map((group) => [group.category, group.pinCount])),
+    categoryCounts,
   };
 }
 
-/** Sorted, so that the same pins give the same ETag on every instance. */
-export function toMarkerTile(rows: MarkerRow[], view: TileView): Tile {
-  return { pins: sortBy(rows, ['id']).map((row) => toMarker(row, view)), clusters: [] };
-}
-
-/** A cell with one pin becomes a marker, and any other a cluster. */
-export function toClusterTile(groups: PinGroup[], view: TileView): Tile {
-  const tile: Tile = { pins: [], clusters: [] };
-  for (const cellGroups of Object.values(groupBy(groups, (group) => group.cellIndex))) {
-    const onlyMarker = cellGroups.length === 1 && cellGroups[0]?.marker;
-    if (onlyMarker) tile.pins.push(toMarker(onlyMarker, view));
-    else tile.clusters.push(toCluster(cellGroups));
-  }
-  return tile;
+export function toTile(groups: PinGroup[], view: TileView): Tile {
+  const markerRows = groups.flatMap((group) => group.marker ?? []);
+  return {
+    // Sorted, so that the same pins give the same ETag on every instance.
+    pins: sortBy(markerRows, ['id']).map((row) => toMarker(row, view)),
+    clusters: groups.filter((group) => !group.marker).map(toCluster),
+  };
 }

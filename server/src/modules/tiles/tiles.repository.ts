@@ -1,36 +1,27 @@
-import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
+import { and, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
 import { pins, type PinRow } from '../../db/schema/pins.js';
 import { isInBounds } from '../../db/spatial.js';
-import type { Bounds, Point } from '../../utils/geo.js';
+import type { Bounds } from '../../utils/geo.js';
 import { isLivePin, isPublicPin } from '../pins/pin-views.repository.js';
-import type { PinCategory } from '../pins/pins.rules.js';
 import { TILE_RULES, type TileView } from './tiles.rules.js';
+import type { PinCluster } from './tiles.schemas.js';
 
-const markerColumns = {
-  id: pins.id,
-  lat: pins.lat,
-  lng: pins.lng,
-  category: pins.category,
-  createdAt: pins.createdAt,
-  expiresAt: pins.expiresAt,
-  eventAt: pins.eventAt,
-  authorId: pins.authorId,
-  floodDepth: pins.floodDepth,
-  goneVoteCount: pins.goneVoteCount,
-};
+type MarkerFields = 'id' | 'lat' | 'lng' | 'category' | 'authorId' | 'floodDepth' | 'goneVoteCount';
 
-export type MarkerRow = Pick<PinRow, keyof typeof markerColumns>;
+/** It arrives as JSON, so its times are strings. */
+export interface MarkerRow extends Pick<PinRow, MarkerFields> {
+  createdAt: string;
+  expiresAt: string;
+  eventAt: string | null;
+}
 
-/** The pins of one category in one cell of the cluster grid, at their mean point. */
-export interface PinGroup extends Point {
-  cellIndex: number;
-  category: PinCategory;
-  pinCount: number;
-  earliestExpiresAt: Date;
+/** Pins that are drawn as one symbol, at their mean point. */
+export type PinGroup = PinCluster & {
+  earliestExpiresAtMs: number;
   /** Set when `pinCount` is 1. */
   marker: MarkerRow | null;
-}
+};
 
 export interface TileQuery {
   bounds: Bounds;
@@ -64,40 +55,41 @@ function isPinInView({ view, now }: TileQuery): SQL | undefined {
   }
 }
 
-/** In no particular order, so that the scan of a dense tile stops at `limit`. */
-export function selectMarkers(
-  executor: Executor,
-  query: TileQuery,
-  limit: number,
-): Promise<MarkerRow[]> {
-  return executor
-    .select(markerColumns)
-    .from(pins)
-    .where(and(isPinInTile(query.bounds), isPinInView(query)))
-    .limit(limit);
-}
-
-export function selectPinGroups(executor: Executor, query: TileQuery): Promise<PinGroup[]> {
-  const groups = executor
-    .select({
-      cellIndex: selectCellIndex(query.bounds, TILE_RULES.clusterGridSize).as('cell_index'),
-      category: pins.category,
-      pinCount: sql<number>`count(*)::int`.as('pin_count'),
-      lat: sql<number>`avg(${pins.lat})`.as('mean_lat'),
-      lng: sql<number>`avg(${pins.lng})`.as('mean_lng'),
-      earliestExpiresAt: sql`min(${pins.expiresAt})`
-        .mapWith(pins.expiresAt)
-        .as('earliest_expires_at'),
-      firstPinId: sql`(array_agg(${pins.id}))[1]`.as('first_pin_id'),
-    })
-    .from(pins)
-    .where(and(isPinInTile(query.bounds), isPinInView(query)))
-    .groupBy(({ cellIndex, category }) => [cellIndex, category])
-    .as('groups');
-  const { cellIndex, category, pinCount, lat, lng, earliestExpiresAt, firstPinId } = groups;
-  return executor
-    .select({ cellIndex, category, pinCount, lat, lng, earliestExpiresAt, marker: markerColumns })
-    .from(groups)
-    .leftJoin(pins, eq(pins.id, sql`case when ${pinCount} = 1 then ${firstPinId} end`))
-    .orderBy(sql`${cellIndex}`, category);
+/**
+ * Groups the pins of a dense tile by grid cell. In a sparse tile, each pin is a group of its own.
+ * Plain SQL, because the query builder and its row mapping took most of a rebuild's time.
+ */
+export async function selectPinGroups(executor: Executor, query: TileQuery): Promise<PinGroup[]> {
+  const { maxMarkersPerTile, clusterGridSize } = TILE_RULES;
+  const { rows } = await executor.execute<PinGroup>(sql`
+    with tile_pins as (
+      select id, lat, lng, category, expires_at,
+        case when count(*) over () > ${maxMarkersPerTile}
+          then ${selectCellIndex(query.bounds, clusterGridSize)}
+          else row_number() over () end as group_index
+      from ${pins}
+      where ${isPinInTile(query.bounds)} and ${isPinInView(query)}
+    ), category_groups as (
+      select group_index, category, count(*) as pin_count, sum(lat) as lat_sum, sum(lng) as lng_sum,
+        min(expires_at) as expires_at, (array_agg(id))[1] as pin_id
+      from tile_pins
+      group by group_index, category
+    ), pin_groups as (
+      select group_index, sum(pin_count)::int as pin_count, sum(lat_sum) as lat_sum,
+        sum(lng_sum) as lng_sum, min(expires_at) as expires_at, (array_agg(pin_id))[1] as pin_id,
+        json_object_agg(category, pin_count order by category) as category_counts
+      from category_groups
+      group by group_index
+    )
+    select lat_sum / pin_count as lat, lng_sum / pin_count as lng, pin_count as "pinCount",
+      category_counts as "categoryCounts",
+      (extract(epoch from expires_at) * 1000)::float8 as "earliestExpiresAtMs",
+      (select json_build_object(
+         'id', id, 'lat', lat, 'lng', lng, 'category', category, 'authorId', author_id,
+         'floodDepth', flood_depth, 'goneVoteCount', gone_vote_count,
+         'createdAt', created_at, 'expiresAt', expires_at, 'eventAt', event_at)
+       from ${pins} where pin_count = 1 and id = pin_id) as marker
+    from pin_groups
+    order by group_index`);
+  return rows;
 }

@@ -7,9 +7,9 @@ export const TILE_RULES = {
   minZoom: 8,
   maxZoom: 18,
   timeMachineRangeDays: 30,
-  /** A marker compresses to about 60 bytes, and the six tiles of a viewport may take 12,000. */
-  maxMarkersPerTile: 30,
-  clusterGridSize: 8,
+  // These two keep the six tiles of a viewport under 12,000 bytes; a marker compresses to about 75.
+  maxMarkersPerTile: 25,
+  clusterGridSize: 6,
   maxSubscribedTiles: 32,
 };
 

@@ -5,10 +5,9 @@ import { ApiError } from '../../http/api-error.js';
 import { compressJson, type CompressedBody } from '../../http/compressed-body.js';
 import type { BuiltValue } from './tile-cache.js';
 import { calculateCenter, calculateTileBounds, type TileAddress } from './tile-grid.rules.js';
-import { toClusterTile, toMarkerTile } from './tiles.mappers.js';
-import { selectMarkers, selectPinGroups, type TileQuery } from './tiles.repository.js';
+import { toTile } from './tiles.mappers.js';
+import { selectPinGroups, type TileQuery } from './tiles.repository.js';
 import { resolveTimeMachineView, TILE_RULES, type TileView } from './tiles.rules.js';
-import type { Tile } from './tiles.schemas.js';
 
 function resolveView(tile: TileAddress, timestamp: Date | undefined, now: Date): TileView {
   if (!timestamp) return { kind: 'live' };
@@ -24,32 +23,16 @@ function resolveView(tile: TileAddress, timestamp: Date | undefined, now: Date):
   return resolveTimeMachineView(calculateCenter(calculateTileBounds(tile)), timestamp, now);
 }
 
-async function loadTile(
-  executor: Executor,
-  query: TileQuery,
-): Promise<{ content: Tile; expiryTimes: Date[] }> {
-  const markers = await selectMarkers(executor, query, TILE_RULES.maxMarkersPerTile + 1);
-  if (markers.length <= TILE_RULES.maxMarkersPerTile) {
-    return {
-      content: toMarkerTile(markers, query.view),
-      expiryTimes: markers.map((marker) => marker.expiresAt),
-    };
-  }
-  const groups = await selectPinGroups(executor, query);
-  return {
-    content: toClusterTile(groups, query.view),
-    expiryTimes: groups.map((group) => group.earliestExpiresAt),
-  };
-}
-
 async function buildTileBody(
   executor: Executor,
   query: TileQuery,
 ): Promise<BuiltValue<CompressedBody>> {
-  const { content, expiryTimes } = await loadTile(executor, query);
-  const validUntilMs =
-    query.view.kind === 'past' ? undefined : Math.min(...expiryTimes.map(Number));
-  return { value: compressJson(content), validUntilMs };
+  const groups = await selectPinGroups(executor, query);
+  const earliestExpiresAtMs = Math.min(...groups.map((group) => group.earliestExpiresAtMs));
+  return {
+    value: compressJson(toTile(groups, query.view)),
+    validUntilMs: query.view.kind === 'past' ? undefined : earliestExpiresAtMs,
+  };
 }
 
 export function getTileBody(

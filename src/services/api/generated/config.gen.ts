@@ -42,8 +42,8 @@ export const DEFAULT_CONFIG: AppConfig = {
     "minZoom": 8,
     "maxZoom": 18,
     "timeMachineRangeDays": 30,
-    "maxMarkersPerTile": 30,
-    "clusterGridSize": 8,
+    "maxMarkersPerTile": 25,
+    "clusterGridSize": 6,
     "maxSubscribedTiles": 32
   },
   "place": {
