@@ -94,7 +94,7 @@ const SAMPLES: Sample[] = [
 
 const COMMUTER_KEYS = ['floods', 'food', 'ben-thanh'];
 
-/** A community's id is `createSeedId('community:<key>')`, which lets the pin seed tag it. */
+/** Runs before the pin seed, which tags pins to these communities. */
 export async function seedCommunities(
   { database, clock }: Context,
   users: SeedUsers,
