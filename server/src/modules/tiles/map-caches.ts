@@ -22,12 +22,12 @@ export function createMapCaches(onTileChange: (tileKey: string) => void): MapCac
     heatmap: new TileCache({
       maxEntryCount: 1000,
       maxAgeMs: minutesToMilliseconds(1),
-      throttleIntervalMs: minutesToMilliseconds(1),
+      throttleIntervalMs: secondsToMilliseconds(10),
     }),
     activity: new TileCache({
       maxEntryCount: 4000,
       maxAgeMs: minutesToMilliseconds(60),
-      throttleIntervalMs: minutesToMilliseconds(10),
+      throttleIntervalMs: minutesToMilliseconds(1),
     }),
   };
 }
