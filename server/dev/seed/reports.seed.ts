@@ -77,26 +77,22 @@ async function seedReportedContent(
       body: 'Bank transfer only. No meeting in person.',
     },
   ]);
-  await database
-    .insert(comments)
-    .values({
-      id: COMMENT.targetId,
-      pinId: RUMOR_PIN.targetId,
-      authorId: authorIds.spammer,
-      body: 'Ai cần vốn sang sạp thì nhắn mình, lãi thấp, duyệt liền.',
-      createdAt: subMinutes(now, 150),
-    });
+  await database.insert(comments).values({
+    id: COMMENT.targetId,
+    pinId: RUMOR_PIN.targetId,
+    authorId: authorIds.spammer,
+    body: 'Ai cần vốn sang sạp thì nhắn mình, lãi thấp, duyệt liền.',
+    createdAt: subMinutes(now, 150),
+  });
   await database.delete(communities).where(eq(communities.id, COMMUNITY.targetId));
-  await database
-    .insert(communities)
-    .values({
-      id: COMMUNITY.targetId,
-      creatorId: authorIds.spammer,
-      kind: 'interest',
-      name: 'Việc nhẹ lương cao',
-      description: 'Làm tại nhà, mỗi ngày hai triệu. Đóng phí giữ chỗ là bắt đầu.',
-      createdAt,
-    });
+  await database.insert(communities).values({
+    id: COMMUNITY.targetId,
+    creatorId: authorIds.spammer,
+    kind: 'interest',
+    name: 'Việc nhẹ lương cao',
+    description: 'Làm tại nhà, mỗi ngày hai triệu. Đóng phí giữ chỗ là bắt đầu.',
+    createdAt,
+  });
   await upsertModerationState(database, SPAM_PIN, {
     isAutoHidden: true,
     restoredContentHash: null,
@@ -145,17 +141,15 @@ export async function seedReports(
   ];
   for (const [sampleIndex, [key, reasons]] of samples.entries()) {
     await database.delete(reports).where(isTarget(reports, key));
-    await database
-      .insert(reports)
-      .values(
-        reasons.map((reason, index) => ({
-          ...key,
-          id: createSeedId(`report:${key.targetId}:${index}`),
-          reason,
-          reporterId: reporters[index]?.id,
-          createdAt: subMinutes(now, 40 + sampleIndex * 20 - index * 5),
-        })),
-      );
+    await database.insert(reports).values(
+      reasons.map((reason, index) => ({
+        ...key,
+        id: createSeedId(`report:${key.targetId}:${index}`),
+        reason,
+        reporterId: reporters[index]?.id,
+        createdAt: subMinutes(now, 40 + sampleIndex * 20 - index * 5),
+      })),
+    );
     await refreshReportCount(database, key);
   }
 

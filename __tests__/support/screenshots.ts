@@ -1,0 +1,45 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from './e2e';
+
+/** The status bar and home bar of a current iPhone and of a small Android phone. */
+const INSETS_BY_WIDTH = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom: 0 } };
+
+async function findSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // These concern a web page's document and keyboard focus, which a phone app does not have.
+    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable', 'document-title'])
+    .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa'] })
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(-160)} ${node.failureSummary}`),
+    );
+}
+
+/** The end-to-end `test` on the seeded city, with `captureScreen(name)`. */
+export const test = base.extend({
+  api: async ({ api }, use) => {
+    await api.reset({ isSeeded: true });
+    await use(api);
+  },
+  captureScreen: async ({ page, viewport }, use, { project }) => {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', {
+      insets: INSETS_BY_WIDTH[viewport.width],
+    });
+    await use(async (name) => {
+      await page.waitForFunction(
+        () =>
+          [...document.images].every((image) => image.complete) &&
+          (window.quanhMaps ?? []).every(
+            (map) => !map.getContainer().offsetParent || (map.loaded() && !map.isMoving()),
+          ),
+      );
+      expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
+      await page.screenshot({ path: `artifacts/screenshots/${project.name}/${name}.png` });
+    });
+  },
+});
+
+export { expect };

@@ -1,0 +1,6 @@
+module.exports = {
+  name: 'Quanh',
+  slug: 'quanh',
+  platforms: ['web'],
+  web: { favicon: '../../assets/brand/favicon.png' },
+};

@@ -1,0 +1,3 @@
+export function createFakeAppleSignIn(_apiUrl: string): object {
+  return {};
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import Modal from 'react-native-modal';
+import { useReducedMotion } from 'react-native-reanimated';
+import { RADII, SPACING } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useAppStore, useStoreApi } from '../../hooks/useAppStore';
+import { useBottomMargin } from '../../hooks/useBottomInset';
+import { dialogStore } from '../../stores/dialogStore';
+import { Button } from './Button';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+const ANIMATION_MS = 200;
+
+/** Shows the dialog that `useDialog` requested. */
+export function DialogHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const store = useStoreApi(dialogStore);
+  const request = useAppStore(dialogStore, (state) => state.request);
+  const marginBottom = useBottomMargin();
+  const isMotionReduced = useReducedMotion();
+  // Set from the tap until the closing animation ends.
+  const [answer, setAnswer] = useState<{ value: string | null } | null>(null);
+  if (!request) return null;
+
+  const { title, message, options, cancelLabel } = request.dialog;
+  const cancelDialog = (): void => setAnswer({ value: null });
+  const finishDialog = (): void => {
+    store.setState({ request: null });
+    setAnswer(null);
+    request.resolve(answer?.value ?? null);
+  };
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={answer === null}
+      animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
+      animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
+      animationInTiming={ANIMATION_MS}
+      animationOutTiming={ANIMATION_MS}
+      backdropTransitionOutTiming={1}
+      backdropColor={colors.scrim}
+      backdropOpacity={1}
+      statusBarTranslucent
+      onBackdropPress={cancelDialog}
+      onBackButtonPress={cancelDialog}
+      onModalHide={finishDialog}
+      style={[styles.modal, { marginBottom }]}
+    >
+      <ScrollView
+        bounces={false}
+        style={[styles.card, { backgroundColor: colors.surface }]}
+        contentContainerStyle={styles.content}
+      >
+        <Column gap="xs" style={styles.heading}>
+          <Text role="heading" variant="title" isCentered>
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text color="textSecondary" isCentered>
+              {message}
+            </Text>
+          )}
+        </Column>
+        {options.map(({ value, label, icon, isDestructive }) => (
+          <Button
+            key={value}
+            label={label}
+            icon={icon}
+            variant={isDestructive ? 'destructive' : options.length === 1 ? 'primary' : 'secondary'}
+            onPress={() => setAnswer({ value })}
+          />
+        ))}
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="neutral"
+          onPress={cancelDialog}
+        />
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { justifyContent: 'flex-end', margin: SPACING.md },
+  card: { flexGrow: 0, maxHeight: '90%', borderRadius: RADII.sheet },
+  content: { gap: SPACING.sm, padding: SPACING.lg },
+  heading: { padding: SPACING.sm, paddingBottom: SPACING.md },
+});

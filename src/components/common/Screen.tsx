@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useBottomInset } from '../../hooks/useBottomInset';
+import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Edge to edge above the content, and scrolls with it. Pair it with `header="floating"`. */
+  hero?: ReactNode;
+  /** Stays above the keyboard and the home bar. It holds the primary action. */
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  /** For children that fill the screen and scroll by themselves, such as `PagedList` or a map. */
+  hasOwnScroll?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen but the map: header, scrolling content, footer and insets. */
+export function Screen({
+  hero,
+  footer,
+  onRefresh,
+  hasOwnScroll,
+  children,
+  ...header
+}: ScreenProps): ReactElement {
+  const { colors } = useTheme();
+  const bottomInset = useBottomInset();
+  const refresh = usePullToRefresh(onRefresh);
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      <ScreenHeader {...header} />
+      {hasOwnScroll ? (
+        <View style={styles.fill}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          refreshControl={
+            onRefresh && <RefreshControl {...refresh} tintColor={colors.textSecondary} />
+          }
+          contentContainerStyle={styles.grow}
+        >
+          {hero}
+          <View
+            style={[
+              styles.content,
+              {
+                paddingTop: hero ? SPACING.lg : SPACING.xs,
+                paddingBottom: SPACING.lg + (footer ? 0 : bottomInset),
+              },
+            ]}
+          >
+            {children}
+          </View>
+        </ScrollView>
+      )}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  content: { flexGrow: 1, gap: SPACING.lg, paddingHorizontal: SPACING.lg },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+});

@@ -1,0 +1,34 @@
+import NativeSlider from '@react-native-community/slider';
+import type { ReactElement } from 'react';
+import { SIZES } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
+
+interface SliderProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  step: number;
+  onChange: (value: number) => void;
+}
+
+export function Slider({ label, value, min, max, step, onChange }: SliderProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeSlider
+      aria-label={label}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      value={value}
+      minimumValue={min}
+      maximumValue={max}
+      step={step}
+      onValueChange={onChange}
+      minimumTrackTintColor={colors.accent}
+      maximumTrackTintColor={colors.separator}
+      thumbTintColor={colors.accent}
+      style={{ height: SIZES.touchTarget }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function DraftOverlay(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LevelUpCelebration(): null {
+  return null;
+}

@@ -1,0 +1,53 @@
+import { encode } from 'ngeohash';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useMapNavigation } from '../../hooks/map/useMapNavigation';
+import { useOpenDropPin } from '../../hooks/map/useOpenDropPin';
+import { useAppStore } from '../../hooks/useAppStore';
+import { usePagedQuery } from '../../hooks/usePagedQuery';
+import type { Bounds } from '../../models/geo';
+import { listPins } from '../../services/api/generated';
+import { listPinsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
+import { mapStore } from '../../stores/mapStore';
+import { EmptyState } from '../common/EmptyState';
+import { PagedGroup } from '../common/PagedGroup';
+import { PinRow } from '../pins/PinRow';
+
+/** The live pins in `bounds` that pass the category filter. It is a screen reader's way into the map. */
+export function PinAreaList({
+  bounds: { west, south, east, north },
+}: {
+  bounds: Bounds;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { client } = useRuntime();
+  const { openPinSheet } = useMapNavigation();
+  const openDropPin = useOpenDropPin();
+  const categories = useAppStore(mapStore, (state) => state.categories);
+  const query = {
+    southWestGeohash: encode(south, west),
+    northEastGeohash: encode(north, east),
+    categories,
+  };
+  const list = usePagedQuery({
+    queryKey: listPinsQueryKey({ client, query }),
+    fetchPage: (cursor) => listPins({ client, query: { ...query, cursor } }),
+    keepsPreviousData: true,
+  });
+  return (
+    <PagedGroup
+      list={list}
+      renderItem={(pin) => <PinRow pin={pin} onPress={() => openPinSheet(pin)} />}
+      empty={
+        <EmptyState
+          isCompact
+          icon="map-marker-plus"
+          title={t('map.emptyTitle')}
+          message={t('map.emptyMessage')}
+          action={{ label: t('map.dropPin'), onPress: openDropPin }}
+        />
+      }
+    />
+  );
+}

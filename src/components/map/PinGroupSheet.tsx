@@ -1,0 +1,54 @@
+import { useQueries } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useMapNavigation } from '../../hooks/map/useMapNavigation';
+import { getPinOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { ListGroup } from '../common/ListGroup';
+import { QueryView } from '../common/QueryView';
+import { PinRow } from '../pins/PinRow';
+import { MapSheet } from './MapSheet';
+
+const SHEET_HEIGHT = 420;
+
+/** The pins under one marker. They are fetched by id, because in Time Machine they have expired. */
+export function PinGroupSheet({
+  pinIds,
+  onClose,
+}: {
+  pinIds: string[];
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { client } = useRuntime();
+  const { openPinSheet } = useMapNavigation();
+  const queries = useQueries({
+    queries: pinIds.map((id) => getPinOptions({ client, path: { id } })),
+  });
+  const pins = queries.flatMap((query) => query.data ?? []);
+  const [firstPin] = pins;
+  const groupQuery = {
+    data: firstPin && pins,
+    error: firstPin ? null : queries[0]?.error,
+    isFetching: queries.some((query) => query.isFetching),
+    refetch: () => Promise.all(queries.map((query) => query.refetch())),
+  };
+  return (
+    <MapSheet
+      title={t('map.pinsHere', { count: pinIds.length })}
+      height={SHEET_HEIGHT}
+      camera={firstPin && { center: { lat: firstPin.lat, lng: firstPin.lng } }}
+      onClose={onClose}
+    >
+      <QueryView query={groupQuery} isCompact>
+        {() => (
+          <ListGroup>
+            {pins.map((pin) => (
+              <PinRow key={pin.id} pin={pin} onPress={() => openPinSheet(pin)} />
+            ))}
+          </ListGroup>
+        )}
+      </QueryView>
+    </MapSheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo, type ReactElement } from 'react';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useNow } from '../../hooks/useNow';
+import { getPinOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { toPinMarker, type Marker } from '../../services/map/markers';
+import { MarkerOverlay } from './MarkerOverlay';
+
+interface SelectedPinOverlayProps {
+  pinId: string | undefined;
+  /** Drawn until the pin has loaded, so that a tap answers at once. */
+  tileMarker?: Marker;
+  onPress?: () => void;
+}
+
+/** Draws one pin enlarged, from a source of its own so that it never merges into a cluster. */
+export function SelectedPinOverlay({
+  pinId,
+  tileMarker,
+  onPress,
+}: SelectedPinOverlayProps): ReactElement {
+  const { client } = useRuntime();
+  const now = useNow();
+  const { data: pin } = useQuery({
+    ...getPinOptions({ client, path: { id: pinId ?? '' } }),
+    enabled: pinId !== undefined,
+  });
+  const markers = useMemo(() => {
+    const marker = tileMarker ?? (pin && toPinMarker(pin, now));
+    return marker ? [{ ...marker, isSelected: true }] : [];
+  }, [tileMarker, pin, now]);
+  return <MarkerOverlay id="selected-pin" markers={markers} onPress={onPress} />;
+}

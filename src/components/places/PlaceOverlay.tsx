@@ -1,0 +1,3 @@
+export function PlaceOverlay(): null {
+  return null;
+}

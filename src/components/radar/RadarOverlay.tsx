@@ -1,0 +1,3 @@
+export function RadarOverlay(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RadarSheet(_props: { onClose: () => void }): null {
+  return null;
+}

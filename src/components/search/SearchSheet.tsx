@@ -1,0 +1,3 @@
+export function SearchSheet(_props: { onClose: () => void }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SurpriseSheet(_props: { onClose: () => void }): null {
+  return null;
+}

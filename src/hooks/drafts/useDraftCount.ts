@@ -1,0 +1,3 @@
+export function useDraftCount(): number {
+  return 0;
+}

@@ -1,0 +1,5 @@
+const NONE = new Set<string>();
+
+export function useBlockedUserIds(): ReadonlySet<string> {
+  return NONE;
+}

@@ -1,0 +1,15 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, SPACING } from '../constants/theme';
+
+/** The gap between the bottom of the window and a floating bar or a footer. */
+export function useBottomMargin(): number {
+  return Math.max(useSafeAreaInsets().bottom - SPACING.sm, SPACING.md);
+}
+
+/** The height that the home bar, and on a tab the tab capsule, take from the bottom of a screen. */
+export function useBottomInset(): number {
+  const isInTab = use(BottomTabBarHeightContext) !== undefined;
+  return useBottomMargin() + (isInTab ? SIZES.tabBar : 0) + SPACING.sm;
+}

@@ -1,0 +1,63 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  continue: 'Continue',
+  delete: 'Delete',
+  done: 'Done',
+  edit: 'Edit',
+  more: 'More',
+  report: 'Report',
+  retry: 'Try again',
+  save: 'Save',
+  share: 'Share',
+  showMore: 'Show more',
+  signIn: 'Sign in',
+  loading: 'Loading',
+  openSettings: 'Open settings',
+  formerExplorer: 'Former explorer',
+  level: 'Level {{level}}',
+  discardTitle: 'Discard what you wrote?',
+  discardMessage: 'It has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  errorTitle: "That didn't load",
+  offlineTitle: "You're offline",
+  required: 'Please fill this in',
+  tooShort: 'At least {{count}} characters',
+  tooLong: 'At most {{count}} characters',
+};
+
+export const tabs = {
+  Map: 'Map',
+  Worlds: 'Worlds',
+  Wallet: 'Wallet',
+  Following: 'Following',
+  Me: 'Me',
+};
+
+export const units = {
+  minutes_one: '{{count}} min',
+  minutes_other: '{{count}} min',
+  hours_one: '{{count}} h',
+  hours_other: '{{count}} h',
+  days_one: '{{count}} day',
+  days_other: '{{count}} days',
+  ago: '{{age}} ago',
+  now: 'now',
+  justNow: 'just now',
+  today: 'Today',
+};
+
+export const categories = {
+  traffic: 'Traffic',
+  flooding: 'Flooding',
+  alert: 'Alert',
+  food: 'Food',
+  deal: 'Deal',
+  event: 'Event',
+  meetup: 'Meetup',
+  market: 'Market',
+  property: 'Property',
+  question: 'Question',
+};

@@ -1,0 +1,23 @@
+export const map = {
+  improveMap: 'Improve this map',
+  mapData: 'Map data',
+  resizeSheet: 'Expand or collapse',
+  locate: 'Go to my position',
+  probablyCleared: 'Probably cleared',
+  allCategories: 'All',
+  dropPin: 'Drop a pin',
+  search: 'Search places and pins',
+  pinsInView: 'Pins in view',
+  pinsAtSpot: 'Pins at this spot',
+  pinsHere_one: '{{count}} pin here',
+  pinsHere_other: '{{count}} pins here',
+  emptyTitle: 'All quiet here',
+  emptyMessage: 'Seen something your neighbours should know?',
+  tools: {
+    pulse: 'Pulse',
+    heatmap: 'Heatmap',
+    radar: 'Radar',
+    timeMachine: 'Time Machine',
+    surprise: 'Surprise Me',
+  },
+};

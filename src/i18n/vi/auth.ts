@@ -1,0 +1,3 @@
+import type * as en from '../en/auth';
+
+export const auth: typeof en.auth = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/pins';
+
+export const pins: typeof en.pins = {};

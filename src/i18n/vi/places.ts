@@ -1,0 +1,3 @@
+import type * as en from '../en/places';
+
+export const places: typeof en.places = {};

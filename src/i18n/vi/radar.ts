@@ -1,0 +1,3 @@
+import type * as en from '../en/radar';
+
+export const radar: typeof en.radar = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/worlds';
+
+export const worlds: typeof en.worlds = {};

@@ -1,0 +1,7 @@
+import type { AppServices } from '../services/AppServices';
+
+export function createNativePush(
+  _backend: Pick<AppServices, 'apiUrl' | 'httpAdapter' | 'storage' | 'secureStorage'>,
+): object {
+  return {};
+}

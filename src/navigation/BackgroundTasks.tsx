@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { LevelUpCelebration } from '../components/exploration/LevelUpCelebration';
+import { useDraftSync } from '../hooks/drafts/useDraftSync';
+import { useExplorationTracking } from '../hooks/exploration/useExplorationTracking';
+import { useLocationTracking } from '../hooks/location/useLocationTracking';
+import { usePushNotifications } from '../hooks/notifications/usePushNotifications';
+import { usePresenceReporting } from '../hooks/radar/usePresenceReporting';
+import { useConnectivityTracking } from '../hooks/useConnectivityTracking';
+import { useSessionTracking } from '../hooks/useSessionTracking';
+
+/** The work that continues on every screen. It mounts once navigation is ready. */
+export function BackgroundTasks(): ReactElement {
+  useSessionTracking();
+  useConnectivityTracking();
+  useLocationTracking();
+  useDraftSync();
+  usePresenceReporting();
+  useExplorationTracking();
+  usePushNotifications();
+  return <LevelUpCelebration />;
+}

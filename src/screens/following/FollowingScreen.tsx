@@ -1,0 +1,3 @@
+export function FollowingScreen(): null {
+  return null;
+}

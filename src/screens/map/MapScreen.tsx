@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { DraftOverlay } from '../../components/drafts/DraftOverlay';
+import { buildHomeCamera, HomeCamera } from '../../components/map/HomeCamera';
+import { MapView } from '../../components/map/MapView';
+import { PinsOverlay } from '../../components/map/PinsOverlay';
+import { PositionOverlay } from '../../components/map/PositionOverlay';
+import { PlaceOverlay } from '../../components/places/PlaceOverlay';
+import { RadarOverlay } from '../../components/radar/RadarOverlay';
+import { useLiveEvents } from '../../hooks/map/useLiveEvents';
+import { useStoreApi } from '../../hooks/useAppStore';
+import { useCity } from '../../hooks/useConfig';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { mapStore } from '../../stores/mapStore';
+import { MapSheets } from './MapSheets';
+
+/** A component of its own, so that a change of tiles does not render the screen. */
+function LiveEvents(): null {
+  useLiveEvents();
+  return null;
+}
+
+export function MapScreen(): ReactElement {
+  const store = useStoreApi(mapStore);
+  return (
+    <MapView
+      initialCamera={buildHomeCamera(useCity())}
+      isMuted={useIsOffline()}
+      hasAttribution={false}
+      onViewportChange={(viewport) => store.setState({ viewport, hasBasemapFailed: false })}
+      onBasemapError={() => store.setState({ hasBasemapFailed: true })}
+      onPress={() => store.getState().clearSelection()}
+      overlays={
+        <>
+          <RadarOverlay />
+          <PlaceOverlay />
+          <PositionOverlay />
+          <PinsOverlay />
+          <DraftOverlay />
+        </>
+      }
+    >
+      <LiveEvents />
+      <HomeCamera />
+      <MapSheets />
+    </MapView>
+  );
+}

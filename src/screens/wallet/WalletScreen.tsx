@@ -1,0 +1,3 @@
+export function WalletScreen(): null {
+  return null;
+}

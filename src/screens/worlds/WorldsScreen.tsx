@@ -1,0 +1,3 @@
+export function WorldsScreen(): null {
+  return null;
+}

@@ -1,0 +1,28 @@
+import { isAxiosError, isCancel } from 'axios';
+import { PositionUnavailableError } from '../location/requestPosition';
+import type { ErrorCode, Problem } from './generated';
+
+/** The server's error codes, and the failures that happen before it answers. */
+export type FailureCode = ErrorCode | 'network_unavailable' | 'position_unavailable';
+
+export function getProblem(error: unknown): Problem | undefined {
+  // A proxy's error page is not a problem document.
+  const data = isAxiosError<Partial<Problem> | undefined>(error) ? error.response?.data : undefined;
+  return data?.code ? (data as Problem) : undefined;
+}
+
+/** True when no response arrived: no connection, or a timeout. */
+export function isNetworkError(error: unknown): boolean {
+  return !isCancel(error) && isAxiosError(error) && !error.response;
+}
+
+/** A timeout or a 5xx may pass by itself. A 4xx would be refused again. */
+export function isRetryable(error: unknown): boolean {
+  return isNetworkError(error) || (isAxiosError(error) && (error.response?.status ?? 0) >= 500);
+}
+
+export function getFailureCode(error: unknown): FailureCode {
+  if (error instanceof PositionUnavailableError) return 'position_unavailable';
+  if (isNetworkError(error)) return 'network_unavailable';
+  return getProblem(error)?.code ?? 'internal_error';
+}

@@ -1,0 +1,16 @@
+import type { ColorScheme } from '../../constants/theme';
+import type { Locale } from '../api/generated';
+
+/** An inline control that shows `value` and lets the user change it. */
+export interface DateTimePickerProps {
+  label: string;
+  mode: 'date' | 'datetime';
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  /** The IANA zone in which `value` is shown and entered, whatever the phone's own zone. */
+  timeZone: string;
+  locale: Locale;
+  scheme: ColorScheme;
+  onChange: (value: Date) => void;
+}

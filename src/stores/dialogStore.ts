@@ -1,0 +1,26 @@
+import type { IconName } from '../models/icon';
+import type { StoreDefinition } from './StoreRegistry';
+
+export interface DialogOption<Value extends string = string> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  isDestructive?: boolean;
+}
+
+export interface Dialog<Value extends string = string> {
+  title: string;
+  message?: string;
+  options: DialogOption<Value>[];
+  cancelLabel?: string;
+}
+
+interface DialogState {
+  request: { dialog: Dialog; resolve: (value: string | null) => void } | null;
+}
+
+export const dialogStore: StoreDefinition<DialogState> = {
+  name: 'dialog',
+  scope: 'memory',
+  create: () => ({ request: null }),
+};
