@@ -35,6 +35,13 @@ export default defineConfig(
     },
     rules: {
       eqeqeq: 'error',
+      // React Navigation takes its route types through an empty interface in a global namespace.
+      '@typescript-eslint/no-empty-object-type': [
+        'error',
+        { allowInterfaces: 'with-single-extends' },
+      ],
+      '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
+      '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_' }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
     },

@@ -10,13 +10,14 @@ interface OpenApiDocument {
 
 await createClient({
   input: OPENAPI_FILE,
-  output: OUTPUT_DIRECTORY,
+  // Deleting the directory first would make a running bundler lose track of it.
+  output: { path: OUTPUT_DIRECTORY, clean: false },
   logs: { level: 'silent' },
   plugins: [
     { name: '@hey-api/client-axios', throwOnError: true },
     // Every call names its client, so that no module-level instance is shared.
     { name: '@hey-api/sdk', client: false },
-    { name: '@tanstack/react-query', infiniteQueryOptions: true, mutationOptions: false },
+    { name: '@tanstack/react-query', infiniteQueryOptions: false, mutationOptions: false },
   ],
 });
 
