@@ -118,6 +118,7 @@ export const TYPOGRAPHY = {
 } as const;
 
 export const SHADOWS = {
+  marker: '0 1px 4px rgba(16,20,32,0.24)',
   floating: '0 2px 12px rgba(16,20,32,0.16)',
   raised: '0 6px 20px rgba(16,20,32,0.24)',
 } as const;

@@ -35,15 +35,13 @@ export function useMapNavigation(): MapNavigation {
     },
     showPostedPin(pin) {
       cachePin(pin);
-      stores
-        .get(mapStore)
-        .setState({
-          postedPin: pin,
-          sheets: [],
-          categories: [],
-          timestamp: null,
-          isHeatmapVisible: false,
-        });
+      stores.get(mapStore).setState({
+        postedPin: pin,
+        sheets: [],
+        categories: [],
+        timestamp: null,
+        isHeatmapVisible: false,
+      });
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Map' }));
     },
   };
