@@ -40,6 +40,6 @@ export function MapAttribution(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plate: { alignSelf: 'flex-start', paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs },
+  plate: { paddingHorizontal: SPACING.xs, borderRadius: SPACING.xs },
   text: { fontFamily: FONTS.regular, fontSize: 9, lineHeight: 14 },
 });

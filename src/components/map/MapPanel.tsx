@@ -74,7 +74,7 @@ export function MapPanel(): ReactElement {
 
   return (
     <>
-      <SheetAccessory sheetTop={sheetTop}>
+      <SheetAccessory sheetTop={sheetTop} restingTop={windowHeight / 2}>
         <Row align="flex-end" justify="space-between" style={styles.controls}>
           <MapAttribution />
           <Column align="center" gap="md">

@@ -150,7 +150,7 @@ const styles = StyleSheet.create({
     boxShadow: SHADOWS.raised,
     pointerEvents: 'none',
   },
-  attribution: { padding: SPACING.sm, pointerEvents: 'box-none' },
+  attribution: { alignItems: 'flex-start', padding: SPACING.sm, pointerEvents: 'box-none' },
   header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   heading: { alignSelf: 'stretch' },
   content: { paddingHorizontal: SPACING.lg },
