@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { QueryView } from '../../../src/components/common/QueryView';
 import { Text } from '../../../src/components/common/Text';
 import { getHealthOptions } from '../../../src/services/api/generated/@tanstack/react-query.gen';
@@ -44,7 +44,7 @@ it('loads the data when the user tries again', async () => {
       .mockResolvedValue({ status: 'ok' }),
   );
 
-  await userEvent.press(await screen.findByRole('button', { name: 'Try again' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('ok')).toBeOnTheScreen();
 });
