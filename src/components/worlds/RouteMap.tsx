@@ -1,0 +1,62 @@
+import { useMemo, type ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useCity } from '../../hooks/useConfig';
+import type { CameraTarget } from '../../services/map/MapRenderer';
+import {
+  buildRouteFeatures,
+  buildRouteLayers,
+  ROUTE_SOURCE_ID,
+  type RoutePoint,
+} from '../../services/worlds/routeLayers';
+import { calculateBounds } from '../../utils/geo';
+import { MapCamera } from '../map/MapCamera';
+import { MapOverlay, MapView } from '../map/MapView';
+import { PositionOverlay } from '../map/PositionOverlay';
+
+const EDGE_PADDING = 36;
+
+/** Checkpoint markers joined by a dotted line, for the `overlays` of any map. Memoize `points`. */
+export function RouteOverlay({ points }: { points: RoutePoint[] }): ReactElement {
+  const { accent } = useTheme().colors;
+  const data = useMemo(() => buildRouteFeatures(points), [points]);
+  const layers = useMemo(() => buildRouteLayers(accent), [accent]);
+  return <MapOverlay id={ROUTE_SOURCE_ID} data={data} layers={layers} />;
+}
+
+interface RouteMapProps {
+  /** In walking order. With none, the map shows the city. Memoize it. */
+  points: RoutePoint[];
+  /** The height that the status bar and floating buttons cover. */
+  topInset?: number;
+  /** Must give the map its size. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** A still map fitted to a route. It takes no gestures, so it can sit in a scroll view. */
+export function RouteMap({ points, topInset = 0, style }: RouteMapProps): ReactElement {
+  const { lat, lng } = useCity();
+  const padding = {
+    top: topInset + EDGE_PADDING,
+    right: EDGE_PADDING,
+    bottom: EDGE_PADDING,
+    left: EDGE_PADDING,
+  };
+  const camera: CameraTarget =
+    points.length > 0 ? { bounds: calculateBounds(points), padding } : { center: { lat, lng } };
+  return (
+    <MapView
+      isInteractive={false}
+      initialCamera={camera}
+      style={style}
+      overlays={
+        <>
+          <RouteOverlay points={points} />
+          <PositionOverlay />
+        </>
+      }
+    >
+      <MapCamera target={camera} />
+    </MapView>
+  );
+}
