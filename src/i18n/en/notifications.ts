@@ -1,1 +1,41 @@
-export const notifications = {};
+export const notifications = {
+  turnOn: 'Turn on notifications',
+  offer: {
+    title: 'Hear about it first?',
+    message: 'Quanh can tell you when someone drops a pin in “{{label}}”.',
+    decline: 'Not now',
+  },
+  inbox: {
+    title: 'Inbox',
+    unreadLabel_one: 'Inbox, {{count}} unread',
+    unreadLabel_other: 'Inbox, {{count}} unread',
+    unreadCount_one: '{{count}} new',
+    unreadCount_other: '{{count}} new',
+    allRead: "You're all caught up",
+    markAllRead: 'Mark all read',
+    unread: 'Unread',
+    ended: 'Ended',
+    emptyTitle: 'All quiet for now',
+    emptyMessage: 'New pins in your areas and comments on your pins arrive here.',
+    guestTitle: 'Your inbox is waiting',
+    guestMessage: 'Sign in to hear about new pins in your areas and replies to your own.',
+  },
+  permission: {
+    grantedTitle: 'Notifications are on',
+    grantedMessage: 'You hear at once while Quanh is open. When it is closed, news can be late.',
+    undeterminedTitle: 'Notifications are off',
+    undeterminedMessage: 'Turn them on to hear about a flood or a jam before you ride into it.',
+    deniedTitle: 'Notifications are blocked',
+    deniedMessage: "Allow them in your phone's settings. Until then, news waits in your inbox.",
+  },
+  settings: {
+    title: 'Notifications',
+    open: 'Notification settings',
+    kinds: 'Tell me about',
+    areas: 'New pins in my areas',
+    areasDetail: 'At most one per area every {{minutes}} minutes',
+    comments: 'Comments on my pins',
+    commentsDetail: 'When a neighbour replies',
+    byArea: 'By area',
+  },
+};
