@@ -1,1 +1,22 @@
-export const browserPhotos = {};
+import { Image } from 'expo-image';
+import { useImperativeHandle, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { CameraPreviewProps, PhotoService } from '../../src/services/photos/PhotoService';
+import { drawStreetPicture, PICTURE_SIZE } from './drawStreetPicture';
+
+function BrowserCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
+  const [uri] = useState(drawStreetPicture);
+  useImperativeHandle(ref, () => ({ takePicture: () => Promise.resolve(uri) }));
+  return <Image alt="" source={uri} onLoad={onReady} style={StyleSheet.absoluteFill} />;
+}
+
+/** The camera and the gallery yield a drawn picture. A data URL needs no file to persist. */
+export const browserPhotos: PhotoService = {
+  CameraPreview: BrowserCameraPreview,
+  requestCameraAccess: () => Promise.resolve(true),
+  pickFromGallery: () => Promise.resolve(drawStreetPicture()),
+  preparePhoto: (uri) => Promise.resolve({ uri, ...PICTURE_SIZE }),
+  persistPhoto: (photo) => Promise.resolve(photo),
+  deletePhoto: () => Promise.resolve(),
+  createUploadPart: async ({ uri }) => (await fetch(uri)).blob(),
+};

@@ -1,1 +1,16 @@
-export const photos = {};
+export const photos = {
+  photo: 'Photo',
+  add: 'Add a photo',
+  takePhoto: 'Take a photo',
+  chooseFromGallery: 'Choose from gallery',
+  view: 'View photo',
+  remove: 'Remove photo',
+  uploading: 'Sending photo…',
+  camera: 'Camera',
+  shutter: 'Capture',
+  switchCamera: 'Switch camera',
+  cameraDeniedTitle: 'Quanh needs the camera for this',
+  cameraDeniedMessage: 'Allow it in Settings. It is only used when you take a photo.',
+  cameraFailedTitle: "The camera isn't working",
+  cameraFailedMessage: 'Another app may be using it.',
+};

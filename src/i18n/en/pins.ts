@@ -1,1 +1,3 @@
-export const pins = {};
+export const pins = {
+  confirmThanks: 'Thanks for confirming · +{{xp}} XP',
+};

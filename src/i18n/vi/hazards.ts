@@ -1,3 +1,15 @@
 import type * as en from '../en/hazards';
 
-export const hazards: typeof en.hazards = {};
+export const hazards: typeof en.hazards = {
+  depthQuestion: 'Nước ngập tới đâu?',
+  depths: {
+    ankle: { label: 'Mắt cá', title: 'Ngập tới mắt cá', advice: 'Chạy chậm vẫn qua được' },
+    exhaust: { label: 'Ống pô', title: 'Ngập tới ống pô', advice: 'Xe dễ chết máy' },
+    seat: { label: 'Yên xe', title: 'Ngập tới yên xe', advice: 'Xe sẽ chết máy' },
+    impassable: { label: 'Không qua được', title: 'Không qua được', advice: 'Hãy đi đường khác' },
+  },
+  depthAge: 'thấy {{age}}',
+  depthUnknown: 'Không rõ',
+  history: 'Ngập {{dayCount}} trong {{periodDays}} ngày qua, thường vào {{start}}–{{end}}',
+  historyTitle: 'Chỗ này hay ngập',
+};

@@ -1,0 +1,32 @@
+import { useMutation } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import {
+  createModerationAction,
+  type CreateModerationActionData,
+} from '../../services/api/generated';
+import { showToast } from '../../utils/toast';
+
+type ActionBody = CreateModerationActionData['body'];
+export type ModerationRequest = Omit<ActionBody, 'id'>;
+
+interface ModerationAction {
+  /** Toasts the outcome and refetches what is on screen. */
+  applyAction: (request: ModerationRequest) => void;
+  isPending: boolean;
+}
+
+export function useModerationAction(): ModerationAction {
+  const { t } = useTranslation();
+  const { client, queryClient } = useRuntime();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (body: ActionBody) => createModerationAction({ client, body }),
+    onSuccess(_response, { action }) {
+      showToast('success', t(`moderation.outcomes.${action}`));
+      // An action can change any read path.
+      void queryClient.invalidateQueries();
+    },
+  });
+  return { applyAction: (request) => mutate({ ...request, id: randomUUID() }), isPending };
+}
