@@ -3,7 +3,6 @@ declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_API_URL?: string;
     EXPO_PUBLIC_MAPBOX_TOKEN?: string;
-    EAS_BUILD_PROFILE?: string;
     CHROMIUM_PATH?: string;
     PREVIEW_URL?: string;
   }

@@ -110,6 +110,7 @@ export const TYPOGRAPHY = {
   display: { fontFamily: FONTS.bold, fontSize: 30, lineHeight: 38, letterSpacing: -0.5 },
   title: { fontFamily: FONTS.bold, fontSize: 21, lineHeight: 28, letterSpacing: -0.2 },
   headline: { fontFamily: FONTS.semibold, fontSize: 16, lineHeight: 22 },
+  rowTitle: { fontFamily: FONTS.semibold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
   control: { fontFamily: FONTS.medium, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: FONTS.regular, fontSize: 13, lineHeight: 18 },

@@ -1,6 +1,6 @@
 import { circle } from '@turf/circle';
 import { distance } from '@turf/distance';
-import type { Bounds, Point } from '../models/geo';
+import type { Bounds, Point, Viewport } from '../models/geo';
 
 /** Three decimals of a degree are about 110 m. */
 const ROUNDING_FACTOR = 1000;
@@ -57,4 +57,15 @@ export function createPointFeature<Properties extends GeoJSON.GeoJsonProperties>
 
 export function createFeatureCollection(features: GeoJSON.Feature[]): GeoJSON.FeatureCollection {
   return { type: 'FeatureCollection', features };
+}
+
+/** Widens the viewport's bounds to a grid of about a third of a screen's width at its zoom. */
+export function snapBounds({ zoom, bounds }: Viewport): Bounds {
+  const step = 360 / 2 ** (Math.floor(zoom) + 2);
+  return {
+    west: Math.floor(bounds.west / step) * step,
+    south: Math.floor(bounds.south / step) * step,
+    east: Math.ceil(bounds.east / step) * step,
+    north: Math.ceil(bounds.north / step) * step,
+  };
 }

@@ -22,7 +22,7 @@ export function IconDisc({ icon, hue, size = 40, isSolid, isSquare }: IconDiscPr
     <View style={[styles.disc, shape, { backgroundColor: isSolid ? solid : tint }]}>
       <Icon
         name={icon}
-        size={Math.round(size * (isSquare ? 0.6 : 0.5))}
+        size={Math.round(size * (isSquare ? 0.6 : 0.54))}
         color="onColor"
         hue={isSolid ? undefined : hue}
       />

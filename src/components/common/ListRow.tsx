@@ -51,7 +51,7 @@ export function ListRow({
       )}
       <Column isFlexible>
         <Text
-          variant={leading ? 'headline' : 'body'}
+          variant={leading ? 'rowTitle' : 'body'}
           color={isDestructive ? 'danger' : 'text'}
           numberOfLines={2}
         >

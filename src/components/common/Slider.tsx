@@ -9,10 +9,20 @@ interface SliderProps {
   min: number;
   max: number;
   step: number;
+  /** False for a scale whose start is not its zero. */
+  hasFill?: boolean;
   onChange: (value: number) => void;
 }
 
-export function Slider({ label, value, min, max, step, onChange }: SliderProps): ReactElement {
+export function Slider({
+  label,
+  value,
+  min,
+  max,
+  step,
+  hasFill = true,
+  onChange,
+}: SliderProps): ReactElement {
   const { colors } = useTheme();
   return (
     <NativeSlider
@@ -25,7 +35,7 @@ export function Slider({ label, value, min, max, step, onChange }: SliderProps):
       maximumValue={max}
       step={step}
       onValueChange={onChange}
-      minimumTrackTintColor={colors.accent}
+      minimumTrackTintColor={hasFill ? colors.accent : colors.separator}
       maximumTrackTintColor={colors.separator}
       thumbTintColor={colors.accent}
       style={{ height: SIZES.touchTarget }}

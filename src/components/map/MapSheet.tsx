@@ -31,6 +31,8 @@ interface MapSheetProps {
   header?: ReactNode;
   /** The resting height in points, without the home bar. The user can drag the sheet to the top. */
   height?: number | 'full';
+  /** Only the handle drags the sheet, so that a slider in the content gets its gestures. */
+  isFixed?: boolean;
   /** What the map shows in the space above the sheet. */
   camera?: CameraTarget;
   /** Without it the sheet has no close button and cannot be dismissed. */
@@ -57,6 +59,7 @@ export function MapSheet({
   subtitle,
   header,
   height = DEFAULT_HEIGHT,
+  isFixed,
   camera,
   onClose,
   children,
@@ -100,6 +103,7 @@ export function MapSheet({
         accessibilityLabel={null}
         snapPoints={snapPoints}
         topInset={topInset}
+        enableContentPanningGesture={!isFixed}
         enableDynamicSizing={false}
         enablePanDownToClose={onClose !== undefined}
         animatedPosition={sheetTop}

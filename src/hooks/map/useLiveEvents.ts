@@ -14,6 +14,8 @@ import { useTileKeys } from './useTiles';
 
 /** Quick successive pans open one new stream, not one each. */
 const SUBSCRIPTION_DELAY_MS = 300;
+/** Expiry sends no event, and only the server can take an expired pin out of a cluster's count. */
+const REVALIDATION_INTERVAL_MS = 60_000;
 
 /** Follows the tiles in view and the user's notifications, while online and in the foreground. */
 export function useLiveEvents(): void {
@@ -35,9 +37,15 @@ export function useLiveEvents(): void {
         return invalidate('getPin', 'listPins', 'listPulse');
       default:
         // The stream does not replay what happened before it opened. Unchanged tiles answer 304.
-        return invalidate('getTile');
+        return invalidate('getTile', 'listNotifications');
     }
   });
+
+  useEffect(() => {
+    if (!isForeground || isOffline) return;
+    const timer = setInterval(() => invalidate('getTile'), REVALIDATION_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [invalidate, isForeground, isOffline]);
 
   useEffect(() => {
     if (!isForeground || isOffline) return;

@@ -20,6 +20,8 @@ const LIVE_TILE_OPTIONS = {
 interface TileSet {
   tiles: Tile[];
   status: 'loading' | 'failed' | 'loaded';
+  /** When the oldest tile arrived, by `Date.now()`. Null when there is none. */
+  updatedAt: number | null;
 }
 
 /** The caller renders when the set of tiles changes, not on each pan. */
@@ -33,7 +35,9 @@ export function useTileKeys(): string[] {
 
 function combineTiles(queries: UseQueryResult<Tile, unknown>[]): TileSet {
   const isLoading = queries.length === 0 || queries.some((query) => query.isPending);
+  const updateTimes = queries.filter((query) => query.data).map((query) => query.dataUpdatedAt);
   return {
+    updatedAt: updateTimes.length > 0 ? Math.min(...updateTimes) : null,
     tiles: queries.flatMap((query) => query.data ?? []),
     status: queries.some((query) => query.isError) ? 'failed' : isLoading ? 'loading' : 'loaded',
   };
@@ -45,7 +49,7 @@ export function useTiles(): TileSet {
   const timestamp = useAppStore(mapStore, (state) => state.timestamp);
   const isLive = timestamp === null;
   const query = isLive ? undefined : { timestamp: new Date(timestamp).toISOString() };
-  const { tiles, status } = useQueries({
+  const { tiles, status, updatedAt } = useQueries({
     queries: useTileKeys().map((tileKey) => ({
       ...getTileOptions({ client, path: parseTileKey(tileKey), query }),
       ...(isLive && LIVE_TILE_OPTIONS),
@@ -54,8 +58,9 @@ export function useTiles(): TileSet {
   });
 
   // The previous tiles stay until new ones arrive, so that a zoom does not blank the map.
-  const [shown, setShown] = useState({ tiles, isLive });
-  if (tiles !== shown.tiles && (tiles.length > 0 || isLive !== shown.isLive))
-    setShown({ tiles, isLive });
-  return { tiles: shown.tiles, status };
+  const [shown, setShown] = useState({ tiles, updatedAt, isLive });
+  const hasChanged = tiles !== shown.tiles || updatedAt !== shown.updatedAt;
+  if (hasChanged && (tiles.length > 0 || isLive !== shown.isLive))
+    setShown({ tiles, updatedAt, isLive });
+  return { tiles: shown.tiles, updatedAt: shown.updatedAt, status };
 }

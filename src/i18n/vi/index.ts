@@ -8,7 +8,7 @@ import { exploration } from './exploration';
 import { follows } from './follows';
 import { hazards } from './hazards';
 import { location } from './location';
-import { map } from './map';
+import { heatmap, map, pulse, timeMachine } from './map';
 import { moderation } from './moderation';
 import { myData } from './myData';
 import { notifications } from './notifications';
@@ -38,6 +38,7 @@ export const vi = {
   exploration,
   follows,
   hazards,
+  heatmap,
   location,
   map,
   moderation,
@@ -49,6 +50,7 @@ export const vi = {
   places,
   posting,
   privateZones,
+  pulse,
   radar,
   reports,
   search,
@@ -56,6 +58,7 @@ export const vi = {
   studio,
   surprise,
   tabs,
+  timeMachine,
   units,
   wallet,
   worlds,

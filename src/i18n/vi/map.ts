@@ -15,6 +15,16 @@ export const map: typeof en.map = {
   pinsHere_other: '{{count}} ghim ở đây',
   emptyTitle: 'Quanh đây đang yên ắng',
   emptyMessage: 'Có chuyện gì hàng xóm nên biết không?',
+  live: 'Trực tiếp',
+  loadingPins: 'Đang xem quanh đây…',
+  pinsFrom: 'Ghim đã lưu {{age}}',
+  noSavedPins: 'Khu này chưa có ghim nào được lưu',
+  draftsWaiting_one: '{{count}} ghim chờ đăng',
+  draftsWaiting_other: '{{count}} ghim chờ đăng',
+  pinsFailed: 'Chưa tải được ghim mới nhất',
+  tapToRetry: 'Chạm để thử lại',
+  basemapFailed: 'Chưa tải được nền bản đồ',
+  basemapFailedMessage: 'Các ghim vẫn đang cập nhật',
   tools: {
     pulse: 'Nhịp phố',
     heatmap: 'Điểm nóng',
@@ -22,4 +32,35 @@ export const map: typeof en.map = {
     timeMachine: 'Thời gian',
     surprise: 'Gợi ý',
   },
+};
+
+export const pulse: typeof en.pulse = {
+  subtitle: 'Mới nhất trong vòng {{radius}}',
+  justNow: 'Vừa xong',
+  lastHour: 'Trong một giờ qua',
+  earlier: 'Trước đó',
+  confirmation_one: '{{count}} người cũng thấy',
+  confirmation_other: '{{count}} người cũng thấy',
+};
+
+export const heatmap: typeof en.heatmap = {
+  quiet: '24 giờ qua · Vắng',
+  busy: 'Đông',
+  empty: '24 giờ qua khu này không có gì',
+  failed: 'Chưa tải được điểm nóng',
+};
+
+export const timeMachine: typeof en.timeMachine = {
+  hint: 'Kéo để xem chuyện đã qua hoặc sắp tới',
+  viewingPast: 'Đang xem quá khứ',
+  viewingFuture: 'Đang xem lịch sắp tới',
+  inFuture: '{{offset}} nữa',
+  pastCount_one: 'lúc đó có {{count}} ghim',
+  pastCount_other: 'lúc đó có {{count}} ghim',
+  futureCount_one: 'hôm đó có {{count}} ghim',
+  futureCount_other: 'hôm đó có {{count}} ghim',
+  now: 'Bây giờ',
+  backToNow: 'Về hiện tại',
+  hourBack: '−1 giờ',
+  hourForward: '+1 giờ',
 };

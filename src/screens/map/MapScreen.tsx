@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 import { DraftOverlay } from '../../components/drafts/DraftOverlay';
 import { buildHomeCamera, HomeCamera } from '../../components/map/HomeCamera';
+import { HeatmapOverlay } from '../../components/heatmap/HeatmapOverlay';
+import { MapStatus } from '../../components/map/MapStatus';
+import { StatusBarScrim } from '../../components/map/StatusBarScrim';
+import { TimeMachineTint } from '../../components/timeMachine/TimeMachinePill';
 import { MapView } from '../../components/map/MapView';
 import { PinsOverlay } from '../../components/map/PinsOverlay';
 import { PositionOverlay } from '../../components/map/PositionOverlay';
@@ -31,6 +35,7 @@ export function MapScreen(): ReactElement {
       onPress={() => store.getState().clearSelection()}
       overlays={
         <>
+          <HeatmapOverlay />
           <RadarOverlay />
           <PlaceOverlay />
           <PositionOverlay />
@@ -41,6 +46,9 @@ export function MapScreen(): ReactElement {
     >
       <LiveEvents />
       <HomeCamera />
+      <StatusBarScrim />
+      <TimeMachineTint />
+      <MapStatus />
       <MapSheets />
     </MapView>
   );

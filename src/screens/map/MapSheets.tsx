@@ -5,6 +5,8 @@ import { MapSheet } from '../../components/map/MapSheet';
 import { PinAreaList } from '../../components/map/PinAreaList';
 import { PinGroupSheet } from '../../components/map/PinGroupSheet';
 import { PinDetailSheet } from '../../components/pins/PinDetailSheet';
+import { PulseSheet } from '../../components/pulse/PulseSheet';
+import { TimeMachineSheet } from '../../components/timeMachine/TimeMachineSheet';
 import { RadarSheet } from '../../components/radar/RadarSheet';
 import { SearchSheet } from '../../components/search/SearchSheet';
 import { SurpriseSheet } from '../../components/surprise/SurpriseSheet';
@@ -36,13 +38,17 @@ export function MapSheets(): ReactElement {
           <PinAreaList bounds={sheet.bounds} />
         </MapSheet>
       );
+    case 'pulse':
+      return <PulseSheet onClose={onClose} />;
+    case 'timeMachine':
+      return <TimeMachineSheet onClose={onClose} />;
     case 'radar':
       return <RadarSheet onClose={onClose} />;
     case 'surprise':
       return <SurpriseSheet onClose={onClose} />;
     case 'search':
       return <SearchSheet onClose={onClose} />;
-    default:
+    case undefined:
       return <MapPanel />;
   }
 }

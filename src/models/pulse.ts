@@ -1,0 +1,37 @@
+import { hoursToMilliseconds, minutesToMilliseconds } from 'date-fns';
+import type { PulseItem } from '../services/api/generated';
+
+const PERIODS = [
+  { name: 'justNow', minAgeMs: -Infinity, maxAgeMs: minutesToMilliseconds(5) },
+  { name: 'lastHour', minAgeMs: minutesToMilliseconds(5), maxAgeMs: hoursToMilliseconds(1) },
+  { name: 'earlier', minAgeMs: hoursToMilliseconds(1), maxAgeMs: Infinity },
+] as const;
+
+interface PulseGroup {
+  period: (typeof PERIODS)[number]['name'];
+  /** The newest item of each pin and kind, with the number of items that it stands for. */
+  rows: (PulseItem & { itemCount: number })[];
+}
+
+function mergeRepeatedItems(items: PulseItem[]): PulseGroup['rows'] {
+  const rows = new Map<string, PulseGroup['rows'][number]>();
+  for (const item of items) {
+    const key = `${item.kind}/${item.pin.id}`;
+    const row = rows.get(key) ?? { ...item, itemCount: 0 };
+    rows.set(key, { ...row, itemCount: row.itemCount + 1 });
+  }
+  return [...rows.values()];
+}
+
+/** Splits `items`, newest first, by age. Confirmations of one pin share a row, so that it cannot fill the list. */
+export function groupPulseItems(items: PulseItem[], now: number): PulseGroup[] {
+  return PERIODS.map(({ name, minAgeMs, maxAgeMs }) => ({
+    period: name,
+    rows: mergeRepeatedItems(
+      items.filter(({ createdAt }) => {
+        const ageMs = now - Date.parse(createdAt);
+        return ageMs >= minAgeMs && ageMs < maxAgeMs;
+      }),
+    ),
+  })).filter(({ rows }) => rows.length > 0);
+}
