@@ -1,8 +1,1 @@
-const { resolve } = require('node:path');
-const { getDefaultConfig } = require('expo/metro-config');
-
-const config = getDefaultConfig(__dirname);
-// Without the repository root here, Metro ignores edits under src/.
-config.watchFolders = [resolve(__dirname, '../..')];
-
-module.exports = config;
+module.exports = require('../metro.config')(__dirname);
