@@ -1,3 +1,5 @@
+export type Variants<Variant> = [Variant, ...Variant[]];
+
 export interface CoverPalette {
   skyTop: string;
   skyBottom: string;
@@ -10,7 +12,7 @@ export interface CoverPalette {
 }
 
 /** Times of day. Artwork looks the same in both schemes. */
-export const COVER_PALETTES = [
+export const COVER_PALETTES: Variants<CoverPalette> = [
   {
     skyTop: '#F0714F',
     skyBottom: '#FFD28A',
@@ -65,7 +67,7 @@ export const COVER_PALETTES = [
     near: '#4A2414',
     light: '#FFEFB8',
   },
-] as const satisfies CoverPalette[];
+];
 
 export interface Landmark {
   /** Path data around x = 0, standing on y = 0. */
@@ -74,7 +76,7 @@ export interface Landmark {
   openings: string;
 }
 
-export const LANDMARKS = [
+export const LANDMARKS: Variants<Landmark> = [
   // A market hall with its clock tower.
   {
     outline: 'M-84 0v-30h-6l18-16h46v-38h-8l34-26v-10h1v10l33 26h-8v38h46l18 16h-6V0Z',
@@ -108,15 +110,15 @@ export const LANDMARKS = [
     openings:
       'M-12-40h24v2h-24ZM-12-54h24v2h-24ZM-11-68h23v2h-23ZM-9-82h21v2H-9ZM-6-96h17v2H-6ZM-2-110h11v2H-2ZM-42-10v-7h84v7Z',
   },
-] as const satisfies Landmark[];
+];
 
 export const BADGE_RIM_COLORS = { light: '#FFE7A3', dark: '#C98A1B' } as const;
 
 /** Gradients under white text, with a contrast of at least 4.5 at both ends. */
-export const TICKET_GRADIENTS = [
+export const TICKET_GRADIENTS: Variants<{ start: string; end: string }> = [
   { start: '#A04A10', end: '#55250C' },
   { start: '#0B7A70', end: '#083F44' },
   { start: '#B02A63', end: '#57183F' },
   { start: '#4350C4', end: '#1E2166' },
   { start: '#B93524', end: '#621620' },
-] as const;
+];

@@ -5,6 +5,7 @@ import {
   LANDMARKS,
   type CoverPalette,
   type Landmark,
+  type Variants,
 } from '../../constants/worldArtwork';
 
 export const SCENE_WIDTH = 400;
@@ -33,10 +34,7 @@ function createSampler(seed: string): (index: number, count: number) => number {
 }
 
 /** Returns the same one of `variants` for the same `seed`. */
-export function selectVariant<Variant>(
-  variants: readonly [Variant, ...Variant[]],
-  seed: string,
-): Variant {
+export function selectVariant<Variant>(variants: Variants<Variant>, seed: string): Variant {
   return variants[createSampler(seed)(0, variants.length)] ?? variants[0];
 }
 
