@@ -24,7 +24,11 @@ export function SheetAccessory({
   const position = useAnimatedStyle(() => ({
     transform: [{ translateY: Math.max(sheetTop.get(), minTop) }],
   }));
-  return <Animated.View style={[styles.accessory, position]}>{children}</Animated.View>;
+  return (
+    <Animated.View pointerEvents="box-none" style={[styles.accessory, position]}>
+      {children}
+    </Animated.View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -35,6 +39,5 @@ const styles = StyleSheet.create({
     top: '-100%',
     height: '100%',
     justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
   },
 });
