@@ -1,0 +1,68 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useEraseExploredCells } from '../../hooks/exploration/useExploredCells';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getExplorationSummaryOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { PERSISTED_QUERY } from '../../services/api/queryClient';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { QueryView } from '../common/QueryView';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { StatRow } from '../common/StatRow';
+import { AchievementGrid } from './AchievementGrid';
+import { ExplorationNotice } from './ExplorationNotice';
+
+export function ExplorationSummary(): ReactElement {
+  const { t } = useTranslation();
+  const { client } = useRuntime();
+  const { formatNumber } = useFormatter();
+  const eraseCells = useEraseExploredCells();
+  const query = useQuery({
+    ...getExplorationSummaryOptions({ client }),
+    ...PERSISTED_QUERY,
+    refetchOnMount: 'always',
+  });
+  return (
+    <QueryView
+      query={query}
+      isCompact
+      skeleton={
+        <Skeleton>
+          <SkeletonBlock height={64} />
+          <SkeletonBlock height={146} />
+        </Skeleton>
+      }
+    >
+      {({ cellCount, exploredKm2, pinCount, completedWorldCount, achievements }) => (
+        <>
+          <ExplorationNotice hasCells={cellCount > 0} />
+          <StatRow
+            stats={[
+              {
+                value: `${formatNumber(exploredKm2, exploredKm2 < 1 ? 2 : 1)} km²`,
+                label: t('exploration.explored'),
+              },
+              { value: formatNumber(pinCount), label: t('exploration.pins', { count: pinCount }) },
+              {
+                value: formatNumber(completedWorldCount),
+                label: t('exploration.worlds', { count: completedWorldCount }),
+              },
+            ]}
+          />
+          <AchievementGrid achievements={achievements} />
+          {cellCount > 0 && (
+            <ListGroup footer={t('exploration.privacy')}>
+              <ListRow
+                title={t('exploration.erase.action')}
+                isDestructive
+                onPress={() => void eraseCells()}
+              />
+            </ListGroup>
+          )}
+        </>
+      )}
+    </QueryView>
+  );
+}

@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GuestState } from '../../components/common/EmptyState';
+import { ScreenHeader } from '../../components/common/ScreenHeader';
+import { ExplorationSummary } from '../../components/exploration/ExplorationSummary';
+import { FogOverlay } from '../../components/exploration/FogOverlay';
+import { LevelHeader } from '../../components/exploration/LevelHeader';
+import { MapSheet } from '../../components/map/MapSheet';
+import { MapView } from '../../components/map/MapView';
+import { PositionOverlay } from '../../components/map/PositionOverlay';
+import { useNearbyCenter } from '../../hooks/location/usePosition';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { calculateCircleBounds } from '../../utils/geo';
+
+const SHEET_HEIGHT = 322;
+const INITIAL_RADIUS_M = 1100;
+
+export function MyWorldScreen(): ReactElement {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const isFocused = useIsFocused();
+  const center = useNearbyCenter();
+  const [initialBounds] = useState(() => calculateCircleBounds(center, INITIAL_RADIUS_M));
+  const [viewport, setViewport] = useState(initialBounds);
+  const camera = { bounds: initialBounds };
+
+  return (
+    <MapView
+      initialCamera={camera}
+      hasAttribution={false}
+      onViewportChange={({ bounds }) => setViewport(bounds)}
+      overlays={
+        <>
+          <FogOverlay viewport={viewport} />
+          <PositionOverlay />
+        </>
+      }
+    >
+      {isFocused && <StatusBar style="light" />}
+      <MapSheet
+        height={SHEET_HEIGHT}
+        camera={camera}
+        title={t('exploration.title')}
+        header={user && <LevelHeader user={user} />}
+      >
+        {user ? (
+          <ExplorationSummary />
+        ) : (
+          <GuestState
+            isCompact
+            icon="compass"
+            title={t('exploration.guest.title')}
+            message={t('exploration.guest.message')}
+          />
+        )}
+      </MapSheet>
+      <ScreenHeader header="floating" />
+    </MapView>
+  );
+}
