@@ -12,9 +12,10 @@ export interface ScreenHeaderProps {
   title?: string;
   /**
    * `tab` is a large title; `back` and `close` are a bar with that button; `floating` is a glass
-   * back button over a map or a picture that reaches under the status bar.
+   * back button over a map or a picture that reaches under the status bar; `none` is for a
+   * first screen, which has nothing to go back to.
    */
-  header?: 'tab' | 'back' | 'close' | 'floating';
+  header?: 'tab' | 'back' | 'close' | 'floating' | 'none';
   trailing?: ReactNode;
 }
 
@@ -22,11 +23,12 @@ export function ScreenHeader({
   title,
   header = 'back',
   trailing,
-}: ScreenHeaderProps): ReactElement {
+}: ScreenHeaderProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
 
+  if (header === 'none') return null;
   if (header === 'tab') {
     return (
       <Row style={[styles.bar, { paddingTop: paddingTop + SPACING.xs }]}>
