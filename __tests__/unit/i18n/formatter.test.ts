@@ -1,0 +1,32 @@
+import { createFormatter } from '../../../src/i18n/createFormatter';
+import { createI18n } from '../../../src/i18n/createI18n';
+
+const createSaigonFormatter = (locale) =>
+  createFormatter({ t: createI18n(locale).t, locale, timeZone: 'Asia/Ho_Chi_Minh' });
+const english = createSaigonFormatter('en');
+
+it.each([
+  [184, '180 m'],
+  [996, '1 km'],
+  [1440, '1.4 km'],
+  [12_400, '12 km'],
+])('formats distanceM=%d as %s', (distanceM, expected) => {
+  expect(english.formatDistance(distanceM)).toBe(expected);
+});
+
+it('uses a decimal comma in Vietnamese', () => {
+  expect(createSaigonFormatter('vi').formatDistance(1440)).toBe('1,4 km');
+});
+
+it.each([
+  [0.2, '1 min'],
+  [120, '2 h'],
+  [336, '5 h 36 min'],
+  [43_199, '30 days'],
+])('formats minuteCount=%d as %s', (minuteCount, expected) => {
+  expect(english.formatDuration(minuteCount * 60_000)).toBe(expected);
+});
+
+it("shows a time in the city's zone", () => {
+  expect(english.formatDateTime('2027-01-14T17:30:00Z')).toBe('Fri 15 Jan, 00:30');
+});
