@@ -1,1 +1,52 @@
-export const account = {};
+export const account = {
+  guestTitle: "You're browsing as a guest",
+  guestMessage: 'Sign in to drop pins, play Worlds and uncover your own map.',
+  suspendedHelp: 'If this is a mistake, tap to write to us.',
+  moderator: 'Moderator',
+  xp: '{{xp}} XP',
+  xpToLevel: '{{xp}} XP to level {{level}}',
+  editProfile: 'Edit profile',
+  displayName: 'Display name',
+  displayNameHint: 'Shown with your pins and comments. A nickname is fine.',
+  addPhoto: 'Add a photo',
+  changePhoto: 'Change photo',
+  removePhoto: 'Remove',
+  destinations: {
+    MyWorld: { title: 'My World', subtitle: 'Your explored map and achievements' },
+    MyPins: { title: 'My pins', subtitle: 'Everything you have dropped' },
+    Drafts: { title: 'Drafts', subtitle: 'Pins waiting to be posted' },
+    Studio: { title: 'Creator Studio', subtitle: 'Build a World of your own' },
+    Moderation: { title: 'Moderation queue', subtitle: 'Reports to review' },
+  },
+  visibility: {
+    title: 'Do you want to count on Radar?',
+    message: 'Radar shows how lively the streets are. It never shows a name or an exact spot.',
+    visible: { title: 'Count me in', message: 'Anonymously, and only in groups of three or more.' },
+    invisible: {
+      title: 'Stay invisible',
+      message: 'Radar leaves you out. You can still look at it.',
+    },
+    footer: 'You can change this in Settings at any time.',
+  },
+  deletion: {
+    title: 'Delete account',
+    warning: "This can't be undone",
+    erased: {
+      title: 'Erased for good',
+      message: 'Your profile, level, Wallet, explored map, follows, memberships and drafts.',
+    },
+    postsKept: {
+      title: 'Your posts stay, without your name',
+      message: 'Pins, comments, memories and Worlds will show "Former explorer".',
+    },
+    postsErased: {
+      title: 'Your posts go too',
+      message: 'Pins, comments, memories and Worlds. Places and communities that you added stay.',
+    },
+    deleteContent: 'Also delete everything I posted',
+    word: 'DELETE',
+    typeWord: 'Type {{word}} to confirm',
+    submit: 'Delete my account',
+    done: 'Your account has been deleted',
+  },
+};

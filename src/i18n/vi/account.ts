@@ -1,3 +1,53 @@
 import type * as en from '../en/account';
 
-export const account: typeof en.account = {};
+export const account: typeof en.account = {
+  guestTitle: 'Bạn chưa đăng nhập',
+  guestMessage: 'Đăng nhập để thả ghim, đi hành trình và mở dần bản đồ của riêng bạn.',
+  suspendedHelp: 'Nếu có nhầm lẫn, chạm để viết thư cho Quanh.',
+  moderator: 'Kiểm duyệt viên',
+  xp: '{{xp}} XP',
+  xpToLevel: 'Còn {{xp}} XP là lên cấp {{level}}',
+  editProfile: 'Sửa hồ sơ',
+  displayName: 'Tên hiển thị',
+  displayNameHint: 'Hiện cùng ghim và bình luận của bạn. Dùng biệt danh cũng được.',
+  addPhoto: 'Thêm ảnh',
+  changePhoto: 'Đổi ảnh',
+  removePhoto: 'Gỡ ảnh',
+  destinations: {
+    MyWorld: { title: 'Thế giới của tôi', subtitle: 'Nơi đã khám phá và thành tích' },
+    MyPins: { title: 'Ghim của tôi', subtitle: 'Những ghim bạn đã thả' },
+    Drafts: { title: 'Bản nháp', subtitle: 'Ghim đang chờ đăng' },
+    Studio: { title: 'Xưởng sáng tạo', subtitle: 'Tự tạo một hành trình' },
+    Moderation: { title: 'Kiểm duyệt', subtitle: 'Báo cáo cần xem xét' },
+  },
+  visibility: {
+    title: 'Bạn có muốn góp mặt trên Ra-đa?',
+    message:
+      'Ra-đa cho biết phố đang đông vui ra sao, không bao giờ hiện tên hay vị trí chính xác.',
+    visible: { title: 'Tính cả tôi', message: 'Ẩn danh, và chỉ trong nhóm từ ba người trở lên.' },
+    invisible: { title: 'Bật Chế độ ẩn', message: 'Ra-đa không đếm bạn, nhưng bạn vẫn xem được.' },
+    footer: 'Bạn có thể đổi lại trong Cài đặt bất cứ lúc nào.',
+  },
+  deletion: {
+    title: 'Xoá tài khoản',
+    warning: 'Xoá rồi sẽ không lấy lại được',
+    erased: {
+      title: 'Mất vĩnh viễn',
+      message:
+        'Hồ sơ, cấp, Ví, bản đồ đã khám phá, khu vực theo dõi, tư cách thành viên và bản nháp.',
+    },
+    postsKept: {
+      title: 'Bài đăng ở lại, không còn tên bạn',
+      message: 'Ghim, bình luận, kỷ niệm và hành trình sẽ ghi là "$t(common.formerExplorer)".',
+    },
+    postsErased: {
+      title: 'Bài đăng cũng bị xoá',
+      message: 'Ghim, bình luận, kỷ niệm và hành trình. Địa điểm và cộng đồng bạn tạo vẫn còn.',
+    },
+    deleteContent: 'Xoá luôn mọi thứ tôi đã đăng',
+    word: 'XOÁ',
+    typeWord: 'Nhập {{word}} để xác nhận',
+    submit: 'Xoá tài khoản của tôi',
+    done: 'Tài khoản của bạn đã được xoá',
+  },
+};

@@ -1,3 +1,27 @@
 import type * as en from '../en/auth';
 
-export const auth: typeof en.auth = {};
+export const auth: typeof en.auth = {
+  title: 'Nhập hội cùng hàng xóm',
+  message: 'Đăng nhập hoặc tạo tài khoản, không cần nhớ mật khẩu.',
+  email: 'Email',
+  emailPlaceholder: 'ban@example.com',
+  emailInvalid: 'Địa chỉ email này có vẻ chưa đúng.',
+  sendCode: 'Gửi mã cho tôi',
+  browseAsGuest: 'Xem trước, đăng nhập sau',
+  signingIn: 'Đang đăng nhập',
+  signedInAs: 'Chào {{name}}, bạn đã đăng nhập',
+  codeTitle: 'Xem hộp thư nhé',
+  codeMessage: 'Nhập mã vừa gửi tới {{email}}, hoặc bấm liên kết trong thư.',
+  code: 'Mã đăng nhập',
+  enterCode: 'Nhập mã để tiếp tục',
+  resend: 'Gửi mã mới',
+  resendIn: 'Gửi mã mới sau {{seconds}} giây',
+  resent: 'Đã gửi mã mới',
+  changeEmail: 'Dùng email khác',
+  createTitle: 'Gọi bạn là gì nhỉ?',
+  noAccountFor: 'Chưa có tài khoản nào dùng {{email}}.',
+  noAppleAccount: 'Tài khoản Apple này chưa dùng Quanh bao giờ.',
+  createAccount: 'Tạo tài khoản',
+  termsNote: 'Tạo tài khoản nghĩa là bạn đồng ý với điều khoản sử dụng.',
+  expired: 'Lượt đăng nhập đã hết hạn. Chạm để làm lại.',
+};

@@ -1,3 +1,40 @@
 import type * as en from '../en/onboarding';
 
-export const onboarding: typeof en.onboarding = {};
+export const onboarding: typeof en.onboarding = {
+  progress: 'Bước {{page}} trên {{pageCount}}',
+  welcome: { tagline: 'Quanh đây đang có gì, nghe từ chính người ở đó.', start: 'Bắt đầu' },
+  examples: {
+    food: { title: 'Xe bánh mì mới mở', detail: 'Cách 40 m' },
+    flooding: { title: 'Lê Lợi đang ngập', detail: '6 người cũng thấy' },
+    traffic: { title: 'Kẹt cứng cầu Khánh Hội', detail: '12 người cũng thấy · 2 phút trước' },
+  },
+  tour: {
+    title: 'Bản đồ do hàng xóm cập nhật',
+    drop: { title: 'Thả ghim', message: 'Đường ngập, kẹt xe hay tô phở ngon. Vài chạm là xong.' },
+    confirm: {
+      title: 'Bấm "Tôi cũng thấy"',
+      message: 'Ghim được xác nhận sẽ ở lại lâu hơn. Ghim cũ tự biến mất.',
+    },
+    explore: {
+      title: 'Đi một hành trình',
+      message: 'Dạo phố theo một câu chuyện và nhận quà từ các quán gần đó.',
+    },
+  },
+  location: {
+    title: 'Quanh dùng vị trí ra sao',
+    use: {
+      title: 'Chỉ khi bạn đang mở Quanh',
+      message: 'Để hiện những gì ở gần, và biết bạn có mặt khi thả ghim, xác nhận hay mở trạm.',
+    },
+    shared: {
+      title: 'Không ai thấy bạn ở đâu',
+      message: 'Ghim của bạn là công khai. Ra-đa chỉ đếm bạn trong ô 200 m khi bạn đồng ý.',
+    },
+    stored: {
+      title: 'Những gì được lưu',
+      message:
+        'Ô Ra-đa và nơi bạn xác nhận ghim, trong một giờ. Các ô phố đã khám phá, chỉ mình bạn thấy, đến khi bạn xoá.',
+    },
+    chooseCity: 'Tự chọn thành phố',
+  },
+};

@@ -1,3 +1,46 @@
 import type * as en from '../en/settings';
 
-export const settings: typeof en.settings = {};
+export const settings: typeof en.settings = {
+  title: 'Cài đặt',
+  language: 'Ngôn ngữ',
+  appearance: 'Giao diện',
+  appearances: { system: 'Tự động', light: 'Sáng', dark: 'Tối' },
+  city: 'Thành phố',
+  cityTitle: 'Bạn ở thành phố nào?',
+  cityMessage: 'Bản đồ sẽ mở ở đây khi Quanh chưa biết vị trí của bạn.',
+  privacy: 'Riêng tư và thông báo',
+  invisible: 'Chế độ ẩn',
+  invisibleHint: 'Ra-đa không đếm bạn',
+  destinations: {
+    NotificationSettings: 'Thông báo',
+    PrivateZones: 'Vùng riêng tư',
+    BlockedUsers: 'Người đã chặn',
+    MyData: 'Quanh lưu gì về tôi',
+  },
+  diagnostics: 'Gửi báo cáo lỗi',
+  diagnosticsHint: 'Không kèm vị trí hay nội dung bạn viết',
+  about: 'Về Quanh',
+  legal: {
+    privacy: 'Chính sách quyền riêng tư',
+    terms: 'Điều khoản sử dụng',
+    updated: 'Cập nhật ngày {{date}}',
+  },
+  contact: 'Liên hệ',
+  writeTo: 'Gửi thư cho Quanh tại {{email}}',
+  licenses: {
+    title: 'Giấy phép',
+    assets: 'Bản đồ, phông chữ và biểu tượng',
+    software: 'Phần mềm nguồn mở',
+  },
+  version: 'Phiên bản {{appVersion}}',
+  account: 'Tài khoản',
+  signOut: 'Đăng xuất',
+  signingOut: 'Đang đăng xuất…',
+  signOutTitle: 'Đăng xuất khỏi Quanh?',
+  signOutMessage: 'Bản nháp vẫn nằm trên máy, chờ bạn đăng nhập lại.',
+  crash: {
+    title: 'Quanh vừa sụp ổ gà',
+    message: 'Màn hình này gặp trục trặc. Bản nháp đã lưu của bạn vẫn còn nguyên.',
+    restart: 'Về bản đồ',
+  },
+};

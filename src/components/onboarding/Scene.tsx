@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { RADII } from '../../constants/theme';
+
+const ITEM_DELAY_MS = 140;
+
+interface SceneProps {
+  background: ReactNode;
+  /** The share of the window that the picture takes. */
+  heightRatio: number;
+  children?: ReactNode;
+}
+
+/** A screen's opening picture. It reaches under the status bar; its items stay below it. */
+export function Scene({ background, heightRatio, children }: SceneProps): ReactElement {
+  const height = useWindowDimensions().height * heightRatio;
+  const marginTop = useSafeAreaInsets().top;
+  return (
+    <View aria-hidden style={[styles.scene, { height }]}>
+      {background}
+      <View style={[styles.items, { marginTop }]}>{children}</View>
+    </View>
+  );
+}
+
+interface SceneItemProps {
+  left: DimensionValue;
+  top: DimensionValue;
+  /** Items appear in this order. */
+  order?: number;
+  children: ReactNode;
+}
+
+/** Centres `children` on a point of the enclosing `Scene`. */
+export function SceneItem({ left, top, order = 0, children }: SceneItemProps): ReactElement {
+  return (
+    <View style={[styles.item, { left, top }]}>
+      <Animated.View entering={ZoomIn.springify().delay(order * ITEM_DELAY_MS)}>
+        {children}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  items: { flex: 1 },
+  item: {
+    position: 'absolute',
+    width: '100%',
+    height: 400,
+    marginLeft: '-50%',
+    marginTop: -200,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,16 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { signOut } from '../../services/api/generated';
+
+/** Ends the session on this phone, with or without a connection. Drafts stay with their account. */
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const { client, sessionStore } = useRuntime();
+  return useMutation({
+    async mutationFn() {
+      const { session, endSession } = sessionStore.getState();
+      // Ending it first keeps a request in flight from reporting the revoked token as expired.
+      endSession({ isExpired: false });
+      void signOut({ client, auth: session?.token, throwOnError: false });
+    },
+  });
+}
