@@ -6,6 +6,7 @@ import { useLocale } from '../../hooks/useFormatter';
 import type { SignInCredential } from '../../services/auth/requestSession';
 import { DisplayNameField } from '../account/DisplayNameField';
 import { Avatar } from '../common/Avatar';
+import { FailureNotice } from '../account/FailureNotice';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 import { ListGroup } from '../common/ListGroup';
@@ -67,9 +68,7 @@ export function CreateAccountStep({ flow, credential }: CreateAccountStepProps):
           onPress={() => flow.showStep({ name: 'method', email: isEmail ? credential.email : '' })}
         />
       ) : (
-        flow.failureCode && (
-          <Notice tone="danger" icon="alert-circle" title={t(`errors.${flow.failureCode}`)} />
-        )
+        flow.failureCode && <FailureNotice code={flow.failureCode} />
       )}
       <DisplayNameField control={control} onSubmit={() => void submitName()} />
       <ListGroup>

@@ -6,10 +6,10 @@ import { useSendCode } from '../../hooks/auth/useSendCode';
 import type { SignInFlow } from '../../hooks/auth/useSignInFlow';
 import { getFailureCode } from '../../services/api/errors';
 import { isEmailAddress } from '../../services/auth/isEmailAddress';
+import { FailureNotice } from '../account/FailureNotice';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Column } from '../common/Layout';
-import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { PageHeading } from '../onboarding/PageHeading';
 import { Scene } from '../onboarding/Scene';
@@ -45,9 +45,7 @@ export function MethodStep({
   return (
     <Screen header="floating" hero={<Scene background={<Skyline />} heightRatio={0.32} />}>
       <PageHeading title={t('auth.title')} message={t('auth.message')} />
-      {flow.failureCode && (
-        <Notice tone="danger" icon="alert-circle" title={t(`errors.${flow.failureCode}`)} />
-      )}
+      {flow.failureCode && <FailureNotice code={flow.failureCode} />}
       <FormTextField
         control={control}
         name="email"

@@ -8,6 +8,7 @@ export const account = {
   editProfile: 'Edit profile',
   displayName: 'Display name',
   displayNameHint: 'Shown with your pins and comments. A nickname is fine.',
+  uploading: 'Sending your photo',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
   removePhoto: 'Remove',

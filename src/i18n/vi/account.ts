@@ -10,6 +10,7 @@ export const account: typeof en.account = {
   editProfile: 'Sửa hồ sơ',
   displayName: 'Tên hiển thị',
   displayNameHint: 'Hiện cùng ghim và bình luận của bạn. Dùng biệt danh cũng được.',
+  uploading: 'Đang gửi ảnh',
   addPhoto: 'Thêm ảnh',
   changePhoto: 'Đổi ảnh',
   removePhoto: 'Gỡ ảnh',

@@ -21,7 +21,7 @@ export const settings: typeof en.settings = {
   diagnosticsHint: 'Không kèm vị trí hay nội dung bạn viết',
   about: 'Về Quanh',
   legal: {
-    privacy: 'Chính sách quyền riêng tư',
+    privacy: 'Quyền riêng tư',
     terms: 'Điều khoản sử dụng',
     updated: 'Cập nhật ngày {{date}}',
   },

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailureNotice } from '../../components/account/FailureNotice';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Layout';
 import { ListGroup } from '../../components/common/ListGroup';
@@ -33,13 +34,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       title={t('account.deletion.title')}
       footer={
         <>
-          {error && (
-            <Notice
-              tone="danger"
-              icon="alert-circle"
-              title={t(`errors.${getFailureCode(error)}`)}
-            />
-          )}
+          {error && <FailureNotice code={getFailureCode(error)} />}
           <Button
             label={t('account.deletion.submit')}
             variant="destructive"

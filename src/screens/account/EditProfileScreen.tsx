@@ -1,35 +1,49 @@
-import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { AvatarPicker } from '../../components/account/AvatarPicker';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
-import { Avatar } from '../../components/common/Avatar';
+import { FailureNotice } from '../../components/account/FailureNotice';
 import { Button } from '../../components/common/Button';
-import { Column } from '../../components/common/Layout';
+import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
+import { usePhotoUpload } from '../../hooks/photos/usePhotoUpload';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFailureCode } from '../../services/api/errors';
+import type { LocalPhoto } from '../../services/photos/PhotoService';
 
 export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const { mutate, isPending } = useUpdateProfile({ isErrorHandled: true });
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { upload, progress } = usePhotoUpload();
+  const { mutateAsync: updateProfile } = useUpdateProfile({ isErrorHandled: true });
+  // As in the request, undefined keeps the avatar and null removes it.
+  const [photo, setPhoto] = useState<LocalPhoto | null>();
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { displayName: user?.displayName ?? '' },
   });
-  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const typedName = useWatch({ control, name: 'displayName' }).trim();
+  const releaseGuard = useDiscardGuard(formState.isDirty || photo !== undefined);
 
-  const saveProfile = handleSubmit((changes) =>
-    mutate(changes, {
-      onSuccess() {
-        releaseGuard();
-        navigation.goBack();
-      },
-      onError: (error) =>
-        setError('displayName', { message: t(`errors.${getFailureCode(error)}`) }),
-    }),
+  const { mutate, isPending, error } = useMutation({
+    // `updateProfile` retries by itself.
+    retry: false,
+    meta: { isErrorHandled: true },
+    mutationFn: async (displayName: string) =>
+      updateProfile({ displayName, avatarPhotoId: photo ? (await upload(photo)).id : photo }),
+  });
+
+  function closeScreen(): void {
+    releaseGuard();
+    navigation.goBack();
+  }
+
+  const saveProfile = handleSubmit(({ displayName }) =>
+    mutate(displayName, { onSuccess: closeScreen }),
   );
 
   return (
@@ -37,13 +51,23 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       header="close"
       title={t('account.editProfile')}
       footer={
-        <Button label={t('common.save')} isLoading={isPending} onPress={() => void saveProfile()} />
+        <>
+          {progress !== null && <ProgressBar label={t('account.uploading')} progress={progress} />}
+          <Button
+            label={t('common.save')}
+            isLoading={isPending}
+            onPress={() => void saveProfile()}
+          />
+        </>
       }
     >
-      <Column align="center">
-        <Avatar person={user} size={120} />
-      </Column>
+      <AvatarPicker
+        displayName={typedName}
+        avatarUrl={(photo === undefined ? user?.avatarUrl : photo?.uri) ?? null}
+        onChange={setPhoto}
+      />
       <DisplayNameField control={control} onSubmit={() => void saveProfile()} />
+      {error && <FailureNotice code={getFailureCode(error)} />}
     </Screen>
   );
 }
