@@ -2,10 +2,8 @@ import { tz } from '@date-fns/tz';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
-import { Platform } from 'react-native';
-import { Button } from '../components/common/Button';
-import { Row } from '../components/common/Layout';
-import { COLORS } from '../constants/theme';
+import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
+import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../constants/theme';
 import type { DateTimePickerProps } from '../services/device/DateTimePickerProps';
 
 const IOS_LOCALES = { en: 'en-GB', vi: 'vi-VN' };
@@ -13,30 +11,38 @@ const ANDROID_FORMATS = { date: 'd/M/yyyy', time: 'HH:mm' };
 
 /** Android has no inline picker and no combined mode, so one button opens each system dialog. */
 function AndroidDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { mode, value, minimumDate, maximumDate, timeZone, onChange } = props;
+  const { label, mode, value, minimumDate, maximumDate, timeZone, scheme, onChange } = props;
+  const { fill, separator, text } = COLORS[scheme];
   const dialogModes = mode === 'date' ? (['date'] as const) : (['date', 'time'] as const);
+
+  function openDialog(dialogMode: 'date' | 'time'): void {
+    DateTimePickerAndroid.open({
+      mode: dialogMode,
+      value,
+      minimumDate,
+      maximumDate,
+      timeZoneName: timeZone,
+      is24Hour: true,
+      onValueChange: (_event, date) => onChange(date),
+    });
+  }
+
   return (
-    <Row>
+    <View style={styles.row}>
       {dialogModes.map((dialogMode) => (
-        <Button
+        <Pressable
           key={dialogMode}
-          label={format(value, ANDROID_FORMATS[dialogMode], { in: tz(timeZone) })}
-          variant="neutral"
-          isCompact
-          onPress={() =>
-            DateTimePickerAndroid.open({
-              mode: dialogMode,
-              value,
-              minimumDate,
-              maximumDate,
-              timeZoneName: timeZone,
-              is24Hour: true,
-              onValueChange: (_event, date) => onChange(date),
-            })
-          }
-        />
+          role="button"
+          accessibilityHint={label}
+          onPress={() => openDialog(dialogMode)}
+          style={({ pressed }) => [styles.button, { backgroundColor: pressed ? separator : fill }]}
+        >
+          <Text style={[TYPOGRAPHY.control, { color: text }]}>
+            {format(value, ANDROID_FORMATS[dialogMode], { in: tz(timeZone) })}
+          </Text>
+        </Pressable>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -56,3 +62,13 @@ export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  button: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADII.small,
+  },
+});

@@ -1,1 +1,21 @@
-export const privateZones = {};
+export const privateZones = {
+  title: 'Private zones',
+  emptyTitle: 'Keep home to yourself',
+  description:
+    "Inside a private zone you don't count on Radar, My World records nothing, and Quanh asks before you post.",
+  storedLocally: 'Zones stay on this phone. We never see them.',
+  add: 'Add a private zone',
+  limitReached: 'You can have {{count}} zones. Delete one to add another.',
+  newTitle: 'New private zone',
+  editTitle: 'Edit private zone',
+  name: 'Name',
+  namePlaceholder: 'Home, work, school…',
+  defaultName: 'Home',
+  radius: 'Radius',
+  radiusValue: 'Within {{distance}}',
+  dragHint: 'Drag the map to place the zone.',
+  save: 'Save zone',
+  delete: 'Delete zone',
+  deleteTitle: 'Delete “{{name}}”?',
+  deleteMessage: 'Quanh will treat this area like any other.',
+};

@@ -1,3 +1,31 @@
 import type * as en from '../en/drafts';
 
-export const drafts: typeof en.drafts = {};
+export const drafts: typeof en.drafts = {
+  title: 'Bản nháp',
+  editTitle: 'Sửa bản nháp',
+  statuses: {
+    pending: 'Chờ đăng',
+    sending: 'Đang đăng…',
+    stale: 'Còn đúng không?',
+    refused: 'Chưa đăng được',
+  },
+  pendingHint: 'Đã lưu trên máy. Ghim sẽ tự đăng ngay khi có thể.',
+  staleHint: 'Tình hình có thể đã khác từ lúc bạn viết.',
+  tooFar: 'Bạn đang cách chỗ này hơn {{distance}}. Hãy lại gần hơn hoặc dời ghim.',
+  offlineMessage: 'Ghim của bạn vẫn còn đây, có sóng là đăng ngay.',
+  locationTitle: 'Đang chờ vị trí của bạn',
+  locationMessage: 'Bản nháp chỉ được đăng khi Quanh biết bạn đang ở gần đó.',
+  queued: 'Đã lưu. Ghim sẽ tự đăng ngay khi có thể.',
+  posted: '“{{title}}” đã lên bản đồ',
+  refused: 'Chưa đăng được “{{title}}”. Ghim đang ở trong bản nháp.',
+  staleMessage: 'Bạn viết “{{title}}” {{age}} và ghim vẫn chưa được đăng.',
+  postStale: 'Còn, đăng đi',
+  decideLater: 'Để sau',
+  sendAgain: 'Gửi lại',
+  discardTitle: 'Bỏ ghim này?',
+  discardMessage: '“{{title}}” sẽ không được đăng.',
+  limitReached: 'Bạn đang có {{count}} bản nháp. Bỏ bớt một bản để thêm ghim mới nhé.',
+  emptyTitle: 'Không có ghim nào chờ',
+  emptyMessage: 'Ghim thả lúc mất sóng sẽ chờ ở đây đến khi đăng được.',
+  backToMap: 'Về bản đồ',
+};

@@ -1,3 +1,23 @@
 import type * as en from '../en/privateZones';
 
-export const privateZones: typeof en.privateZones = {};
+export const privateZones: typeof en.privateZones = {
+  title: 'Vùng riêng tư',
+  emptyTitle: 'Nhà mình, chỉ mình biết',
+  description:
+    'Trong vùng riêng tư, bạn không được tính trên Ra-đa, Thế giới của tôi không ghi lại gì, và Quanh sẽ hỏi trước khi bạn đăng.',
+  storedLocally: 'Các vùng chỉ lưu trên máy này. Quanh không hề biết.',
+  add: 'Thêm vùng riêng tư',
+  limitReached: 'Bạn có tối đa {{count}} vùng. Xoá bớt một vùng để thêm nhé.',
+  newTitle: 'Vùng riêng tư mới',
+  editTitle: 'Sửa vùng riêng tư',
+  name: 'Tên',
+  namePlaceholder: 'Nhà, công ty, trường học…',
+  defaultName: 'Nhà',
+  radius: 'Bán kính',
+  radiusValue: 'Trong vòng {{distance}}',
+  dragHint: 'Kéo bản đồ để đặt vùng.',
+  save: 'Lưu vùng',
+  delete: 'Xoá vùng',
+  deleteTitle: 'Xoá “{{name}}”?',
+  deleteMessage: 'Quanh sẽ coi khu vực này như mọi nơi khác.',
+};

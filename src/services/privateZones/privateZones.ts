@@ -1,6 +1,16 @@
 import type { Point } from '../../models/geo';
 import { calculateDistanceM } from '../../utils/geo';
 
+/** The server never receives a zone, so these limits are the app's own. */
+export const PRIVATE_ZONE_RULES = {
+  maxZoneCount: 10,
+  maxNameLength: 40,
+  minRadiusM: 100,
+  maxRadiusM: 1000,
+  defaultRadiusM: 250,
+  radiusStepM: 50,
+};
+
 export interface PrivateZone {
   id: string;
   name: string;
@@ -8,6 +18,6 @@ export interface PrivateZone {
   radiusM: number;
 }
 
-export function findPrivateZone(zones: PrivateZone[], point: Point): PrivateZone | undefined {
-  return zones.find(({ center, radiusM }) => calculateDistanceM(center, point) <= radiusM);
+export function isInPrivateZone(zones: PrivateZone[], point: Point): boolean {
+  return zones.some(({ center, radiusM }) => calculateDistanceM(center, point) <= radiusM);
 }

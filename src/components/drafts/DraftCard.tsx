@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RADII, type HueName } from '../../constants/theme';
+import { useRefusalMessage } from '../../hooks/drafts/useRefusalMessage';
+import { useAppStore } from '../../hooks/useAppStore';
+import { useConfig } from '../../hooks/useConfig';
+import { useFormatter } from '../../hooks/useFormatter';
+import { useNow } from '../../hooks/useNow';
+import type { IconName } from '../../models/icon';
+import { getDraftStatus, type DraftStatus, type PinDraft } from '../../services/drafts/pinDraft';
+import { draftActivityStore } from '../../stores/draftActivityStore';
+import { joinDetails } from '../../utils/text';
+import { Card, Column, Row, Separator } from '../common/Layout';
+import { Tag } from '../common/Tag';
+import { Text } from '../common/Text';
+import { Photo } from '../photos/Photo';
+import { PinMarker } from '../pins/PinMarker';
+import { DraftButtons } from './DraftButtons';
+
+const STATUS_STYLES: Record<DraftStatus | 'sending', { hue: HueName; icon: IconName }> = {
+  pending: { hue: 'amber', icon: 'clock-outline' },
+  sending: { hue: 'blue', icon: 'cloud-upload-outline' },
+  stale: { hue: 'purple', icon: 'history' },
+  refused: { hue: 'red', icon: 'alert-circle-outline' },
+};
+
+export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge, formatDateTime } = useFormatter();
+  const getRefusalMessage = useRefusalMessage();
+  const now = useNow();
+  const status = getDraftStatus(draft, useConfig(), now);
+  const isSending = useAppStore(draftActivityStore, ({ sendingDraftIds }) =>
+    sendingDraftIds.includes(draft.id),
+  );
+  const displayedStatus = isSending ? 'sending' : status;
+  const { category, title, body, eventAt, photo, savedAt, refusal } = draft;
+  return (
+    <Card gap="md">
+      <Row gap="md" align="flex-start">
+        <PinMarker category={category} size={44} />
+        <Column isFlexible>
+          <Text variant="headline">{title}</Text>
+          <Text variant="caption" color="textSecondary">
+            {joinDetails(
+              t(`categories.${category}`),
+              eventAt ? formatDateTime(eventAt, now) : formatAge(savedAt, now),
+            )}
+          </Text>
+        </Column>
+        {photo && <Photo uri={photo.uri} style={styles.photo} />}
+      </Row>
+      {body !== '' && <Text numberOfLines={3}>{body}</Text>}
+      <Separator />
+      <Column gap="xs" align="flex-start">
+        <Tag {...STATUS_STYLES[displayedStatus]} label={t(`drafts.statuses.${displayedStatus}`)} />
+        <Text variant="caption" color="textSecondary">
+          {refusal
+            ? getRefusalMessage(refusal)
+            : t(status === 'stale' ? 'drafts.staleHint' : 'drafts.pendingHint')}
+        </Text>
+      </Column>
+      <DraftButtons draft={draft} status={status} isDisabled={isSending} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ photo: { width: 56, height: 56, borderRadius: RADII.small } });

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import type { PinCategory } from '../../services/api/generated';
+import { listSuggestedTitles } from '../../services/posting/suggestedTitles';
+import { Chip } from '../common/Chip';
+
+interface TitleSuggestionsProps {
+  category: PinCategory | null;
+  title: string;
+  onSelect: (title: string) => void;
+}
+
+/** Ready-made titles for hazards. They disappear once the user writes a title of their own. */
+export function TitleSuggestions({
+  category,
+  title,
+  onSelect,
+}: TitleSuggestionsProps): ReactElement | null {
+  const { t } = useTranslation();
+  const suggestions = listSuggestedTitles(category, t);
+  if (suggestions.length === 0 || (title !== '' && !suggestions.includes(title))) return null;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={styles.content}
+    >
+      {suggestions.map((suggestion) => (
+        <Chip
+          key={suggestion}
+          label={suggestion}
+          isSelected={suggestion === title}
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
+});

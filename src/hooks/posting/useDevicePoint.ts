@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import type { Point } from '../../models/geo';
+import { useFreshPosition } from '../location/usePosition';
+
+export interface DevicePoint {
+  point: Point | null;
+  hasFailed: boolean;
+  /** Resolves to null when no fix arrives in time. */
+  requestPoint: () => Promise<Point | null>;
+}
+
+/** Where the device was when the form opened: a rider has moved on by the time they post. */
+export function useDevicePoint(): DevicePoint {
+  const getFreshPosition = useFreshPosition();
+  const { data, isError, mutate, mutateAsync } = useMutation({
+    mutationFn: async (): Promise<Point> => {
+      const { lat, lng } = await getFreshPosition();
+      return { lat, lng };
+    },
+    meta: { isErrorHandled: true },
+  });
+  useEffect(() => mutate(), [mutate]);
+  return {
+    point: data ?? null,
+    hasFailed: isError,
+    requestPoint: () => mutateAsync().catch(() => null),
+  };
+}
