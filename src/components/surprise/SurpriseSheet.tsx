@@ -1,3 +1,86 @@
-export function SurpriseSheet(_props: { onClose: () => void }): null {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SIZES } from '../../constants/theme';
+import { useLocationAccess } from '../../hooks/location/usePosition';
+import { useOpenDropPin } from '../../hooks/map/useOpenDropPin';
+import { useSuggestion } from '../../hooks/surprise/useSuggestion';
+import { useConfig } from '../../hooks/useConfig';
+import { useFormatter } from '../../hooks/useFormatter';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { Row } from '../common/Layout';
+import { QueryView } from '../common/QueryView';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { MapSheet } from '../map/MapSheet';
+import { SuggestionCard } from './SuggestionCard';
+
+const SHEET_HEIGHT = 436;
+const CARD_HEIGHT = 268;
+const PLACE_ZOOM = 15;
+
+export function SurpriseSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openDropPin = useOpenDropPin();
+  const hasAccess = useLocationAccess() === 'granted';
+  const radius = useFormatter().formatDistance(useConfig().place.surpriseRadiusM);
+  const { query, requestAnother } = useSuggestion();
+  const place = query.data?.suggestion?.place;
+
+  return (
+    <MapSheet
+      title={t('map.tools.surprise')}
+      subtitle={t(hasAccess ? 'surprise.nearYou' : 'surprise.withoutLocation', { radius })}
+      height={SHEET_HEIGHT}
+      camera={place && { center: { lat: place.lat, lng: place.lng }, zoom: PLACE_ZOOM }}
+      onClose={onClose}
+    >
+      <QueryView
+        query={query}
+        isCompact
+        skeleton={
+          <Skeleton>
+            <SkeletonBlock height={CARD_HEIGHT} />
+            <SkeletonBlock height={SIZES.button} />
+          </Skeleton>
+        }
+      >
+        {({ suggestion }) =>
+          suggestion ? (
+            <>
+              <SuggestionCard suggestion={suggestion} />
+              <Row>
+                <Button
+                  variant="secondary"
+                  icon="dice-multiple"
+                  label={t('surprise.another')}
+                  isLoading={query.isPlaceholderData}
+                  onPress={requestAnother}
+                  style={styles.action}
+                />
+                <Button
+                  icon="walk"
+                  label={t('surprise.go')}
+                  onPress={() => navigation.navigate('Place', { placeId: suggestion.place.id })}
+                  style={styles.action}
+                />
+              </Row>
+            </>
+          ) : (
+            <EmptyState
+              isCompact
+              icon="dice-5"
+              hue="cyan"
+              title={t('surprise.empty')}
+              action={{ label: t('map.dropPin'), onPress: openDropPin }}
+            />
+          )
+        }
+      </QueryView>
+    </MapSheet>
+  );
 }
+
+const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,3 +1,37 @@
 import type * as en from '../en/radar';
 
-export const radar: typeof en.radar = {};
+export const radar: typeof en.radar = {
+  subtitle: 'Trong vòng {{radius}} · {{minutes}} phút qua',
+  peopleAround: 'người quanh bạn',
+  moodScore: 'tâm trạng {{score}}',
+  moods: {
+    tense: 'Bực bội',
+    low: 'Hơi buồn',
+    calm: 'Bình yên',
+    upbeat: 'Vui vẻ',
+    joyful: 'Rộn ràng',
+  },
+  noMood: 'Chưa rõ',
+  noMoodHint: 'còn ít người chia sẻ',
+  yourMood: 'Bạn thấy sao?',
+  noPins: 'Lúc này chưa có ghim nào trong phạm vi.',
+  groupNote: 'Chỉ hiện nhóm từ {{count}} người trở lên',
+  quietTitle: 'Quanh đây đang vắng',
+  quietMessage: 'Chưa đủ người ở gần nhau để hiển thị. Lát nữa bạn xem lại nhé.',
+  guestTitle: 'Phố bạn hôm nay thế nào?',
+  guestMessage: 'Đăng nhập để xem quanh bạn đông hay vắng. Không ai bị lộ vị trí chính xác.',
+  noLocationTitle: 'Ra-đa cần vị trí của bạn',
+  noLocation: {
+    undetermined: 'Ra-đa quét {{radius}} quanh bạn nên cần biết bạn đang ở đâu.',
+    denied: 'Ra-đa quét {{radius}} quanh bạn. Hãy cho Quanh dùng vị trí trong Cài đặt.',
+    approximate: 'Vị trí gần đúng thì chưa đủ. Hãy bật Vị trí chính xác trong Cài đặt.',
+    disabled: 'Máy đang tắt định vị. Bạn bật lại trong Cài đặt nhé.',
+  },
+  allowLocation: 'Bật vị trí',
+  waitingTitle: 'Đang tìm vị trí của bạn',
+  waitingMessage: 'Có sóng GPS là ra-đa chạy ngay. Ra chỗ thoáng sẽ nhanh hơn.',
+  invisibleTitle: 'Chế độ ẩn đang bật',
+  notCounted: 'Ra-đa không đếm bạn và không chia sẻ tâm trạng của bạn.',
+  privateZoneTitle: 'Bạn đang ở vùng riêng tư',
+  offlineMessage: 'Số liệu này có thể đã cũ.',
+};

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useLocationGate } from '../../hooks/location/useLocationGate';
+import { useLocationAccess } from '../../hooks/location/usePosition';
+import { usePresenceStatus } from '../../hooks/radar/usePresence';
+import { useConfig } from '../../hooks/useConfig';
+import { useFormatter } from '../../hooks/useFormatter';
+import { EmptyState, GuestState } from '../common/EmptyState';
+
+/** Explains what Radar still needs, and offers the way to provide it. */
+export function RadarUnavailable(): ReactElement {
+  const { t } = useTranslation();
+  const { system } = useRuntime().services;
+  const access = useLocationAccess();
+  const status = usePresenceStatus();
+  const requireLocation = useLocationGate();
+  const radius = useFormatter().formatDistance(useConfig().radar.radiusM);
+
+  if (access !== null && access !== 'granted') {
+    return (
+      <EmptyState
+        isCompact
+        icon="crosshairs-off"
+        hue="amber"
+        title={t('radar.noLocationTitle')}
+        message={t(`radar.noLocation.${access}`, { radius })}
+        action={
+          access === 'undetermined'
+            ? { label: t('radar.allowLocation'), onPress: () => requireLocation('radar') }
+            : { label: t('common.openSettings'), onPress: () => void system.openSettings() }
+        }
+      />
+    );
+  }
+  if (status === 'guest') {
+    return (
+      <GuestState
+        isCompact
+        icon="radar"
+        hue="green"
+        title={t('radar.guestTitle')}
+        message={t('radar.guestMessage')}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      isCompact
+      icon="crosshairs-gps"
+      hue="green"
+      title={t('radar.waitingTitle')}
+      message={t('radar.waitingMessage')}
+    />
+  );
+}

@@ -1,0 +1,94 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../../components/common/EmptyState';
+import { Notice } from '../../components/common/Notice';
+import { Screen } from '../../components/common/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
+import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
+import { PlaceActions } from '../../components/places/PlaceActions';
+import { PlaceHeading, PlaceStats } from '../../components/places/PlaceHeading';
+import { PlaceHero } from '../../components/places/PlaceHero';
+import { PlaceMemories } from '../../components/places/PlaceMemories';
+import { PlacePins } from '../../components/places/PlacePins';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useMemories } from '../../hooks/places/useMemories';
+import { usePlacePins } from '../../hooks/places/usePlacePins';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { useSignInGate } from '../../hooks/useSignInGate';
+import type { ScreenProps } from '../../navigation/routes';
+import { getFailureCode } from '../../services/api/errors';
+import { getPlaceOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+
+function PlaceSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="70%" height={32} />
+      <SkeletonBlock width="40%" height={22} />
+      <SkeletonBlock height={58} />
+      <SkeletonBlock height={64} />
+      <SkeletonBlock height={140} />
+    </Skeleton>
+  );
+}
+
+export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactElement {
+  const { placeId } = route.params;
+  const { t } = useTranslation();
+  const { client } = useRuntime();
+  const requireSignIn = useSignInGate();
+  const isOffline = useIsOffline();
+  const {
+    data: place,
+    error,
+    refetch,
+  } = useQuery(getPlaceOptions({ client, path: { id: placeId } }));
+  const pins = usePlacePins(placeId);
+  const memories = useMemories(placeId);
+
+  const refreshPage = (): Promise<unknown> =>
+    Promise.all([refetch(), pins.query.refetch(), memories.query.refetch()]);
+
+  if (error && (!place || getFailureCode(error) === 'not_found')) {
+    return (
+      <Screen>
+        <ErrorState error={error} onRetry={() => void refreshPage()} />
+      </Screen>
+    );
+  }
+  if (!place) {
+    return (
+      <Screen header="floating" hero={<PlaceHero place={undefined} />}>
+        <PlaceSkeleton />
+      </Screen>
+    );
+  }
+
+  const addMemory = (): void => requireSignIn(() => navigation.navigate('AddMemory', { place }));
+  return (
+    <Screen header="floating" hero={<PlaceHero place={place} />} onRefresh={refreshPage}>
+      <PlaceHeading place={place} />
+      {place.status === 'hidden' && (
+        <Notice
+          tone="danger"
+          icon="eye-off-outline"
+          title={t('places.hiddenTitle')}
+          message={t('places.hiddenMessage')}
+        />
+      )}
+      {isOffline && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          title={t('common.offlineTitle')}
+          message={t('places.offlineMessage')}
+        />
+      )}
+      {place.status === 'visible' && <PlaceActions place={place} onAddMemory={addMemory} />}
+      <PlaceStats place={place} />
+      <FloodHistoryCard center={place} />
+      <PlacePins pins={pins} />
+      <PlaceMemories memories={memories} onAddMemory={addMemory} />
+    </Screen>
+  );
+}
