@@ -1,9 +1,57 @@
+import type { ReactElement } from 'react';
+import { RADII } from '../../constants/theme';
+import { usePin } from '../../hooks/pins/usePin';
+import type { Point } from '../../models/geo';
+import type { CameraTarget } from '../../services/map/MapRenderer';
+import { QueryView } from '../common/QueryView';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { MapSheet } from '../map/MapSheet';
+import { PinDetail } from './PinDetail';
+import { PinTags } from './PinTags';
+
+const SHEET_HEIGHT = 540;
+const PIN_ZOOM = 16;
+
+export function buildPinCamera({ lat, lng }: Point): CameraTarget {
+  return { center: { lat, lng }, zoom: PIN_ZOOM };
+}
+
+function PinDetailSkeleton(): ReactElement {
+  return (
+    <Skeleton>
+      <SkeletonBlock width="80%" height={24} radius={RADII.small} />
+      <SkeletonBlock width="50%" height={14} />
+      <SkeletonBlock height={64} />
+      <SkeletonBlock height={110} />
+      <SkeletonBlock height={52} />
+      <SkeletonBlock height={58} />
+    </Skeleton>
+  );
+}
+
 interface PinDetailSheetProps {
   pinId: string;
+  /** For a pin that is opened from Time Machine. */
   isReadOnly?: boolean;
   onClose: () => void;
 }
 
-export function PinDetailSheet(_props: PinDetailSheetProps): null {
-  return null;
+export function PinDetailSheet({
+  pinId,
+  isReadOnly = false,
+  onClose,
+}: PinDetailSheetProps): ReactElement {
+  const query = usePin(pinId);
+  return (
+    <MapSheet
+      header={query.data ? <PinTags pin={query.data} /> : <></>}
+      height={SHEET_HEIGHT}
+      camera={query.data && buildPinCamera(query.data)}
+      onClose={onClose}
+    >
+      <QueryView query={query} skeleton={<PinDetailSkeleton />} isCompact>
+        {(pin) => <PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={onClose} />}
+      </QueryView>
+    </MapSheet>
+  );
 }

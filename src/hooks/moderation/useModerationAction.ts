@@ -6,13 +6,11 @@ import {
   createModerationAction,
   type CreateModerationActionData,
 } from '../../services/api/generated';
+import type { ModerationRequest } from '../../services/moderation/moderationActions';
 import { showToast } from '../../utils/toast';
 
-type ActionBody = CreateModerationActionData['body'];
-export type ModerationRequest = Omit<ActionBody, 'id'>;
-
 interface ModerationAction {
-  /** Toasts the outcome and refetches what is on screen. */
+  /** Toasts the outcome and refetches what is on screen. Ignored while an action is pending. */
   applyAction: (request: ModerationRequest) => void;
   isPending: boolean;
 }
@@ -21,12 +19,18 @@ export function useModerationAction(): ModerationAction {
   const { t } = useTranslation();
   const { client, queryClient } = useRuntime();
   const { mutate, isPending } = useMutation({
-    mutationFn: (body: ActionBody) => createModerationAction({ client, body }),
+    mutationFn: (body: CreateModerationActionData['body']) =>
+      createModerationAction({ client, body }),
     onSuccess(_response, { action }) {
       showToast('success', t(`moderation.outcomes.${action}`));
       // An action can change any read path.
       void queryClient.invalidateQueries();
     },
   });
-  return { applyAction: (request) => mutate({ ...request, id: randomUUID() }), isPending };
+  return {
+    applyAction(request) {
+      if (!isPending) mutate({ ...request, id: randomUUID() });
+    },
+    isPending,
+  };
 }

@@ -1,1 +1,47 @@
-export const reports = {};
+export const reports = {
+  titles: {
+    pin: 'Report this pin',
+    comment: 'Report this comment',
+    memory: 'Report this memory',
+    place: 'Report this place',
+    community: 'Report this community',
+    world: 'Report this World',
+    user: 'Report this person',
+  },
+  question: "What's wrong?",
+  anonymity: "They won't know who reported it.",
+  reasons: {
+    false_information: { title: 'Not true', detail: 'Made up or misleading' },
+    spam: { title: 'Spam or scam', detail: 'Adverts, fraud or the same post again' },
+    harassment: { title: 'Harassment', detail: 'Insults, threats or hate' },
+    private_information: {
+      title: 'Private information',
+      detail: "Someone's face, address or number",
+    },
+    unsafe: { title: 'Unsafe', detail: 'Could get someone hurt' },
+    other: { title: 'Something else', detail: "It doesn't belong on Quanh" },
+  },
+  chooseReason: 'Choose a reason',
+  send: 'Send report',
+  guestTitle: 'Sign in to send a report',
+  thanksTitle: 'Thanks for telling us',
+  thanksMessage: 'A moderator will take a look.',
+  reportUserHint: 'If they keep doing this',
+  block: {
+    action: 'Block this person',
+    hint: 'Stop seeing what they post',
+    question: 'Block this person?',
+    message: "You won't see what they post or get notifications about it. They won't be told.",
+    confirm: 'Block',
+    done: 'Blocked',
+    undoHint: 'You can undo this in Settings',
+  },
+  unblock: { action: 'Unblock', done: 'Unblocked' },
+  blocked: {
+    title: 'Blocked people',
+    since: 'Since {{date}}',
+    footer: "You don't see what these people post. They haven't been told.",
+    emptyTitle: "You haven't blocked anyone",
+    emptyMessage: 'To block someone, tap Report on something they posted.',
+  },
+};

@@ -1,6 +1,49 @@
 import type * as en from '../en/moderation';
 
 export const moderation: typeof en.moderation = {
+  title: 'Kiểm duyệt',
+  moderatorsOnly: 'Mục này dành cho kiểm duyệt viên',
+  tabs: { queue: 'Chờ duyệt', history: 'Lịch sử' },
+  emptyQueueTitle: 'Đã xử lý hết',
+  emptyQueueMessage: 'Không còn báo cáo nào đang chờ.',
+  emptyHistoryTitle: 'Chưa có quyết định nào',
+  emptyHistoryMessage: 'Mọi quyết định kiểm duyệt được ghi lại ở đây.',
+  reportCount_one: '{{count}} báo cáo',
+  reportCount_other: '{{count}} báo cáo',
+  accountAges: 'Tuổi tài khoản (ngày): {{ages}}',
+  authorSuspended: 'Người đăng bị khoá',
+  noAuthor: 'Không có người đăng',
+  open: 'Mở',
+  targets: {
+    pin: 'Ghim',
+    comment: 'Bình luận',
+    memory: 'Kỷ niệm',
+    place: 'Địa điểm',
+    community: 'Cộng đồng',
+    world: 'Hành trình',
+    user: 'Người dùng',
+  },
+  actions: {
+    hide: 'Ẩn',
+    restore: 'Khôi phục',
+    dismiss: 'Bỏ qua',
+    suspend: 'Tạm khoá',
+    unsuspend: 'Mở khoá',
+    feature: 'Nổi bật',
+    unfeature: 'Bỏ nổi bật',
+  },
+  questions: {
+    hide: {
+      title: 'Ẩn với mọi người?',
+      message: 'Các báo cáo sẽ được đóng. Bạn có thể khôi phục trong Lịch sử.',
+      confirm: 'Ẩn nội dung',
+    },
+    suspend: {
+      title: 'Tạm khoá người này?',
+      message: 'Họ vẫn xem được nhưng không đăng được. Bạn có thể mở khoá trong Lịch sử.',
+      confirm: 'Khoá tài khoản',
+    },
+  },
   outcomes: {
     hide: 'Đã ẩn',
     restore: 'Đã khôi phục',
