@@ -1,7 +1,7 @@
 import type * as en from '../en/pins';
 
 export const pins: typeof en.pins = {
-  anonymousAuthor: 'Một nhà thám hiểm',
+  anonymousAuthor: 'Một thành viên',
   edited: 'đã sửa',
   phases: { scheduled: 'Sắp diễn ra', expired: 'Đã hết hạn', hidden: 'Đã bị ẩn' },
   untilExpiry: 'nữa hết hạn',
@@ -35,7 +35,7 @@ export const pins: typeof en.pins = {
     action: 'Hết rồi',
     voted: 'Đã báo hết',
     question: 'Không còn nữa?',
-    message: 'Khi {{voteCount}} người cùng báo, ghim sẽ hiện là có lẽ đã hết.',
+    message: 'Khi {{voteCount}} người cùng báo, ghim sẽ hiện là có vẻ đã hết.',
     confirm: 'Đúng, hết rồi',
     thanks: 'Cảm ơn bạn đã cập nhật bản đồ',
     tooFar: 'Hãy đến trong vòng {{radius}} để báo đã hết.',

@@ -1,4 +1,4 @@
-import { and, isNotNull, lte } from 'drizzle-orm';
+import { and, eq, gte, isNotNull, lte } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
 import { confirmations, goneVotes } from '../../db/schema/pins.js';
 
@@ -12,6 +12,21 @@ export async function insertConfirmation(
     .values(confirmation)
     .onConflictDoNothing();
   return rowCount === 1;
+}
+
+export async function hasConfirmedSince(
+  executor: Executor,
+  { pinId, userId, since }: { pinId: string; userId: string; since: Date },
+): Promise<boolean> {
+  const rowCount = await executor.$count(
+    confirmations,
+    and(
+      eq(confirmations.pinId, pinId),
+      eq(confirmations.userId, userId),
+      gte(confirmations.createdAt, since),
+    ),
+  );
+  return rowCount > 0;
 }
 
 /** Returns false when the user has voted on the pin before. */

@@ -1,8 +1,12 @@
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { pinSchema } from '../pins/pins.schemas.js';
-import { confirmationCreationSchema, goneVoteCreationSchema } from './confirmations.schemas.js';
-import { confirmPin, votePinGone } from './confirmations.service.js';
+import {
+  confirmationCreationSchema,
+  floodDepthUpdateSchema,
+  goneVoteCreationSchema,
+} from './confirmations.schemas.js';
+import { confirmPin, setFloodDepth, votePinGone } from './confirmations.service.js';
 
 export const confirmationRoutes = [
   defineRoute(
@@ -19,6 +23,22 @@ export const confirmationRoutes = [
     async ({ context, user, params, body }) => ({
       status: 201,
       body: await confirmPin(context, user.id, params.id, body),
+    }),
+  ),
+  defineRoute(
+    {
+      operationId: 'setFloodDepth',
+      summary: 'Report the depth of a flood that the caller has just confirmed',
+      method: 'put',
+      path: '/pins/{id}/flood-depth',
+      access: 'member',
+      params: idParamsSchema,
+      body: floodDepthUpdateSchema,
+      responses: { 200: pinSchema },
+    },
+    async ({ context, user, params, body }) => ({
+      status: 200,
+      body: await setFloodDepth(context, user.id, params.id, body),
     }),
   ),
   defineRoute(

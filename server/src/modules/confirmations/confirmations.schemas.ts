@@ -9,4 +9,7 @@ export const confirmationCreationSchema = z.object({
   floodDepth: floodDepthSchema.optional(),
 });
 
+export const floodDepthUpdateSchema = z.object({ floodDepth: floodDepthSchema });
+
+export type FloodDepthUpdate = z.output<typeof floodDepthUpdateSchema>;
 export type ConfirmationCreation = z.output<typeof confirmationCreationSchema>;

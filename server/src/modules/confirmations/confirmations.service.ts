@@ -1,8 +1,13 @@
+import { subMinutes } from 'date-fns';
 import type { Context } from '../../context.js';
 import { ApiError } from '../../http/api-error.js';
 import type { Point } from '../../utils/geo.js';
 import { publishPinChanges } from '../events/events.repository.js';
-import { assertFloodDepthAllowed, assertObservable } from '../pins/pin-checks.rules.js';
+import {
+  assertFloodDepthAllowed,
+  assertNotExpired,
+  assertObservable,
+} from '../pins/pin-checks.rules.js';
 import { lockPublicPin } from '../pins/pin-locks.service.js';
 import { getWrittenPin } from '../pins/pin-views.service.js';
 import { updatePinRow } from '../pins/pins.repository.js';
@@ -10,11 +15,17 @@ import { calculateExpiresAt } from '../pins/pins.rules.js';
 import type { Pin } from '../pins/pins.schemas.js';
 import { lockUser } from '../users/users.repository.js';
 import { awardXp } from '../xp/xp.service.js';
-import { insertConfirmation, insertGoneVote } from './confirmations.repository.js';
-import type { ConfirmationCreation } from './confirmations.schemas.js';
+import {
+  hasConfirmedSince,
+  insertConfirmation,
+  insertGoneVote,
+} from './confirmations.repository.js';
+import type { ConfirmationCreation, FloodDepthUpdate } from './confirmations.schemas.js';
 
-// Both writes insert before they check time and distance, so that a retry gets 409 even after
-// the user has moved away. A failed check rolls the insert back.
+const FLOOD_DEPTH_WINDOW_MINUTES = 10;
+
+// `confirmPin` and `votePinGone` insert before they check time and distance, so that a retry gets
+// 409 even after the user has moved away. A failed check rolls the insert back.
 
 export function confirmPin(
   context: Context,
@@ -70,6 +81,33 @@ export function votePinGone(
     assertObservable(pin, devicePosition, context.clock.now());
 
     await updatePinRow(transaction, pinId, { goneVoteCount: pin.goneVoteCount + 1 });
+    await publishPinChanges(transaction, [{ ...pin, isRemoval: false }]);
+    return getWrittenPin(context, transaction, pinId, userId);
+  });
+}
+
+/** A recent confirmation proves that the user was at the pin, so no position is needed. */
+export function setFloodDepth(
+  context: Context,
+  userId: string,
+  pinId: string,
+  { floodDepth }: FloodDepthUpdate,
+): Promise<Pin> {
+  return context.database.transaction(async (transaction) => {
+    const pin = await lockPublicPin(transaction, pinId);
+    const now = context.clock.now();
+    const since = subMinutes(now, FLOOD_DEPTH_WINDOW_MINUTES);
+
+    if (!(await hasConfirmedSince(transaction, { pinId, userId, since }))) {
+      throw new ApiError(
+        'forbidden',
+        `The user has not confirmed pinId=${pinId} within windowMinutes=${FLOOD_DEPTH_WINDOW_MINUTES}`,
+      );
+    }
+    assertNotExpired(pin, now);
+    assertFloodDepthAllowed(pin.category, floodDepth);
+
+    await updatePinRow(transaction, pinId, { floodDepth, floodDepthAt: now });
     await publishPinChanges(transaction, [{ ...pin, isRemoval: false }]);
     return getWrittenPin(context, transaction, pinId, userId);
   });
