@@ -55,7 +55,8 @@ export class FakePushService implements PushService {
   }
 
   showNotification(message: PushMessage): Promise<void> {
-    this.state.setState(({ messages }) => ({ messages: [...messages, message] }));
+    const { permission, messages } = this.state.getState();
+    if (permission === 'granted') this.state.setState({ messages: [...messages, message] });
     return Promise.resolve();
   }
 

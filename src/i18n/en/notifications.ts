@@ -1,5 +1,6 @@
 export const notifications = {
   turnOn: 'Turn on notifications',
+  tapToTurnOn: 'Tap to turn them on',
   offer: {
     title: 'Hear about it first?',
     message: 'Quanh can tell you when someone drops a pin in “{{label}}”.',

@@ -1,3 +1,43 @@
 import type * as en from '../en/communities';
 
-export const communities: typeof en.communities = {};
+export const communities: typeof en.communities = {
+  title: 'Cộng đồng',
+  add: 'Lập cộng đồng',
+  mine: 'Của bạn',
+  discover: 'Khám phá',
+  search: 'Tìm cộng đồng',
+  kinds: { all: 'Tất cả', interest: 'Sở thích', neighborhood: 'Khu phố' },
+  memberCount_one: '{{count}} thành viên',
+  memberCount_other: '{{count}} thành viên',
+  pinCount_one: '{{count}} ghim đang có',
+  pinCount_other: '{{count}} ghim đang có',
+  quiet: 'Đang yên ắng',
+  join: 'Tham gia',
+  joinCommunity: 'Tham gia cộng đồng',
+  joined: 'Đã tham gia',
+  leave: 'Rời cộng đồng',
+  dropPin: 'Thả ghim vào đây',
+  emptyTitle: 'Chưa có cộng đồng nào',
+  noMatch: 'Không thấy cộng đồng nào tên vậy',
+  emptyMessage: 'Hãy lập một nhóm cho khu phố hay cho điều bạn mê.',
+  feed: 'Ghim mới nhất',
+  emptyFeedTitle: 'Hiện chưa có ghim nào',
+  emptyFeedMessage: 'Ghim mà thành viên gắn vào cộng đồng sẽ hiện ở đây.',
+  hiddenTitle: 'Cộng đồng này đang bị ẩn',
+  hiddenMessage: 'Chỉ người lập và kiểm duyệt viên xem được.',
+  form: {
+    name: 'Tên',
+    namePlaceholders: { interest: 'Đạp xe Chủ nhật', neighborhood: 'Hàng xóm Thảo Điền' },
+    kind: 'Điều gì gắn kết mọi người?',
+    kindDetails: {
+      interest: 'Ăn uống, chạy bộ, âm nhạc, thú cưng',
+      neighborhood: 'Một con hẻm, chung cư hay phường',
+    },
+    description: 'Giới thiệu',
+    descriptionPlaceholder: 'Thành viên nên ghim gì ở đây? (không bắt buộc)',
+    publicHint: 'Ai cũng có thể tìm thấy, tham gia và xem ghim của cộng đồng.',
+    create: 'Tạo cộng đồng',
+    limit:
+      'Bạn lập được tối đa {{maxCreatedCount}} cộng đồng và tham gia tối đa {{maxMembershipCount}}.',
+  },
+};

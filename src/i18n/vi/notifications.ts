@@ -2,6 +2,7 @@ import type * as en from '../en/notifications';
 
 export const notifications: typeof en.notifications = {
   turnOn: 'Bật thông báo',
+  tapToTurnOn: 'Chạm để bật',
   offer: {
     title: 'Bạn muốn biết tin sớm chứ?',
     message: 'Quanh sẽ báo cho bạn khi có người thả ghim ở “{{label}}”.',

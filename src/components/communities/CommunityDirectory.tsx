@@ -1,0 +1,102 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { RADII, SPACING } from '../../constants/theme';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useTheme } from '../../contexts/ThemeContext';
+import { useConfig } from '../../hooks/useConfig';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import type { CommunityKind } from '../../services/api/generated';
+import { listCommunitiesOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { COMMUNITY_KINDS } from '../../services/communities/communityStyle';
+import { Chip } from '../common/Chip';
+import { EmptyState } from '../common/EmptyState';
+import { Icon } from '../common/Icon';
+import { Column, Row } from '../common/Layout';
+import { ListGroup, SectionTitle } from '../common/ListGroup';
+import { QueryView } from '../common/QueryView';
+import { TextField } from '../common/TextField';
+import { CommunityRow } from './CommunityRow';
+import { MyCommunities } from './MyCommunities';
+
+const SEARCH_DELAY_MS = 250;
+
+export function CommunityDirectory({ onCreate }: { onCreate: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { client } = useRuntime();
+  const { colors } = useTheme();
+  const { maxNameLength } = useConfig().community;
+  const [text, setText] = useState('');
+  const [kind, setKind] = useState<CommunityKind>();
+  const [isSearching, setIsSearching] = useState(false);
+  const searchText = Array.from(useDebouncedValue(text.trim(), SEARCH_DELAY_MS))
+    .slice(0, maxNameLength)
+    .join('');
+  const query = useQuery({
+    ...listCommunitiesOptions({ client, query: { kind, query: searchText || undefined } }),
+    placeholderData: keepPreviousData,
+  });
+
+  return (
+    <>
+      {/* Hidden during a search, which lifts the field and its results above the keyboard. */}
+      {!isSearching && text === '' && <MyCommunities />}
+      <Column gap="sm">
+        <SectionTitle>{t('communities.discover')}</SectionTitle>
+        <Row style={[styles.search, { backgroundColor: colors.fill }]}>
+          <Icon name="magnify" color="textSecondary" />
+          <Column isFlexible>
+            <TextField
+              isBare
+              label={t('communities.search')}
+              placeholder={t('communities.search')}
+              value={text}
+              onChangeText={setText}
+              onFocus={() => setIsSearching(true)}
+              onBlur={() => setIsSearching(false)}
+              autoCorrect={false}
+              clearButtonMode="while-editing"
+              returnKeyType="search"
+            />
+          </Column>
+        </Row>
+        <Row isWrapping style={styles.kinds}>
+          {[undefined, ...COMMUNITY_KINDS].map((option) => (
+            <Chip
+              key={option ?? 'all'}
+              label={t(`communities.kinds.${option ?? 'all'}`)}
+              isSelected={option === kind}
+              onPress={() => setKind(option)}
+            />
+          ))}
+        </Row>
+        <QueryView query={query} isCompact>
+          {({ items }) =>
+            items.length > 0 ? (
+              <ListGroup>
+                {items.map((community) => (
+                  <CommunityRow key={community.id} community={community} />
+                ))}
+              </ListGroup>
+            ) : (
+              <EmptyState
+                isCompact
+                icon="account-group"
+                hue="pink"
+                title={t(searchText ? 'communities.noMatch' : 'communities.emptyTitle')}
+                message={t('communities.emptyMessage')}
+                action={{ label: t('communities.add'), onPress: onCreate }}
+              />
+            )
+          }
+        </QueryView>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.md, borderRadius: RADII.round },
+  kinds: { rowGap: 0 },
+});

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useCategorySummary } from '../../hooks/follows/useCategorySummary';
+import { useNotifySwitch } from '../../hooks/follows/useFollowMutations';
+import type { Follow } from '../../services/api/generated';
+import { SwitchRow } from '../common/ListRow';
+
+export function AreaNotifyRow({ follow, title }: { follow: Follow; title: string }): ReactElement {
+  const notifySwitch = useNotifySwitch(follow);
+  return (
+    <SwitchRow
+      {...notifySwitch}
+      icon={notifySwitch.isOn ? 'bell' : 'bell-off'}
+      hue={notifySwitch.isOn ? 'red' : 'gray'}
+      title={title}
+      subtitle={useCategorySummary(follow.categories)}
+    />
+  );
+}

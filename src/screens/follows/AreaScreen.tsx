@@ -1,0 +1,98 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { EmptyState } from '../../components/common/EmptyState';
+import { IconButton } from '../../components/common/IconButton';
+import { Column } from '../../components/common/Layout';
+import { ListGroup, SectionTitle } from '../../components/common/ListGroup';
+import { PagedGroup } from '../../components/common/PagedGroup';
+import { QueryView } from '../../components/common/QueryView';
+import { Screen } from '../../components/common/Screen';
+import { Text } from '../../components/common/Text';
+import { AreaCaption } from '../../components/follows/AreaCaption';
+import { AreaMap } from '../../components/follows/AreaMap';
+import { AreaNotifyRow } from '../../components/follows/AreaNotifyRow';
+import { AreaStatus } from '../../components/follows/AreaStatus';
+import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
+import { PinRow } from '../../components/pins/PinRow';
+import { useRuntime } from '../../contexts/RuntimeContext';
+import { useFollowPins } from '../../hooks/follows/useFollowPins';
+import { useFollows } from '../../hooks/follows/useFollows';
+import { useMapNavigation } from '../../hooks/map/useMapNavigation';
+import type { ScreenProps } from '../../navigation/routes';
+import { getFollowOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+
+const MAP_HEIGHT = 290;
+
+export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactElement {
+  const { t } = useTranslation();
+  const { followId } = route.params;
+  const { client } = useRuntime();
+  const { openPinScreen } = useMapNavigation();
+  const topInset = useSafeAreaInsets().top;
+  const listedFollow = useFollows().data?.find(({ id }) => id === followId);
+  const query = useQuery({
+    ...getFollowOptions({ client, path: { id: followId } }),
+    initialData: listedFollow,
+    staleTime: 0,
+  });
+  const pins = useFollowPins(followId);
+  const area = query.data;
+
+  return (
+    <Screen
+      header={area ? 'floating' : 'back'}
+      hero={
+        area && <AreaMap area={area} pins={pins.items} height={MAP_HEIGHT} topInset={topInset} />
+      }
+      trailing={
+        area && (
+          <IconButton
+            variant="glass"
+            icon="pencil-outline"
+            label={t('follows.edit')}
+            onPress={() => navigation.navigate('AreaEditor', { follow: area })}
+          />
+        )
+      }
+      onRefresh={() => Promise.all([query.refetch(), pins.query.refetch()])}
+    >
+      <QueryView query={query}>
+        {(follow) => (
+          <>
+            <Column gap="sm">
+              <Column>
+                <Text role="heading" variant="display">
+                  {follow.label}
+                </Text>
+                <AreaCaption follow={follow} />
+              </Column>
+              <AreaStatus follow={follow} />
+            </Column>
+            <ListGroup>
+              <AreaNotifyRow follow={follow} title={t('follows.notify')} />
+            </ListGroup>
+            {follow.notify && <PushPermissionNotice />}
+            <Column gap="sm">
+              <SectionTitle>{t('follows.currentPins')}</SectionTitle>
+              <PagedGroup
+                list={pins}
+                renderItem={(pin) => <PinRow pin={pin} onPress={() => openPinScreen(pin)} />}
+                empty={
+                  <EmptyState
+                    isCompact
+                    icon="weather-sunny"
+                    hue="green"
+                    title={t('follows.quietTitle')}
+                    message={t('follows.quietMessage')}
+                  />
+                }
+              />
+            </Column>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import type { HueName } from '../../constants/theme';
+import type { IconName } from '../../models/icon';
+import type { CommunityKind } from '../api/generated';
+
+const COMMUNITY_HUES: HueName[] = ['indigo', 'teal', 'pink', 'orange', 'purple', 'cyan', 'green'];
+const INITIAL_COUNT = 2;
+
+export const COMMUNITY_ICONS: Record<CommunityKind, IconName> = {
+  interest: 'heart-multiple',
+  neighborhood: 'home-group',
+};
+
+export const COMMUNITY_KINDS = Object.keys(COMMUNITY_ICONS) as CommunityKind[];
+
+/** The same colour for a community on every phone. */
+export function getCommunityHue(communityId: string): HueName {
+  const hash = Array.from(communityId).reduce((sum, digit) => sum + digit.charCodeAt(0), 0);
+  return COMMUNITY_HUES[hash % COMMUNITY_HUES.length] ?? 'indigo';
+}
+
+export function getInitials(name: string): string {
+  const words = name.normalize('NFC').match(/[\p{L}\p{N}]+/gu) ?? [];
+  const initials = words.slice(0, INITIAL_COUNT).map(([initial]) => initial);
+  return initials.join('').toUpperCase();
+}
