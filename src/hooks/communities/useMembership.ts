@@ -1,7 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { joinCommunity, leaveCommunity } from '../../services/api/generated';
-import { useInvalidate } from '../useInvalidate';
+import {
+  getCommunityQueryKey,
+  listCommunitiesQueryKey,
+} from '../../services/api/generated/@tanstack/react-query.gen';
 import { useSignInGate } from '../useSignInGate';
 
 interface Membership {
@@ -13,7 +16,6 @@ interface Membership {
 
 export function useMembership(communityId: string): Membership {
   const { client, queryClient } = useRuntime();
-  const invalidate = useInvalidate();
   const requireSignIn = useSignInGate();
   const path = { id: communityId };
   const mutation = useMutation({
@@ -22,10 +24,11 @@ export function useMembership(communityId: string): Membership {
       else await leaveCommunity({ client, path });
     },
     // Awaited, so that the button stays busy until the screen shows the new membership.
-    onSuccess: () => {
-      invalidate('getCommunity');
-      return queryClient.invalidateQueries({ queryKey: [{ _id: 'listCommunities' }] });
-    },
+    onSuccess: () =>
+      Promise.all([
+        queryClient.invalidateQueries({ queryKey: getCommunityQueryKey({ client, path }) }),
+        queryClient.invalidateQueries({ queryKey: listCommunitiesQueryKey({ client }) }),
+      ]),
   });
   return {
     isSaving: mutation.isPending,

@@ -14,6 +14,7 @@ import { AreaCaption } from '../../components/follows/AreaCaption';
 import { AreaMap } from '../../components/follows/AreaMap';
 import { AreaNotifyRow } from '../../components/follows/AreaNotifyRow';
 import { AreaStatus } from '../../components/follows/AreaStatus';
+import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
 import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
 import { PinRow } from '../../components/pins/PinRow';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -70,6 +71,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
               </Column>
               <AreaStatus follow={follow} />
             </Column>
+            <FloodHistoryCard center={follow} radiusM={follow.radiusM} />
             <ListGroup>
               <AreaNotifyRow follow={follow} title={t('follows.notify')} />
             </ListGroup>
