@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { EditorWorld } from '../../services/api/generated';
+import { Notice } from '../common/Notice';
+import { StatRow } from '../common/StatRow';
+
+/** How a World is doing with players. A draft that nobody has played has nothing to show. */
+export function WorldStats({ world }: { world: EditorWorld }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  if (world.status === 'draft' && world.playerCount === 0) return null;
+  return (
+    <>
+      {world.status === 'hidden' && (
+        <Notice
+          tone="warning"
+          icon="eye-off"
+          title={t('studio.hiddenTitle')}
+          message={t('studio.hiddenMessage')}
+        />
+      )}
+      <StatRow
+        stats={[
+          { value: formatNumber(world.playerCount), label: t('studio.stats.started') },
+          { value: formatNumber(world.completedCount), label: t('studio.stats.finished') },
+          { value: formatNumber(world.rewardsLeft), label: t('studio.stats.rewardsLeft') },
+        ]}
+      />
+    </>
+  );
+}
