@@ -1,0 +1,39 @@
+import { getExploredCells } from '../../src/services/api/generated';
+import { expect, test } from '../support/e2e';
+import { moveNorth } from '../support/positions';
+import { openFromMeTab } from '../support/studio';
+
+/** Waits until the fog of the top map does, or does not, cover `point`. */
+function expectFogAt(app, point) {
+  return expect.poll(() =>
+    app.page.evaluate(({ lat, lng }) => {
+      const map = window.quanhMaps.at(-1);
+      const features = map.queryRenderedFeatures(map.project({ lat, lng }));
+      return map.loaded() ? features.some(({ source }) => source === 'fog') : null;
+    }, point),
+  );
+}
+
+test('walking into a cell lifts its fog', async ({ app, api }) => {
+  await app.open({ session: await api.createSession() });
+  await openFromMeTab(app, 'exploration.title');
+  await expectFogAt(app, moveNorth(400)).toBe(true);
+
+  await app.setDevice({ position: moveNorth(400) });
+
+  await expect(app.getText('2 XP · 48 to level 2')).toBeVisible();
+  await expectFogAt(app, moveNorth(400)).toBe(false);
+});
+
+test('erasing the history removes the explored cells', async ({ app, api }) => {
+  const { client, ...session } = await api.createSession();
+  await app.open({ session });
+  await openFromMeTab(app, 'exploration.title');
+  await app.toggleSheetHeight();
+
+  await app.pressButton('Erase my exploration history');
+  await app.pressButton('Erase history');
+
+  await expect(app.getText('Your city is still in the fog')).toBeVisible();
+  expect((await getExploredCells({ client })).data.cellIds).toEqual([]);
+});

@@ -1,0 +1,141 @@
+import {
+  getEditorWorld,
+  listMyWorlds,
+  listWalletItems,
+  startWorld,
+  unlockCheckpoint,
+} from '../../src/services/api/generated';
+import { hashAnswer } from '../../src/services/worlds/answerHash';
+import { expect, test } from '../support/e2e';
+import { moveNorth } from '../support/positions';
+import { COFFEE_REWARD, createCreatorWorld, openFromMeTab } from '../support/studio';
+
+async function openEditor(app, session) {
+  await app.open({ session });
+  await openFromMeTab(app, 'studio.title');
+  await app.pressButton('Alley coffee trail');
+}
+
+async function addCheckpoint(app, { position, title }) {
+  await app.pressButton('Add a checkpoint');
+  await expect(app.getText('Unlock radius')).toBeVisible();
+  await expect(async () => {
+    await app.panMap(position);
+    await app.getButton('Use this spot').click({ timeout: 2000 });
+  }).toPass();
+  await app.fillField('Checkpoint name', title);
+  await app.fillField('Story', 'Follow the smell of coffee.');
+  await app.fillField('Question', 'What is the door like?');
+}
+
+async function getOnlyWorld({ client }) {
+  const [{ id }] = (await listMyWorlds({ client })).data.items;
+  return (await getEditorWorld({ client, path: { id } })).data;
+}
+
+async function earnRewardCode({ client }, { id, checkpoints: [checkpoint] }) {
+  await startWorld({ client, path: { id } });
+  await unlockCheckpoint({
+    client,
+    path: { id: checkpoint.id },
+    body: { devicePosition: moveNorth(0), answer: { type: 'choice', optionIndex: 0 } },
+  });
+  return (await listWalletItems({ client, query: { kind: 'reward' } })).data.items[0].code;
+}
+
+test('acceptance 5: a World with one checkpoint cannot be published', async ({ app, api }) => {
+  const creator = await api.createSession();
+  await createCreatorWorld(creator, { checkpoints: [{}] });
+  await openEditor(app, creator);
+
+  await app.pressButton('Publish');
+
+  await expect(app.getText('At least 2 checkpoints')).toBeVisible();
+});
+
+test('a creator builds and publishes a World with a reward', async ({ app, api }) => {
+  const creator = await api.createSession();
+  await app.open({ session: creator });
+  await openFromMeTab(app, 'studio.title');
+  await app.pressButton('New World');
+  await app.fillField('Title', 'Alley coffee trail');
+
+  await addCheckpoint(app, { position: moveNorth(0), title: 'The blue door' });
+  await app.fillField('Option 1', 'Red');
+  await app.fillField('Option 2', 'Blue');
+  await app.page.getByRole('radio', { name: 'Option 2 is correct' }).click();
+  await app.pressButton('Done');
+
+  await addCheckpoint(app, { position: moveNorth(200), title: 'The roastery' });
+  await app.pressTab('Text answer');
+  await app.fillField('Answer 1', 'Gỗ đỏ');
+  await app.page.getByRole('switch', { name: 'Give a reward here' }).click();
+  await app.fillField('Shop', 'Cà Phê Hẻm Nhỏ');
+  await app.fillField('Offer', 'One free iced coffee');
+  await app.fillField('How many', '5');
+  await app.pressButton('Done');
+  await app.pressButton('Publish');
+
+  await expect(app.getText('Published World')).toBeVisible();
+  expect(await getOnlyWorld(creator)).toMatchObject({
+    status: 'published',
+    routeLengthM: 200,
+    checkpoints: [
+      { title: 'The blue door', puzzle: { options: ['Red', 'Blue'], correctIndex: 1 } },
+      { puzzle: { answerHashes: [hashAnswer('go do')] }, reward: { remaining: 5 } },
+    ],
+  });
+});
+
+test('a publishing error leads to the field of its checkpoint', async ({ app, api }) => {
+  const creator = await api.createSession();
+  await createCreatorWorld(creator, { checkpoints: [{}, { story: '' }] });
+  await openEditor(app, creator);
+
+  await app.pressButton('Publish');
+  await app.pressButton('Checkpoint 2 needs another look');
+
+  await expect(app.page.getByRole('textbox', { name: 'Checkpoint name' })).toHaveValue('Stop 2');
+  await expect(app.getText('Please fill this in')).toBeVisible();
+});
+
+test('a World written offline survives a restart and is saved on reconnection', async ({
+  app,
+  api,
+}) => {
+  const creator = await api.createSession();
+  await app.open({ session: creator });
+  await openFromMeTab(app, 'studio.title');
+  await app.setDevice({ isConnected: false });
+  await app.pressButton('New World');
+  await app.fillField('Title', 'Written in a lift');
+
+  await app.restart();
+  await openFromMeTab(app, 'studio.title');
+  await app.pressButton('Written in a lift');
+  await expect(app.getText("Kept on this phone until you're back online")).toBeVisible();
+  await app.setDevice({ isConnected: true });
+
+  await expect(app.getText('All changes saved')).toBeVisible();
+  expect((await getOnlyWorld(creator)).title).toBe('Written in a lift');
+});
+
+test("staff redeem a player's code through the shared shop link", async ({ app, api, context }) => {
+  const creator = await api.createSession();
+  const checkpoints = [{ reward: COFFEE_REWARD }, {}];
+  const world = await createCreatorWorld(creator, { checkpoints, isPublished: true });
+  const code = await earnRewardCode(await api.createSession(), world);
+  await openEditor(app, creator);
+  await app.pressButton('Stop 1');
+
+  await app.pressButton('Send link to the shop');
+  await expect.poll(() => app.getSystemCalls()).toHaveLength(1);
+  const [{ argument: shopUrl }] = await app.getSystemCalls();
+  const shopPage = await context.newPage();
+  await shopPage.goto(shopUrl);
+  await shopPage.getByLabel('Customer’s code').fill(code);
+  await shopPage.getByRole('button', { name: 'Check code' }).click();
+  await shopPage.getByRole('button', { name: 'Redeem now' }).click();
+
+  await expect(shopPage.getByText('Redeemed. Hand over the reward.')).toBeVisible();
+});

@@ -1,0 +1,38 @@
+import { moveNorth } from '../support/positions';
+import { expect, test } from '../support/screenshots';
+import { openFromMeTab } from '../support/studio';
+
+test('My World of a regular explorer', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSeededSession('commuter') });
+  await openFromMeTab(app, 'exploration.title');
+  await expect(app.getText(app.t('exploration.achievementsTitle'))).toBeVisible();
+  await captureScreen('exploration-map');
+
+  await app.toggleSheetHeight();
+  await expect(app.getButton(app.t('exploration.erase.action'))).toBeInViewport();
+  await captureScreen('exploration-achievements');
+
+  await app.pressButton(app.t('exploration.achievements.cells_1000.title'));
+  await expect(app.getButton(app.t('common.close'))).toBeInViewport({ ratio: 1 });
+  await captureScreen('exploration-achievement');
+});
+
+test('My World of a new explorer', async ({ app, api, captureScreen }) => {
+  const session = await api.createSession();
+  await app.open({ session, device: { locationAccess: 'denied' } });
+  await openFromMeTab(app, 'exploration.title');
+  await expect(app.getText(app.t('exploration.notices.noLocation.title'))).toBeVisible();
+  await captureScreen('exploration-location-denied');
+});
+
+test('level-up', async ({ app, api, captureScreen }) => {
+  const session = await api.createSession();
+  await app.open({ session });
+  await openFromMeTab(app, 'exploration.title');
+  await expect(app.getText(/^1 XP/)).toBeVisible();
+
+  await Promise.all(Array.from({ length: 5 }, () => api.createPin(session)));
+  await app.setDevice({ position: moveNorth(160) });
+  await expect(app.getText(app.t('exploration.levelUp.title', { level: 2 }))).toBeVisible();
+  await captureScreen('exploration-level-up');
+});
