@@ -1,0 +1,36 @@
+import { secondsToMilliseconds } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfig } from '../../hooks/useConfig';
+import { useFormatter } from '../../hooks/useFormatter';
+import { getFailureCode } from '../../services/api/errors';
+import { IncorrectAnswerError } from '../../services/worlds/preview';
+import { Notice } from '../common/Notice';
+
+/** Why an unlock failed, and what to do next. */
+export function UnlockRefusal({ error }: { error: Error }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const { wrongAnswerCooldownSeconds } = useConfig().world;
+  const code = error instanceof IncorrectAnswerError ? 'answer_incorrect' : getFailureCode(error);
+  switch (code) {
+    case 'rate_limited': {
+      const duration = formatDuration(secondsToMilliseconds(wrongAnswerCooldownSeconds));
+      return (
+        <Notice
+          tone="warning"
+          icon="timer-sand"
+          title={t('worlds.refusals.throttled', { duration })}
+        />
+      );
+    }
+    case 'distance_exceeded':
+      return <Notice tone="warning" icon="walk" title={t('worlds.refusals.tooFar')} />;
+    case 'network_unavailable':
+      return (
+        <Notice tone="warning" icon="cloud-off-outline" title={t('worlds.refusals.noResponse')} />
+      );
+    default:
+      return <Notice tone="danger" icon="alert-circle-outline" title={t(`errors.${code}`)} />;
+  }
+}
