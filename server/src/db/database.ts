@@ -11,6 +11,29 @@ export type Executor = PgDatabase<NodePgQueryResultHKT>;
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
 const STATEMENT_TIMEOUT_MS = 30_000;
+// Frees the locks of an instance whose host vanished in the middle of a transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+/**
+ * Replaces Drizzle's `transaction` on a pool, which never releases a connection that fails at
+ * `BEGIN`. After a few outages, the pool would have none left.
+ */
+function createTransactionRunner(pool: pg.Pool): Database['transaction'] {
+  // One instance per connection, because each instance builds its own cache of column names.
+  const databasesByClient = new WeakMap<pg.PoolClient, NodePgDatabase>();
+  return async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const database = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+      databasesByClient.set(client, database);
+      return await database.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+}
 
 export function createDatabase(connectionString: string, logger: Logger): Database {
   const pool = new pg.Pool({
@@ -18,7 +41,9 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // Compiling a query takes longer than running any of ours.
     options: '-c jit=off',
   });
@@ -27,7 +52,9 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
     logger.warn({ err: error }, 'Database connection failed');
   pool.on('error', logConnectionError);
   pool.on('connect', (client) => client.on('error', logConnectionError));
-  return drizzle(pool, { casing: 'snake_case' });
+  return Object.assign(drizzle(pool, DRIZZLE_OPTIONS), {
+    transaction: createTransactionRunner(pool),
+  });
 }
 
 /** Returns the row of a statement that always yields one, such as `INSERT ... RETURNING`. */

@@ -3,19 +3,21 @@ import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ApiError, ERROR_STATUSES } from './api-error.js';
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), and socket errors.
-const OUTAGE_CODE_PATTERN = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOSPC)/;
+// SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown), and socket
+// errors. A retry of the request may succeed.
+const TRANSIENT_CODE_PATTERN =
+  /^(08|40|53|57|ECONN|EHOSTUNREACH|ENETUNREACH|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|ENOSPC)/;
 // node-postgres gives these errors no code.
-const OUTAGE_MESSAGE_PATTERN =
+const TRANSIENT_MESSAGE_PATTERN =
   /^Connection terminated|^timeout exceeded when trying|is not queryable/;
 
-function isOutage(error: unknown): boolean {
+function isTransient(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const code = 'code' in error ? String(error.code) : '';
   return (
-    OUTAGE_CODE_PATTERN.test(code) ||
-    OUTAGE_MESSAGE_PATTERN.test(error.message) ||
-    isOutage(error.cause)
+    TRANSIENT_CODE_PATTERN.test(code) ||
+    TRANSIENT_MESSAGE_PATTERN.test(error.message) ||
+    isTransient(error.cause)
   );
 }
 
@@ -27,8 +29,8 @@ function toApiError(error: unknown): ApiError {
     if (error.status === 413) return new ApiError('payload_too_large', error.message);
     if (error.status === 415) return new ApiError('unsupported_media_type', error.message);
   }
-  if (isOutage(error)) {
-    return new ApiError('service_unavailable', 'A dependency is unreachable', {
+  if (isTransient(error)) {
+    return new ApiError('service_unavailable', 'A dependency is temporarily unavailable', {
       retryAfterSeconds: 2,
     });
   }
