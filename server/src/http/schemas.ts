@@ -7,13 +7,20 @@ const MAX_PAGE_SIZE = 100;
 const DEFAULT_PAGE_SIZE = 30;
 // The range of the Web Mercator projection.
 const MAX_LATITUDE = 85.05;
+// About 0.1 mm.
+const MIN_COORDINATE_MAGNITUDE = 1e-9;
+
+/** PostgreSQL raises an underflow error where a distance formula squares a value like 1e-200. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MIN_COORDINATE_MAGNITUDE ? 0 : degrees;
+}
 
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 export const localeSchema = z.enum(LOCALES).meta({ id: 'Locale' });
 
-export const latSchema = z.number().min(-MAX_LATITUDE).max(MAX_LATITUDE);
-export const lngSchema = z.number().min(-180).max(180);
+export const latSchema = z.number().min(-MAX_LATITUDE).max(MAX_LATITUDE).overwrite(flushToZero);
+export const lngSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const pointSchema = z.object({ lat: latSchema, lng: lngSchema });
 
 export const devicePositionSchema = pointSchema
@@ -31,6 +38,17 @@ export function createNumberParameter(schema: z.ZodNumber): z.ZodType<number> {
   return z.preprocess(
     (value) => (typeof value === 'string' && value.trim() !== '' ? Number(value) : value),
     schema,
+  );
+}
+
+/** Reads a list from a query string, as repeated keys (`a=1&a=2`) or with commas (`a=1,2`). */
+export function createListParameter<Item>(
+  itemSchema: z.ZodType<Item>,
+  maxLength: number,
+): z.ZodType<Item[]> {
+  return z.preprocess(
+    (value) => (typeof value === 'string' ? value.split(',') : value),
+    z.array(itemSchema).max(maxLength),
   );
 }
 

@@ -6,7 +6,11 @@ export interface Creation<Resource> {
   isReplay: boolean;
 }
 
+export function createIdConflictError(): ApiError {
+  return new ApiError('id_conflict', 'id belongs to another user');
+}
+
 /** Refuses a create whose id already belongs to a row that `userId` does not own. */
 export function assertOwnReplay(ownerId: string | null, userId: string): void {
-  if (ownerId !== userId) throw new ApiError('id_conflict', 'id belongs to another user');
+  if (ownerId !== userId) throw createIdConflictError();
 }

@@ -1,4 +1,5 @@
-import { and, asc, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lt, lte, sql, type SQL } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
 import { getOnlyRow, type Executor } from '../../db/database.js';
 import { emailCodes, type EmailCodeRow } from '../../db/schema/auth.js';
 import { hashSecret } from '../../utils/secrets.js';
@@ -29,7 +30,7 @@ function isUsable({ email, purpose, now }: CodeScope): SQL | undefined {
  * ends. An address may have no user row to lock, so this lock precedes `lockUser`.
  */
 export async function lockEmail(transaction: Executor, email: string): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtextextended(${email}, 0))`);
+  await acquireAdvisoryLock(transaction, `email:${email}`);
 }
 
 export async function insertEmailCode(
@@ -39,17 +40,14 @@ export async function insertEmailCode(
   return getOnlyRow(await executor.insert(emailCodes).values(emailCode).returning());
 }
 
-/** Oldest first. */
-export function selectEmailCodesSince(
-  executor: Executor,
-  email: string,
-  since: Date,
-): Promise<EmailCodeRow[]> {
-  return executor
-    .select()
+/** Newest first. */
+export async function selectMailTimes(executor: Executor, email: string): Promise<Date[]> {
+  const rows = await executor
+    .select({ createdAt: emailCodes.createdAt })
     .from(emailCodes)
-    .where(and(hasEmail(email), gt(emailCodes.createdAt, since)))
-    .orderBy(asc(emailCodes.createdAt));
+    .where(hasEmail(email))
+    .orderBy(desc(emailCodes.createdAt));
+  return rows.map((row) => row.createdAt);
 }
 
 export async function findUsableCode(

@@ -1,9 +1,10 @@
-import { addHours, addMinutes, differenceInSeconds, subHours } from 'date-fns';
+import { addMinutes, subHours } from 'date-fns';
 import { createUnavailableError } from '../../adapters/unavailable-error.js';
 import type { Context } from '../../context.js';
 import type { Executor } from '../../db/database.js';
 import type { EmailCodeRow } from '../../db/schema/auth.js';
 import { ApiError } from '../../http/api-error.js';
+import { assertBelowHourlyLimit } from '../../utils/hourly-limit.js';
 import type { Locale } from '../../utils/locales.js';
 import { generateCode, hashSecret } from '../../utils/secrets.js';
 import { AUTH_RULES, type CodePurpose } from './auth.rules.js';
@@ -16,23 +17,11 @@ import {
   insertEmailCode,
   lockEmail,
   markCodesUsed,
-  selectEmailCodesSince,
+  selectMailTimes,
 } from './email-codes.repository.js';
 
 function hashCode(email: string, code: string): string {
   return hashSecret(`${email} ${code}`);
-}
-
-async function assertUnderMailLimit(executor: Executor, email: string, now: Date): Promise<void> {
-  const { maxMailsPerHour } = AUTH_RULES;
-  const recentCodes = await selectEmailCodesSince(executor, email, subHours(now, 1));
-  const limitingCode = recentCodes.at(-maxMailsPerHour);
-  if (!limitingCode) return;
-  throw new ApiError('rate_limited', `email exceeds maxMailsPerHour=${maxMailsPerHour}`, {
-    retryAfterSeconds: differenceInSeconds(addHours(limitingCode.createdAt, 1), now, {
-      roundingMethod: 'ceil',
-    }),
-  });
 }
 
 /** Mails a new code. Earlier codes stay valid, because mails can arrive out of order. */
@@ -44,7 +33,8 @@ export async function sendEmailCode(
   const code = generateCode();
   const emailCode = await database.transaction(async (transaction) => {
     await lockEmail(transaction, email);
-    await assertUnderMailLimit(transaction, email, now);
+    const mailTimes = await selectMailTimes(transaction, email);
+    assertBelowHourlyLimit(mailTimes, AUTH_RULES.maxMailsPerHour, now);
     return insertEmailCode(transaction, {
       emailHash: hashSecret(email),
       codeHash: hashCode(email, code),

@@ -4,7 +4,7 @@ import type { CommentRow } from '../../db/schema/pins.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import { buildPage, type Page, type PageRequest } from '../../utils/pagination.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
 import { enqueueCommentNotification } from '../notifications/notifications.queue.js';
@@ -46,7 +46,7 @@ async function publishNewComment(
   assertNotExpired(pin, now);
   assertTextAllowed(settings.BLOCKED_WORDS, { body: fields.body });
   const comment = await insertComment(transaction, { ...fields, createdAt: now });
-  if (!comment) throw new ApiError('id_conflict', `id=${fields.id} belongs to another user`);
+  if (!comment) throw createIdConflictError();
   await enqueueCommentNotification(transaction, comment.id);
   return comment;
 }

@@ -3,7 +3,7 @@ import type { Executor } from '../../db/database.js';
 import type { FollowRow } from '../../db/schema/follows.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import { buildSinglePage, type Page, type PageRequest } from '../../utils/pagination.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
 import { listLivePins } from '../pins/pin-views.service.js';
@@ -73,7 +73,7 @@ export async function createFollow(
       userId,
       createdAt: context.clock.now(),
     });
-    if (!newFollow) throw new ApiError('id_conflict', 'id belongs to another user');
+    if (!newFollow) throw createIdConflictError();
     return { follow: newFollow, isReplay: false };
   });
   return { resource: await addPinCounts(context, follow), isReplay };

@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
 import { consumeRateLimit } from '../../http/rate-limit.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import { buildPage, type Page, type PageRequest } from '../../utils/pagination.js';
 import { unlockAchievements } from '../achievements/achievements.service.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
@@ -68,7 +68,7 @@ export async function createMemory(
       authorId: user.id,
       createdAt: now,
     });
-    if (!memory) throw new ApiError('id_conflict', 'id belongs to another user');
+    if (!memory) throw createIdConflictError();
     await unlockAchievements(transaction, user.id, now);
     return { resource: toMemory(settings, { ...memory, author }, user.id), isReplay: false };
   });

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import type { Executor } from '../../db/database.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import { refreshReportCount, resolveReports } from '../reports/reports.repository.js';
 import { lockTarget, type Target } from '../reports/targets.repository.js';
 import { lockUser } from '../users/users.repository.js';
@@ -51,7 +51,7 @@ export async function createModerationAction(
     assertFound(target, `targetType=${request.targetType} targetId=${request.targetId}`);
     const now = context.clock.now();
     if (!(await insertAction(transaction, { ...request, moderatorId, createdAt: now }))) {
-      throw new ApiError('id_conflict', 'id belongs to another user');
+      throw createIdConflictError();
     }
     await ACTION_HANDLERS[request.action](transaction, target, now);
     if (RESOLVING_ACTIONS.includes(request.action)) {

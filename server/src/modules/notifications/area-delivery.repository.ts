@@ -15,6 +15,7 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
 import type { Executor } from '../../db/database.js';
 import { follows, toSqlFollowBox } from '../../db/schema/follows.js';
 import { notifications } from '../../db/schema/notifications.js';
@@ -32,7 +33,7 @@ import { isSettingEnabled } from './preferences.repository.js';
  * thousands of follows, so row locks alone would deadlock.
  */
 export async function lockAreaDelivery(transaction: Executor): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('area_delivery'))`);
+  await acquireAdvisoryLock(transaction, 'area_delivery');
 }
 
 /** The follow's notification limit has ended, or never started. */

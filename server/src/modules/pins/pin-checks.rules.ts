@@ -1,4 +1,4 @@
-import { addHours, differenceInSeconds } from 'date-fns';
+import { addHours } from 'date-fns';
 import { ApiError } from '../../http/api-error.js';
 import { assertWithinRadius, type Point } from '../../utils/geo.js';
 import {
@@ -33,24 +33,6 @@ export function assertFloodDepthAllowed(
     throw new ApiError('validation_failed', `floodDepth is invalid for category=${category}`, {
       fields: ['floodDepth'],
     });
-  }
-}
-
-/** `latestCreationTimes` are those of the author's latest pins, newest first. */
-export function assertBelowHourlyLimit(latestCreationTimes: Date[], now: Date): void {
-  const oldestCreatedAt = latestCreationTimes[PIN_RULES.maxPinsPerHour - 1];
-  if (!oldestCreatedAt) return;
-  const retryAfterSeconds = differenceInSeconds(addHours(oldestCreatedAt, 1), now, {
-    roundingMethod: 'ceil',
-  });
-  if (retryAfterSeconds > 0) {
-    throw new ApiError(
-      'rate_limited',
-      `The author reached maxPinsPerHour=${PIN_RULES.maxPinsPerHour}`,
-      {
-        retryAfterSeconds,
-      },
-    );
   }
 }
 

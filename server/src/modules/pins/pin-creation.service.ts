@@ -1,8 +1,8 @@
 import type { Context } from '../../context.js';
 import type { Executor } from '../../db/database.js';
-import { ApiError } from '../../http/api-error.js';
 import { assertWithinRadius } from '../../utils/geo.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertBelowHourlyLimit } from '../../utils/hourly-limit.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import { assertMembership } from '../communities/communities.service.js';
 import { publishPinChanges } from '../events/events.repository.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
@@ -11,11 +11,7 @@ import { assertPhotoAttachable } from '../photos/photos.service.js';
 import { findNearestPlace } from '../places/places.repository.js';
 import { lockUser } from '../users/users.repository.js';
 import { awardXp } from '../xp/xp.service.js';
-import {
-  assertBelowHourlyLimit,
-  assertFloodDepthAllowed,
-  assertTimingValid,
-} from './pin-checks.rules.js';
+import { assertFloodDepthAllowed, assertTimingValid } from './pin-checks.rules.js';
 import { getWrittenPin } from './pin-views.service.js';
 import { insertPin, lockPin, selectLatestCreationTimes } from './pins.repository.js';
 import { calculateExpiresAt, PIN_RULES } from './pins.rules.js';
@@ -47,7 +43,7 @@ async function publishNewPin(
     authorId,
     PIN_RULES.maxPinsPerHour,
   );
-  assertBelowHourlyLimit(creationTimes, now);
+  assertBelowHourlyLimit(creationTimes, PIN_RULES.maxPinsPerHour, now);
 
   const place = await findNearestPlace(transaction, pin);
   const isInserted = await insertPin(transaction, {
@@ -57,7 +53,7 @@ async function publishNewPin(
     lastActivityAt: now,
     floodDepthAt: pin.floodDepth && now,
   });
-  if (!isInserted) throw new ApiError('id_conflict', `id=${pin.id} belongs to another user`);
+  if (!isInserted) throw createIdConflictError();
 
   await awardXp(transaction, { userId: authorId, cause: 'pin', sourceId: pin.id, now });
   await enqueuePinNotifications(transaction, pin.id);

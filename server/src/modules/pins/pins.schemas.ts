@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  createListParameter,
   createPageSchema,
   createTextSchema,
   devicePositionSchema,
@@ -75,17 +76,6 @@ export const pinUpdateSchema = pinCreationSchema
     description:
       'category, lat, lng and eventAt are fixed after the first confirmation. A change of lat or lng requires devicePosition.',
   });
-
-/** Reads a list from a query string, as repeated keys (`a=1&a=2`) or with commas (`a=1,2`). */
-function createListParameter<Item>(
-  itemSchema: z.ZodType<Item>,
-  maxLength: number,
-): z.ZodType<Item[]> {
-  return z.preprocess(
-    (value) => (typeof value === 'string' ? value.split(',') : value),
-    z.array(itemSchema).max(maxLength),
-  );
-}
 
 const geohashSchema = z
   .string()

@@ -1,4 +1,5 @@
 import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
 import type { Executor } from '../../db/database.js';
 import { places, type PlaceRow } from '../../db/schema/places.js';
 import { isInBounds, isWithinRadius, selectDistanceM } from '../../db/spatial.js';
@@ -64,6 +65,11 @@ export function selectLikelyDuplicates(
     ),
   );
   return selectNearbyPlaces(executor, place, where, MAX_DUPLICATE_COUNT);
+}
+
+/** Makes `hasDuplicatePlace` exact between users, until the transaction ends. */
+export async function lockPlaceCreation(transaction: Executor): Promise<void> {
+  await acquireAdvisoryLock(transaction, 'place_creation');
 }
 
 /** Hidden places count too, so that adding a place again does not undo its moderation. */

@@ -8,10 +8,7 @@ import {
 } from '../../http/schemas.js';
 import { PLACE_RULES, PLACE_SOURCES, PLACE_TYPES } from './places.rules.js';
 
-export const placeNameSchema = createTextSchema(
-  PLACE_RULES.minNameLength,
-  PLACE_RULES.maxNameLength,
-);
+const placeNameSchema = createTextSchema(PLACE_RULES.minNameLength, PLACE_RULES.maxNameLength);
 
 const placeTypeSchema = z.enum(PLACE_TYPES).meta({ id: 'PlaceType' });
 

@@ -5,7 +5,7 @@ import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
 import { consumeRateLimit } from '../../http/rate-limit.js';
 import { assertWithinRadius, type Bounds, type Point } from '../../utils/geo.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import type { Page, PageRequest } from '../../utils/pagination.js';
 import { countMemories, findLatestMemoryPhotoId } from '../memories/memories.repository.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
@@ -19,6 +19,7 @@ import {
   findPlace,
   hasDuplicatePlace,
   insertPlace,
+  lockPlaceCreation,
   selectLikelyDuplicates,
   selectPlaceMarkers,
 } from './places.repository.js';
@@ -117,6 +118,7 @@ export async function createPlace(
       assertOwnReplay(storedPlace.creatorId, user.id);
       return true;
     }
+    await lockPlaceCreation(transaction);
     if (await hasDuplicatePlace(transaction, place)) {
       const message = `A place of this name is within radiusM=${PLACE_RULES.duplicateRadiusM}`;
       throw new ApiError('place_duplicate', message, { fields: ['name'] });
@@ -127,7 +129,7 @@ export async function createPlace(
       source: 'user',
       createdAt: context.clock.now(),
     });
-    if (!isInserted) throw new ApiError('id_conflict', 'id belongs to another user');
+    if (!isInserted) throw createIdConflictError();
     return false;
   });
   return { resource: await getPlace(context, user, place.id), isReplay };

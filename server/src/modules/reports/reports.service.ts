@@ -3,7 +3,7 @@ import type { Executor } from '../../db/database.js';
 import type { ReportRow } from '../../db/schema/moderation.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
 import { consumeRateLimit, type RateLimit } from '../../http/rate-limit.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import { hideAutomatically } from '../moderation/visibility.service.js';
 import { lockUser } from '../users/users.repository.js';
 import {
@@ -41,7 +41,10 @@ export async function createReport(
   reporterId: string,
   request: CreateReportRequest,
 ): Promise<Creation<ReportRow>> {
-  await consumeRateLimit(context, REPORT_RATE_LIMIT, reporterId);
+  // A replay is not a new report, so the limit neither counts nor refuses it.
+  if (!(await findReport(context.database, request.id))) {
+    await consumeRateLimit(context, REPORT_RATE_LIMIT, reporterId);
+  }
   return context.database.transaction(async (transaction) => {
     await lockUser(transaction, reporterId);
     const storedReport = await findReport(transaction, request.id);
@@ -52,7 +55,7 @@ export async function createReport(
     const target = await lockReportableTarget(transaction, request, reporterId);
     const now = context.clock.now();
     const report = await insertReport(transaction, { ...request, reporterId, createdAt: now });
-    if (!report) throw new ApiError('id_conflict', 'id belongs to another user');
+    if (!report) throw createIdConflictError();
     await refreshReportCount(transaction, target);
     if (
       target.targetType !== 'user' &&

@@ -1,16 +1,11 @@
 import { z } from 'zod';
-import { idSchema, pointQuerySchema } from '../../http/schemas.js';
+import { createListParameter, idSchema, pointQuerySchema } from '../../http/schemas.js';
 import { PLACE_RULES } from '../places/places.rules.js';
 import { placeSchema } from '../places/places.schemas.js';
 import { SURPRISE_REASONS } from './surprise.rules.js';
 
 export const surpriseQuerySchema = pointQuerySchema.extend({
-  excludeIds: z
-    // The query parser gives a string, not an array, for a key that occurs once.
-    .preprocess(
-      (value) => (typeof value === 'string' ? [value] : value),
-      z.array(idSchema).max(PLACE_RULES.maxSurpriseExcludeCount),
-    )
+  excludeIds: createListParameter(idSchema, PLACE_RULES.maxSurpriseExcludeCount)
     .default([])
     .meta({ description: 'The places already suggested, oldest first.' }),
 });

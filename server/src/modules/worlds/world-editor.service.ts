@@ -2,7 +2,7 @@ import type { Context } from '../../context.js';
 import type { Executor } from '../../db/database.js';
 import type { WorldRow } from '../../db/schema/worlds.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
-import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
+import { assertOwnReplay, createIdConflictError, type Creation } from '../../utils/idempotency.js';
 import { toTextByField } from '../checkpoints/checkpoints.mappers.js';
 import { selectCheckpoints } from '../checkpoints/checkpoints.repository.js';
 import { assertPublishable } from '../checkpoints/checkpoints.rules.js';
@@ -77,7 +77,7 @@ export async function createWorld(
       creatorId: userId,
       createdAt: context.clock.now(),
     });
-    if (!world) throw new ApiError('id_conflict', 'id belongs to another user');
+    if (!world) throw createIdConflictError();
     return false;
   });
   return { resource: await getEditorWorld(context, userId, input.id), isReplay };
