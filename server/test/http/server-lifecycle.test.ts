@@ -1,14 +1,8 @@
 import { describe, expect } from 'vitest';
 import { createLogger } from '../../src/adapters/logger.js';
+import { waitUntilQueryIsBlocked } from '../support/blocked-queries.js';
 import { openEventStream, STREET_TILE, waitUntil } from '../support/map.js';
 import { it, startTestServer } from '../support/test-server.js';
-
-async function countBlockedQueries(database) {
-  const { rowCount } = await database.execute(
-    "select from pg_stat_activity where wait_event_type = 'Lock' and datname = current_database()",
-  );
-  return rowCount;
-}
 
 describe('shutdown', () => {
   it('ends open event streams', async () => {
@@ -26,7 +20,7 @@ describe('shutdown', () => {
     const { pendingResponse, stopped } = await database.transaction(async (transaction) => {
       await transaction.execute('lock table pins');
       const pendingResponse = fetch(`${stoppingServer.url}/tiles/${STREET_TILE}`);
-      await waitUntil(async () => expect(await countBlockedQueries(database)).toBe(1));
+      await waitUntilQueryIsBlocked(database);
       return { pendingResponse, stopped: stoppingServer.stop() };
     });
     await stopped;

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
-import { photos } from '../../src/db/schema/users.js';
 import { worlds } from '../../src/db/schema/worlds.js';
 import { BEN_THANH, moveNorth, toDevicePosition } from './points.js';
 
@@ -99,13 +98,4 @@ export async function createHeldReward(server, rewardFields = {}) {
   const player = await createPlayer(server, world);
   const { body } = await unlockCheckpoint(player, world.checkpoints[0]).expect(200);
   return { world, player, item: body.reward };
-}
-
-/** Inserts a photo row without a file, and returns its id. */
-export async function insertPhotoRow(server, uploader) {
-  const id = randomUUID();
-  await server.database
-    .insert(photos)
-    .values({ id, uploaderId: uploader.id, createdAt: server.clock.now() });
-  return id;
 }

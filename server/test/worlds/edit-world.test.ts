@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { insertTestPhotoId } from '../support/place-factory.js';
 import { BEN_THANH, moveNorth } from '../support/points.js';
 import { it } from '../support/test-server.js';
 import {
@@ -10,7 +11,6 @@ import {
   createPlayer,
   createPublishedWorld,
   getEditorWorld,
-  insertPhotoRow,
   saveCheckpoints,
   unlockCheckpoint,
   updateWorldRow,
@@ -59,7 +59,7 @@ describe('PATCH /worlds/{id}', () => {
 
   it("refuses another user's photo as the cover", async ({ server }) => {
     const { id, creator } = await createDraftWorld(server);
-    const coverPhotoId = await insertPhotoRow(server, await server.createUser());
+    const coverPhotoId = await insertTestPhotoId(server, (await server.createUser()).id);
 
     const { body } = await creator.api.patch(`/worlds/${id}`).send({ coverPhotoId });
 

@@ -6,14 +6,10 @@ import { POSTMAN_WORLD_EN } from '../../src/modules/featured-worlds/postman.en.j
 import { POSTMAN_WORLD_VI } from '../../src/modules/featured-worlds/postman.vi.js';
 import { listWalletItems } from '../../src/modules/wallet/wallet.service.js';
 import { hashSecret } from '../../src/utils/secrets.js';
+import { insertTestPhotoId } from '../support/place-factory.js';
 import { BEN_THANH } from '../support/points.js';
 import { it, START_TIME } from '../support/test-server.js';
-import {
-  createDraftWorld,
-  createPlayer,
-  insertPhotoRow,
-  unlockCheckpoint,
-} from '../support/world-factory.js';
+import { createDraftWorld, createPlayer, unlockCheckpoint } from '../support/world-factory.js';
 
 describe('loadFeaturedWorlds', () => {
   it('features two official Worlds without rewards', async ({ server }) => {
@@ -58,7 +54,7 @@ describe.for([POSTMAN_WORLD_EN, POSTMAN_WORLD_VI])('featured World in locale=$lo
       { optionIndex: 1 },
       { answerHash: hashSecret('1891') },
       { optionIndex: 3 },
-      { photoId: await insertPhotoRow(server, player) },
+      { photoId: await insertTestPhotoId(server, player.id) },
     ];
 
     for (const [index, answer] of answers.entries())

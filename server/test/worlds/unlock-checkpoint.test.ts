@@ -1,11 +1,11 @@
 import { describe, expect } from 'vitest';
 import { hashSecret } from '../../src/utils/secrets.js';
+import { insertTestPhotoId } from '../support/place-factory.js';
 import { BEN_THANH, moveNorth, toDevicePosition } from '../support/points.js';
 import { it } from '../support/test-server.js';
 import {
   createPlayer,
   createPublishedWorld,
-  insertPhotoRow,
   unlockCheckpoint,
   updateWorldRow,
   WRONG_ANSWER,
@@ -95,7 +95,7 @@ describe('answers', () => {
 
   it("accepts the player's photo", async ({ server }) => {
     const { player, first } = await startGame(server, { puzzle: PHOTO_PUZZLE });
-    const photoId = await insertPhotoRow(server, player);
+    const photoId = await insertTestPhotoId(server, player.id);
 
     const response = await unlockCheckpoint(player, first, { answer: { photoId } });
 
@@ -104,7 +104,7 @@ describe('answers', () => {
 
   it("refuses another user's photo", async ({ server }) => {
     const { world, player, first } = await startGame(server, { puzzle: PHOTO_PUZZLE });
-    const photoId = await insertPhotoRow(server, world.creator);
+    const photoId = await insertTestPhotoId(server, world.creator.id);
 
     const { body } = await unlockCheckpoint(player, first, { answer: { photoId } });
 
