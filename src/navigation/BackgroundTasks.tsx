@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { LevelUpCelebration } from '../components/exploration/LevelUpCelebration';
+import { useLocaleSync } from '../hooks/account/useLocaleSync';
 import { useDraftSync } from '../hooks/drafts/useDraftSync';
 import { useExplorationTracking } from '../hooks/exploration/useExplorationTracking';
 import { useLocationTracking } from '../hooks/location/useLocationTracking';
@@ -11,6 +12,7 @@ import { useSessionTracking } from '../hooks/useSessionTracking';
 /** The work that continues on every screen. It mounts once navigation is ready. */
 export function BackgroundTasks(): ReactElement {
   useSessionTracking();
+  useLocaleSync();
   useConnectivityTracking();
   useLocationTracking();
   useDraftSync();
