@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
@@ -6,7 +6,10 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
-interface ScreenProps extends ScreenHeaderProps {
+/** Past this offset, content is about to run under a floating header. */
+const HERO_SCROLL_OFFSET = 120;
+
+interface ScreenProps extends Omit<ScreenHeaderProps, 'hasBackdrop'> {
   /** Edge to edge above the content, and scrolls with it. Pair it with `header="floating"`. */
   hero?: ReactNode;
   /** Stays above the keyboard and the home bar. It holds the primary action. */
@@ -29,12 +32,13 @@ export function Screen({
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const refresh = usePullToRefresh(onRefresh);
+  const [isScrolled, setIsScrolled] = useState(false);
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
-      <ScreenHeader {...header} />
+      <ScreenHeader {...header} hasBackdrop={isScrolled} />
       {hasOwnScroll ? (
         <View style={styles.fill}>{children}</View>
       ) : (
@@ -42,6 +46,10 @@ export function Screen({
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && <RefreshControl {...refresh} tintColor={colors.textSecondary} />
+          }
+          scrollEventThrottle={32}
+          onScroll={({ nativeEvent }) =>
+            setIsScrolled(nativeEvent.contentOffset.y > HERO_SCROLL_OFFSET)
           }
           contentContainerStyle={styles.grow}
         >

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
@@ -17,14 +18,18 @@ export interface ScreenHeaderProps {
    */
   header?: 'tab' | 'back' | 'close' | 'floating' | 'none';
   trailing?: ReactNode;
+  /** Gives a floating header a solid ground and its title, once content scrolls under it. */
+  hasBackdrop?: boolean;
 }
 
 export function ScreenHeader({
   title,
   header = 'back',
   trailing,
+  hasBackdrop,
 }: ScreenHeaderProps): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + SPACING.sm;
 
@@ -41,14 +46,21 @@ export function ScreenHeader({
   }
   const isFloating = header === 'floating';
   return (
-    <Row style={[styles.bar, { paddingTop }, isFloating && styles.floating]}>
+    <Row
+      style={[
+        styles.bar,
+        { paddingTop },
+        isFloating && styles.floating,
+        hasBackdrop && { backgroundColor: colors.background },
+      ]}
+    >
       <IconButton
         icon={header === 'close' ? 'close' : 'chevron-left'}
         label={t(header === 'close' ? 'common.close' : 'common.back')}
         variant={isFloating ? 'glass' : 'filled'}
         onPress={() => navigation.goBack()}
       />
-      {title !== undefined && (
+      {title !== undefined && (!isFloating || hasBackdrop) && (
         <Text role="heading" variant="headline" isCentered numberOfLines={1} style={styles.title}>
           {title}
         </Text>

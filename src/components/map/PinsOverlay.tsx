@@ -7,6 +7,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { resolveMarkerPress } from '../../services/map/markerPress';
 import type { Marker } from '../../services/map/markers';
 import { mapStore, selectTopSheet } from '../../stores/mapStore';
+import { surpriseStore } from '../../stores/surpriseStore';
 import { MarkerOverlay } from './MarkerOverlay';
 import { SelectedPinOverlay } from './SelectedPinOverlay';
 
@@ -17,10 +18,12 @@ export function PinsOverlay(): ReactElement {
   const { maxZoom } = useConfig().tile;
   const markers = useMarkers();
   const time = useMapTime();
-  const isHidden = useAppStore(
+  const isSuggestingPlace = useAppStore(surpriseStore, (state) => state.suggestedPlace !== null);
+  const isShowingDensity = useAppStore(
     mapStore,
     (state) => state.isHeatmapVisible || selectTopSheet(state)?.type === 'radar',
   );
+  const isHidden = isSuggestingPlace || isShowingDensity;
   const selectedPinId = useAppStore(mapStore, (state) => {
     const sheet = selectTopSheet(state);
     if (sheet?.type === 'pin') return sheet.pinId;
