@@ -27,7 +27,7 @@ function Houses(): ReactElement {
   const { colors } = useTheme();
   return (
     <G>
-      <Circle cx={330} cy={66} r={26} fill={colors.warning} opacity={0.85} />
+      <Circle cx={176} cy={94} r={17} fill={colors.warning} opacity={0.85} />
       {HOUSE_HEIGHTS.map((height, index) => (
         <G key={index} transform={`translate(${index * HOUSE_WIDTH} ${HEIGHT - height})`}>
           <Path

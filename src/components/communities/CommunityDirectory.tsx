@@ -7,7 +7,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useConfig } from '../../hooks/useConfig';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import type { CommunityKind } from '../../services/api/generated';
+import type { Community, CommunityKind } from '../../services/api/generated';
 import { listCommunitiesOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { COMMUNITY_KINDS } from '../../services/communities/communityStyle';
 import { Chip } from '../common/Chip';
@@ -21,6 +21,10 @@ import { CommunityRow } from './CommunityRow';
 import { MyCommunities } from './MyCommunities';
 
 const SEARCH_DELAY_MS = 250;
+
+function sortJoinedLast(communities: Community[]): Community[] {
+  return [...communities].sort((first, second) => Number(first.isMember) - Number(second.isMember));
+}
 
 export function CommunityDirectory({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation();
@@ -75,7 +79,7 @@ export function CommunityDirectory({ onCreate }: { onCreate: () => void }): Reac
           {({ items }) =>
             items.length > 0 ? (
               <ListGroup>
-                {items.map((community) => (
+                {sortJoinedLast(items).map((community) => (
                   <CommunityRow key={community.id} community={community} />
                 ))}
               </ListGroup>

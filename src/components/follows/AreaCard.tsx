@@ -15,7 +15,7 @@ import { AreaMap } from './AreaMap';
 import { AreaStatus } from './AreaStatus';
 import { AreaThumbnail } from './AreaThumbnail';
 
-const MAP_HEIGHT = 200;
+const MAP_HEIGHT = 232;
 const PREVIEW_PIN_COUNT = 2;
 
 export function AreaCard({ follow, hasMap }: { follow: Follow; hasMap: boolean }): ReactElement {

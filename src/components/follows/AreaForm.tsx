@@ -95,8 +95,8 @@ export function AreaForm({ form: { control, setValue }, children }: AreaFormProp
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 4, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
-  scroll: { flex: 5 },
+  map: { flexBasis: '44%', paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  scroll: { flex: 1 },
   fields: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   suggestions: { rowGap: 0 },
 });

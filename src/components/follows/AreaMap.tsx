@@ -8,6 +8,7 @@ import { MapCamera } from '../map/MapCamera';
 import { MapView } from '../map/MapView';
 import { MarkerOverlay } from '../map/MarkerOverlay';
 import { PositionOverlay } from '../map/PositionOverlay';
+import { StatusBarScrim } from '../map/StatusBarScrim';
 
 interface AreaMapProps {
   area: Area;
@@ -36,6 +37,7 @@ export function AreaMap({ area, pins, height, topInset = 0 }: AreaMapProps): Rea
       }
     >
       <MapCamera target={camera} />
+      {topInset > 0 && <StatusBarScrim />}
     </MapView>
   );
 }

@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import type { InboxNotification } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
 import { IconDisc } from '../common/IconDisc';
-import { Column } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { PinMarker } from '../pins/PinMarker';
@@ -40,18 +40,20 @@ export function InboxRow({ notification, onPress }: InboxRowProps): ReactElement
         <PinMarker category={pinCategory} isGreyed={hasEnded} />
       )}
       <Column isFlexible>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {heading}
-        </Text>
+        <Row align="flex-start">
+          <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.heading}>
+            {heading}
+          </Text>
+          <Row gap="xs">
+            <Text variant="caption" color={isUnread ? 'accent' : 'textSecondary'}>
+              {formatShortAge(createdAt, now)}
+            </Text>
+            {isUnread && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
+          </Row>
+        </Row>
         <Text variant={isUnread ? 'headline' : 'body'} numberOfLines={2}>
           {body}
         </Text>
-      </Column>
-      <Column align="flex-end" gap="sm" style={styles.status}>
-        <Text variant="caption" color={isUnread ? 'accent' : 'textSecondary'}>
-          {formatShortAge(createdAt, now)}
-        </Text>
-        {isUnread && <View style={[styles.dot, { backgroundColor: colors.accent }]} />}
       </Column>
     </Touchable>
   );
@@ -65,6 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  status: { alignSelf: 'flex-start' },
-  dot: { width: 10, height: 10, borderRadius: RADII.round },
+  heading: { flex: 1 },
+  dot: { width: 8, height: 8, borderRadius: RADII.round },
 });

@@ -8,7 +8,7 @@ export type Area = Point & { radiusM: number };
 
 /** Shows the whole circle, below the `topInset` points that the status bar covers. */
 export function buildAreaCamera(area: Area, topInset = 0): CameraTarget {
-  const margin = SPACING.lg;
+  const margin = SPACING.xl;
   return {
     bounds: calculateCircleBounds(area, area.radiusM),
     padding: { top: margin + topInset, right: margin, bottom: margin, left: margin },
