@@ -1,12 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { insertTestPin } from '../support/pin-factory.js';
+import { communities, memberships } from '../../src/db/schema/communities.js';
+import { buildPinRequest, insertTestPin } from '../support/pin-factory.js';
 import { it } from '../support/test-server.js';
 
 async function postCommunity(server, name = 'Đa Kao') {
   return (await server.createUser()).api
     .post('/communities')
     .send({ id: randomUUID(), name, kind: 'neighborhood' });
+}
+
+async function insertMemberships({ database, clock }, user, membershipCount) {
+  const ids = Array.from({ length: membershipCount }, () => randomUUID());
+  const now = clock.now();
+  await database
+    .insert(communities)
+    .values(ids.map((id) => ({ id, name: id, kind: 'interest', description: '', createdAt: now })));
+  await database
+    .insert(memberships)
+    .values(ids.map((communityId) => ({ communityId, userId: user.id, joinedAt: now })));
 }
 
 it('counts the creator and a member who joins', async ({ server }) => {
@@ -44,3 +56,40 @@ it.for(['Scampi lovers', 'Lúa đảo Phú Quốc'])(
     expect((await postCommunity(server, name)).status).toBe(201);
   },
 );
+
+it('removes a member who leaves', async ({ server }) => {
+  const { id } = (await postCommunity(server)).body;
+  const { api } = await server.createUser();
+  await api.put(`/communities/${id}/membership`).expect(200);
+  await api.delete(`/communities/${id}/membership`).expect(204);
+  const { body } = await api.get(`/communities/${id}`);
+  expect(body).toMatchObject({ memberCount: 1, isMember: false });
+});
+
+it('refuses a pin for a community that the author left', async ({ server }) => {
+  const { id } = (await postCommunity(server)).body;
+  const { api } = await server.createUser();
+  await api.put(`/communities/${id}/membership`).expect(200);
+  await api.delete(`/communities/${id}/membership`).expect(204);
+  const { body } = await api.post('/pins').send(buildPinRequest({ communityId: id }));
+  expect(body.code).toBe('membership_required');
+});
+
+it('creates 10 of 11 simultaneous communities', async ({ server }) => {
+  const { api } = await server.createUser();
+  const responses = await Promise.all(
+    Array.from({ length: 11 }, (_, index) =>
+      api.post('/communities').send({ id: randomUUID(), name: `Club ${index}`, kind: 'interest' }),
+    ),
+  );
+  const refusals = responses.filter(({ status }) => status !== 201);
+  expect(refusals.map(({ body }) => body.code)).toEqual(['limit_reached']);
+});
+
+it('refuses the 101st membership', async ({ server }) => {
+  const { id } = (await postCommunity(server)).body;
+  const user = await server.createUser();
+  await insertMemberships(server, user, 100);
+  const { body } = await user.api.put(`/communities/${id}/membership`);
+  expect(body.code).toBe('limit_reached');
+});

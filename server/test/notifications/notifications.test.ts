@@ -17,6 +17,17 @@ async function deliverPin(server, fields = {}) {
   return pin;
 }
 
+/** Another user comments on a new pin of `author`, one second apart. */
+async function deliverComments(server, author, bodies) {
+  const pin = await insertTestPin(server, { authorId: author.id });
+  const { api } = await server.createUser();
+  for (const body of bodies) {
+    await api.post(`/pins/${pin.id}/comments`).send({ id: randomUUID(), body }).expect(201);
+    await server.runQueuedJobs();
+    server.clock.advance(1000);
+  }
+}
+
 async function getInbox(user) {
   return (await user.api.get('/notifications').expect(200)).body;
 }
@@ -122,14 +133,7 @@ it('removes a hidden pin from the inbox', async ({ server }) => {
 
 it("notifies a pin's author of a comment", async ({ server }) => {
   const author = await server.createUser();
-  const pin = await insertTestPin(server, { authorId: author.id });
-  await (
-    await server.createUser()
-  ).api
-    .post(`/pins/${pin.id}/comments`)
-    .send({ id: randomUUID(), body: 'Still deep' })
-    .expect(201);
-  await server.runQueuedJobs();
+  await deliverComments(server, author, ['Still deep']);
   expect((await getInbox(author)).items).toMatchObject([{ kind: 'comment', body: 'Still deep' }]);
 });
 
@@ -160,4 +164,30 @@ it('leaves an unregistered token out of the push message', async ({ server }) =>
   await user.api.post('/me/push-tokens/unregister').send({ token: 'device-1' }).expect(204);
   await deliverPin(server);
   expect(server.pushSender.messages).toMatchObject([{ tokens: [] }]);
+});
+
+it('skips an author who turned comment notifications off', async ({ server }) => {
+  const author = await server.createUser();
+  await author.api.patch('/me/notification-settings').send({ comments: false }).expect(200);
+  await deliverComments(server, author, ['Still deep']);
+  expect((await getInbox(author)).items).toEqual([]);
+});
+
+it('continues the inbox on a second page', async ({ server }) => {
+  const author = await server.createUser();
+  await deliverComments(server, author, ['First', 'Second', 'Third']);
+  const { nextCursor } = (await author.api.get('/notifications').query({ limit: 2 })).body;
+  const { body } = await author.api.get('/notifications').query({ limit: 2, cursor: nextCursor });
+  expect(body).toMatchObject({ items: [{ body: 'First' }], nextCursor: null, unreadCount: 3 });
+});
+
+it('drops the oldest of 11 push tokens', async ({ server }) => {
+  const user = await createFollower(server);
+  const tokens = Array.from({ length: 11 }, (_, index) => `device-${index}`);
+  for (const token of tokens) {
+    await user.api.post('/me/push-tokens').send({ token, platform: 'ios' }).expect(204);
+    server.clock.advance(1000);
+  }
+  await deliverPin(server);
+  expect(new Set(server.pushSender.messages[0].tokens)).toEqual(new Set(tokens.slice(1)));
 });
