@@ -1,0 +1,99 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { AxiosError } from 'axios';
+import { DEFAULT_POSITION } from '../../../dev/fakes/FakeDevice';
+import { privateZoneStore } from '../../../src/stores/privateZoneStore';
+import { moveNorth } from '../../support/positions';
+import { createProblem, TEST_USER } from '../../support/renderWithApp';
+import { advanceTime, createPostedPin, renderPosting } from './renderPosting';
+
+function writePin(category = 'Food', title = 'New bánh mì cart') {
+  fireEvent.press(screen.getByText(category));
+  fireEvent.changeText(screen.getByLabelText('Title'), title);
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(500);
+}
+
+it('shows the length error at the title and sends nothing', async () => {
+  const app = await renderPosting('DropPin');
+  writePin('Food', ' ab ');
+  await pressButton('Post pin');
+  expect(screen.getByText('At least 3 characters')).toBeOnTheScreen();
+  expect(app.listBodies('POST /pins')).toEqual([]);
+});
+
+it('posts at the point where the form was opened, with the current fix', async () => {
+  const app = await renderPosting('DropPin');
+  writePin();
+  await app.setDevice({ position: moveNorth(400) });
+  await pressButton('Post pin');
+  expect(app.listBodies('POST /pins')).toMatchObject([{ lat: 10.7745, devicePosition: moveNorth(400) }]);
+});
+
+it('tags the community that the route names', async () => {
+  const app = await renderPosting('DropPin', { params: { communityId: 'community-1' } });
+  writePin();
+  await pressButton('Post pin');
+  expect(app.listBodies('POST /pins')).toMatchObject([{ communityId: 'community-1' }]);
+});
+
+it('clears a suggested title when the category changes', async () => {
+  await renderPosting('DropPin');
+  fireEvent.press(screen.getByText('Traffic'));
+  fireEvent.press(screen.getByText('Road closed'));
+  fireEvent.press(screen.getByText('Food'));
+  await advanceTime(100);
+  expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
+});
+
+it('offers a retry after 10 s without a fix and keeps the form', async () => {
+  const app = await renderPosting('DropPin', { device: { position: null } });
+  writePin();
+  await advanceTime(10_000);
+  await app.setDevice({ position: DEFAULT_POSITION });
+  await pressButton('Try again');
+  await pressButton('Post pin');
+  expect(app.listBodies('POST /pins')).toMatchObject([{ title: 'New bánh mì cart' }]);
+});
+
+it('returns to the map and posts later when the connection carries no traffic', async () => {
+  const createPin = jest
+    .fn(({ body }) => createPostedPin(body))
+    .mockImplementationOnce(() => new Promise((_resolve, reject) => setTimeout(() => reject(new AxiosError('timeout', AxiosError.ECONNABORTED)), 10_000)));
+  const app = await renderPosting('DropPin', { routes: { 'POST /pins': createPin } });
+  writePin();
+  await pressButton('Post pin');
+  await advanceTime(3000);
+  expect(screen.getByText('Map tab')).toBeOnTheScreen();
+  expect(app.listDrafts()).toHaveLength(1);
+
+  await advanceTime(10_000);
+  expect(app.listDrafts()).toEqual([]);
+});
+
+it('keeps a refused pin in the form and in the drafts, with the reason', async () => {
+  const app = await renderPosting('DropPin', { routes: { 'POST /pins': () => Promise.reject(createProblem(429, 'rate_limited')) } });
+  writePin();
+  await pressButton('Post pin');
+  expect(screen.getByText("That's a lot at once. Please try again a little later.")).toBeOnTheScreen();
+  expect(app.listDrafts()).toMatchObject([{ title: 'New bánh mì cart', refusal: { code: 'rate_limited' } }]);
+});
+
+it('asks before posting inside a private zone', async () => {
+  const app = await renderPosting('DropPin');
+  app.stores.get(privateZoneStore, TEST_USER.id).getState().saveZone({ id: 'zone-1', name: 'Home', center: DEFAULT_POSITION, radiusM: 250 });
+  writePin();
+  await pressButton('Post pin');
+  expect(screen.getByText('Post inside your private zone?')).toBeOnTheScreen();
+  expect(app.listBodies('POST /pins')).toEqual([]);
+});
+
+it('asks before closing a form with text', async () => {
+  await renderPosting('DropPin');
+  writePin();
+  await advanceTime(100);
+  await pressButton('Close');
+  expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
+});
