@@ -15,7 +15,10 @@ async function listOwnPins({ client }) {
   return (await listMyPins({ client })).data.items;
 }
 
-test('acceptance 1: a flooding pin appears on the map and in Pulse with a 2 h expiry', async ({ app, api }) => {
+test('acceptance 1: a flooding pin appears on the map and in Pulse with a 2 h expiry', async ({
+  app,
+  api,
+}) => {
   const session = await api.createSession();
   await app.open({ session });
   await app.pressButton('Drop a pin');
@@ -25,14 +28,19 @@ test('acceptance 1: a flooding pin appears on the map and in Pulse with a 2 h ex
 
   await app.pressButton('Post pin');
 
-  await expect.poll(() => app.getMapFeatures('selected-pin')).toMatchObject([{ category: 'flooding', isSelected: true }]);
+  await expect
+    .poll(() => app.getMapFeatures('selected-pin'))
+    .toMatchObject([{ category: 'flooding', isSelected: true }]);
   await app.pressButton('Pulse');
   await expect(app.getButton(/Lê Lợi is under water/)).toBeVisible();
   const [pin] = await listOwnPins(session);
   expect(Date.parse(pin.expiresAt) - Date.parse(pin.createdAt)).toBe(7_200_000);
 });
 
-test('acceptance 9: an offline pin is pending, survives a restart with its photo and posts on reconnect', async ({ app, api }) => {
+test('acceptance 9: an offline pin is pending, survives a restart with its photo and posts on reconnect', async ({
+  app,
+  api,
+}) => {
   const session = await api.createSession();
   await app.open({ session, device: { isConnected: false } });
   await writeFloodReport(app);
@@ -48,7 +56,9 @@ test('acceptance 9: an offline pin is pending, survives a restart with its photo
   await app.setDevice({ isConnected: true });
 
   await expect(app.getText('Nothing waiting')).toBeVisible();
-  expect(await listOwnPins(session)).toMatchObject([{ title: 'Street is flooded', photoId: expect.any(String) }]);
+  expect(await listOwnPins(session)).toMatchObject([
+    { title: 'Street is flooded', photoId: expect.any(String) },
+  ]);
 });
 
 test('a flood with its depth takes four taps from the map', async ({ app, api }) => {
@@ -60,7 +70,9 @@ test('a flood with its depth takes four taps from the map', async ({ app, api })
   await chooseOption(app, 'Up to the seat');
   await app.pressButton('Post pin');
 
-  await expect.poll(() => listOwnPins(session)).toMatchObject([{ title: 'Street is flooded', floodDepth: 'seat' }]);
+  await expect
+    .poll(() => listOwnPins(session))
+    .toMatchObject([{ title: 'Street is flooded', floodDepth: 'seat' }]);
 });
 
 test('a live pin within 100 m is confirmed instead of posted again', async ({ app, api }) => {
@@ -78,7 +90,11 @@ test('a live pin within 100 m is confirmed instead of posted again', async ({ ap
   expect(await listOwnPins(session)).toEqual([]);
 });
 
-test('a pin whose response is lost twice is posted once and earns 10 XP', async ({ app, api, page }) => {
+test('a pin whose response is lost twice is posted once and earns 10 XP', async ({
+  app,
+  api,
+  page,
+}) => {
   const session = await api.createSession();
   const statuses = [];
   await page.route(`${api.url}/pins`, async (route) => {
@@ -114,13 +130,19 @@ test('a draft refused for distance is moved and posted', async ({ app, api }) =>
   await app.pressButton('Use this spot');
   await app.pressButton('Post pin');
 
-  await expect.poll(() => listOwnPins(session)).toMatchObject([{ lat: expect.closeTo(10.7835, 3) }]);
+  await expect
+    .poll(() => listOwnPins(session))
+    .toMatchObject([{ lat: expect.closeTo(10.7835, 3) }]);
 });
 
 test.describe('on a phone set to Paris', () => {
   test.use({ timezoneId: 'Europe/Paris' });
 
-  test('an event at 00:30 in Saigon keeps its time through two edits', async ({ app, api, page }) => {
+  test('an event at 00:30 in Saigon keeps its time through two edits', async ({
+    app,
+    api,
+    page,
+  }) => {
     const session = await api.createSession();
     const eventAt = new Date();
     eventAt.setUTCHours(48 + 17, 30, 0, 0);

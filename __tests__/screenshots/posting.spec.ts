@@ -2,7 +2,7 @@ import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
 
-const BEN_THANH_GATE = { lat: 10.7729, lng: 106.6985, accuracyM: 12 };
+const BEN_THANH_GATE = { lat: 10.7719, lng: 106.6981, accuracyM: 12 };
 
 const chooseOption = (app, key) => app.page.getByRole('radio', { name: app.t(key) }).click();
 
@@ -20,7 +20,10 @@ async function attachPhoto(app) {
 test('drop pin', async ({ app, api, captureScreen }) => {
   const { lat, lng } = moveNorth(40, BEN_THANH_GATE);
   await api.createPin(await api.createSession(), { lat, lng });
-  await app.open({ session: await api.createSeededSession('commuter'), device: { position: BEN_THANH_GATE } });
+  await app.open({
+    session: await api.createSeededSession('commuter'),
+    device: { position: BEN_THANH_GATE },
+  });
   await app.pressButton(app.t('map.dropPin'));
   await expect(app.getButton(app.t('posting.move'))).toBeVisible();
   await captureScreen('posting-blank');
@@ -36,7 +39,7 @@ test('drop pin', async ({ app, api, captureScreen }) => {
   await captureScreen('posting-flood-duplicate');
 
   await chooseOption(app, 'categories.food');
-  await app.fillField(app.t('posting.title'), 'New bánh mì cart by the gate');
+  await app.fillField(app.t('posting.title'), 'Bò lá lốt stall by the south gate');
   await captureScreen('posting-food');
 
   await app.pressButton(app.t('posting.move'));
@@ -59,7 +62,10 @@ test('drop pin', async ({ app, api, captureScreen }) => {
 });
 
 test('drop pin without a fix', async ({ app, api, captureScreen }) => {
-  await app.open({ session: await api.createSeededSession('commuter'), device: { position: null } });
+  await app.open({
+    session: await api.createSeededSession('commuter'),
+    device: { position: null },
+  });
   await openDropPin(app, 'traffic');
   await expect(app.getText(app.t('posting.locatingFailed'))).toBeVisible();
   await captureScreen('posting-no-fix');
@@ -95,7 +101,11 @@ test('drafts', async ({ app, api, captureScreen }) => {
 
 test('my pins and editing', async ({ app, api, captureScreen }) => {
   const session = await api.createSeededSession('commuter');
-  await api.createPin(session, { category: 'deal', title: 'Mua 1 tặng 1 trà đào', body: 'Đến hết Chủ nhật.' });
+  await api.createPin(session, {
+    category: 'deal',
+    title: 'Mua 1 tặng 1 trà đào',
+    body: 'Đến hết Chủ nhật.',
+  });
   await app.open({ session });
   await app.pressTab(app.t('tabs.Me'));
   await app.pressButton(app.t('posting.myPinsTitle'));

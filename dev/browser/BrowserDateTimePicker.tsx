@@ -26,7 +26,7 @@ export function BrowserDateTimePicker(props: DateTimePickerProps): ReactElement 
       }}
       style={{
         height: SIZES.touchTarget,
-        padding: `0 ${SPACING.md}px`,
+        padding: `0 ${SPACING.sm}px`,
         border: 'none',
         borderRadius: RADII.small,
         background: COLORS[scheme].fill,

@@ -10,28 +10,38 @@ it('sends the fix at the time of reconnecting', async () => {
   const app = await renderPosting('Drafts', { drafts: [createDraft()], device: OFFLINE });
   await app.setDevice({ position: moveNorth(900), isConnected: true });
   await advanceTime(100);
-  expect(app.listBodies('POST /pins')).toMatchObject([{ id: 'draft-1', lat: 10.7745, devicePosition: moveNorth(900) }]);
+  expect(app.listBodies('POST /pins')).toMatchObject([
+    { id: 'draft-1', lat: 10.7745, devicePosition: moveNorth(900) },
+  ]);
 });
 
 it('posts a flood draft of 31 minutes only after "Still true?" is answered', async () => {
-  const app = await renderPosting('Drafts', { drafts: [createDraft({ savedAt: Date.now() - 31 * 60_000 })] });
+  const app = await renderPosting('Drafts', {
+    drafts: [createDraft({ savedAt: Date.now() - 31 * 60_000 })],
+  });
   expect(screen.getByText(/You wrote “Street is flooded” 31 min ago/)).toBeOnTheScreen();
   expect(app.listBodies('POST /pins')).toEqual([]);
 
   fireEvent.press(screen.getAllByRole('button', { name: 'Yes, post it' }).at(-1));
-  await advanceTime(1000);
+  await screen.findByText('Nothing waiting');
   expect(app.listBodies('POST /pins')).toHaveLength(1);
 });
 
 it('sends a refused draft again on request', async () => {
-  await renderPosting('Drafts', { drafts: [createDraft({ refusal: { code: 'rate_limited', fields: [] } })] });
+  await renderPosting('Drafts', {
+    drafts: [createDraft({ refusal: { code: 'rate_limited', fields: [] } })],
+  });
   fireEvent.press(screen.getByRole('button', { name: 'Send again' }));
   expect(await screen.findByText('Nothing waiting')).toBeOnTheScreen();
 });
 
 it("does not post a draft under another account's session", async () => {
   const app = await renderPosting('Drafts', { drafts: [createDraft()], device: OFFLINE });
-  act(() => app.sessionStore.getState().startSession({ token: 'token-2', user: { ...TEST_USER, id: 'user-2' } }));
+  act(() =>
+    app.sessionStore
+      .getState()
+      .startSession({ token: 'token-2', user: { ...TEST_USER, id: 'user-2' } }),
+  );
   await app.setDevice({ isConnected: true });
   await advanceTime(100);
   expect(app.listBodies('POST /pins')).toEqual([]);
@@ -49,13 +59,19 @@ it('posts a draft after its account signs in again', async () => {
 it('applies the edit of a draft that the server had already committed', async () => {
   const app = await renderPosting('Drafts', {
     drafts: [createDraft({ title: 'Water is rising', isEdited: true })],
-    routes: { 'POST /pins': () => createPostedPin(), 'PATCH /pins/draft-1': ({ body }) => createPostedPin(body) },
+    routes: {
+      'POST /pins': () => createPostedPin(),
+      'PATCH /pins/draft-1': ({ body }) => createPostedPin(body),
+    },
   });
   expect(app.listBodies('PATCH /pins/draft-1')).toMatchObject([{ title: 'Water is rising' }]);
 });
 
 it('deletes the photo file of a posted draft', async () => {
   const photos = { deletePhoto: jest.fn() };
-  await renderPosting('Drafts', { drafts: [createDraft({ photo: DRAFT_PHOTO, photoId: 'photo-1' })], photos });
+  await renderPosting('Drafts', {
+    drafts: [createDraft({ photo: DRAFT_PHOTO, photoId: 'photo-1' })],
+    photos,
+  });
   expect(photos.deletePhoto).toHaveBeenCalledWith(DRAFT_PHOTO);
 });

@@ -29,7 +29,9 @@ it('posts at the point where the form was opened, with the current fix', async (
   writePin();
   await app.setDevice({ position: moveNorth(400) });
   await pressButton('Post pin');
-  expect(app.listBodies('POST /pins')).toMatchObject([{ lat: 10.7745, devicePosition: moveNorth(400) }]);
+  expect(app.listBodies('POST /pins')).toMatchObject([
+    { lat: 10.7745, devicePosition: moveNorth(400) },
+  ]);
 });
 
 it('tags the community that the route names', async () => {
@@ -61,7 +63,12 @@ it('offers a retry after 10 s without a fix and keeps the form', async () => {
 it('returns to the map and posts later when the connection carries no traffic', async () => {
   const createPin = jest
     .fn(({ body }) => createPostedPin(body))
-    .mockImplementationOnce(() => new Promise((_resolve, reject) => setTimeout(() => reject(new AxiosError('timeout', AxiosError.ECONNABORTED)), 10_000)));
+    .mockImplementationOnce(
+      () =>
+        new Promise((_resolve, reject) =>
+          setTimeout(() => reject(new AxiosError('timeout', AxiosError.ECONNABORTED)), 10_000),
+        ),
+    );
   const app = await renderPosting('DropPin', { routes: { 'POST /pins': createPin } });
   writePin();
   await pressButton('Post pin');
@@ -74,16 +81,25 @@ it('returns to the map and posts later when the connection carries no traffic', 
 });
 
 it('keeps a refused pin in the form and in the drafts, with the reason', async () => {
-  const app = await renderPosting('DropPin', { routes: { 'POST /pins': () => Promise.reject(createProblem(429, 'rate_limited')) } });
+  const app = await renderPosting('DropPin', {
+    routes: { 'POST /pins': () => Promise.reject(createProblem(429, 'rate_limited')) },
+  });
   writePin();
   await pressButton('Post pin');
-  expect(screen.getByText("That's a lot at once. Please try again a little later.")).toBeOnTheScreen();
-  expect(app.listDrafts()).toMatchObject([{ title: 'New bánh mì cart', refusal: { code: 'rate_limited' } }]);
+  expect(
+    screen.getByText("That's a lot at once. Please try again a little later."),
+  ).toBeOnTheScreen();
+  expect(app.listDrafts()).toMatchObject([
+    { title: 'New bánh mì cart', refusal: { code: 'rate_limited' } },
+  ]);
 });
 
 it('asks before posting inside a private zone', async () => {
   const app = await renderPosting('DropPin');
-  app.stores.get(privateZoneStore, TEST_USER.id).getState().saveZone({ id: 'zone-1', name: 'Home', center: DEFAULT_POSITION, radiusM: 250 });
+  app.stores
+    .get(privateZoneStore, TEST_USER.id)
+    .getState()
+    .saveZone({ id: 'zone-1', name: 'Home', center: DEFAULT_POSITION, radiusM: 250 });
   writePin();
   await pressButton('Post pin');
   expect(screen.getByText('Post inside your private zone?')).toBeOnTheScreen();

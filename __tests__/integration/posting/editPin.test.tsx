@@ -3,7 +3,11 @@ import { advanceTime, createPostedPin, renderPosting } from './renderPosting';
 
 function renderEditPin(fields, options = {}) {
   const pin = createPostedPin(fields);
-  return renderPosting('EditPin', { params: { pinId: 'pin-1' }, routes: { 'GET /pins/pin-1': () => pin }, ...options });
+  return renderPosting('EditPin', {
+    params: { pinId: 'pin-1' },
+    routes: { 'GET /pins/pin-1': () => pin },
+    ...options,
+  });
 }
 
 async function saveTitle(title) {
@@ -20,14 +24,25 @@ it('offers no category, point or time after the first confirmation', async () =>
 });
 
 it('saves a new title without a fix and keeps the photo', async () => {
-  const app = await renderEditPin({ photoId: 'photo-1', photoUrl: 'https://api.quanh.test/photos/photo-1' }, { device: { position: null } });
+  const app = await renderEditPin(
+    { photoId: 'photo-1', photoUrl: 'https://api.quanh.test/photos/photo-1' },
+    { device: { position: null } },
+  );
   await saveTitle('Water is going down');
-  expect(app.listBodies('PATCH /pins/pin-1')[0]).toEqual({ category: 'flooding', title: 'Water is going down', body: '', eventAt: null, photoId: 'photo-1' });
+  expect(app.listBodies('PATCH /pins/pin-1')[0]).toEqual({
+    category: 'flooding',
+    title: 'Water is going down',
+    body: '',
+    eventAt: null,
+    photoId: 'photo-1',
+  });
 });
 
 it('keeps the text and shows the reason when the save fails', async () => {
   await renderEditPin();
   await saveTitle('Water is going down');
-  expect(screen.getByText('This needs a connection. Check your signal and try again.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('This needs a connection. Check your signal and try again.'),
+  ).toBeOnTheScreen();
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('Water is going down');
 });

@@ -37,8 +37,15 @@ function DraftSync() {
 }
 
 /** Opens `route` over a stub of the Map tab, signed in and with the draft queue running. */
-export async function renderPosting(route, { params = undefined, routes = {}, device = {}, drafts = [], ...services } = {}) {
-  const runtime = createTestRuntime({ user: TEST_USER, routes: { 'POST /pins': ({ body }) => createPostedPin(body), ...routes }, ...services });
+export async function renderPosting(
+  route,
+  { params = undefined, routes = {}, device = {}, drafts = [], ...services } = {},
+) {
+  const runtime = createTestRuntime({
+    user: TEST_USER,
+    routes: { 'POST /pins': ({ body }) => createPostedPin(body), ...routes },
+    ...services,
+  });
   runtime.device.state.setState(device);
   const store = runtime.stores.get(draftStore, TEST_USER.id);
   store.setState({ drafts });
@@ -63,7 +70,8 @@ export async function renderPosting(route, { params = undefined, routes = {}, de
   return {
     ...runtime,
     listDrafts: () => store.getState().drafts,
-    listBodies: (expectedRoute) => runtime.requests.filter((request) => request.route === expectedRoute).map(({ body }) => body),
+    listBodies: (expectedRoute) =>
+      runtime.requests.filter((request) => request.route === expectedRoute).map(({ body }) => body),
     setDevice: (state) => act(async () => runtime.device.state.setState(state)),
   };
 }

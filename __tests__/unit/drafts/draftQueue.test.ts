@@ -27,11 +27,13 @@ function createQueue(storedDrafts = [], overrides = {}) {
     ...overrides,
   };
   options.drafts.setState({ drafts: storedDrafts });
-  const listDrafts = (userId = 'user-1') => new StoreRegistry(storage).get(draftStore, userId).getState().drafts;
+  const listDrafts = (userId = 'user-1') =>
+    new StoreRegistry(storage).get(draftStore, userId).getState().drafts;
   return { ...options, queue: new DraftQueue(options), listDrafts };
 }
 
-const resolveAfter = (delayMs) => (draft) => new Promise((resolve) => setTimeout(() => resolve({ id: draft.id }), delayMs));
+const resolveAfter = (delayMs) => (draft) =>
+  new Promise((resolve) => setTimeout(() => resolve({ id: draft.id }), delayMs));
 
 describe('submitDraft', () => {
   it('stores the draft before the first response', () => {
@@ -48,7 +50,10 @@ describe('submitDraft', () => {
 
   it('deletes the draft once it is posted', async () => {
     const { queue, listDrafts } = createQueue();
-    expect(await queue.submitDraft(createDraft())).toEqual({ status: 'posted', pin: { id: 'draft-1' } });
+    expect(await queue.submitDraft(createDraft())).toEqual({
+      status: 'posted',
+      pin: { id: 'draft-1' },
+    });
     expect(listDrafts()).toEqual([]);
   });
 
@@ -63,13 +68,18 @@ describe('submitDraft', () => {
     const { queue, onBackgroundOutcome } = createQueue([], { publishDraft: resolveAfter(8000) });
     void queue.submitDraft(createDraft());
     await jest.advanceTimersByTimeAsync(8000);
-    expect(onBackgroundOutcome.mock.calls).toMatchObject([[{ id: 'draft-1' }, { status: 'posted' }]]);
+    expect(onBackgroundOutcome.mock.calls).toMatchObject([
+      [{ id: 'draft-1' }, { status: 'posted' }],
+    ]);
   });
 });
 
 describe('sendPendingDrafts', () => {
   it('posts the draft after a refused one, which keeps its reason', async () => {
-    const { queue, publishDraft, listDrafts } = createQueue([createDraft(), createDraft({ id: 'draft-2' })]);
+    const { queue, publishDraft, listDrafts } = createQueue([
+      createDraft(),
+      createDraft({ id: 'draft-2' }),
+    ]);
     publishDraft.mockRejectedValueOnce(createProblem(422, 'distance_exceeded'));
     await queue.sendPendingDrafts();
     expect(listDrafts()).toMatchObject([{ id: 'draft-1', refusal: { code: 'distance_exceeded' } }]);
@@ -125,7 +135,10 @@ describe('sendPendingDrafts', () => {
   });
 
   it('skips a draft that is discarded while an earlier one is sent', async () => {
-    const { queue, drafts, publishDraft } = createQueue([createDraft(), createDraft({ id: 'draft-2' })]);
+    const { queue, drafts, publishDraft } = createQueue([
+      createDraft(),
+      createDraft({ id: 'draft-2' }),
+    ]);
     const run = queue.sendPendingDrafts();
     drafts.getState().deleteDraft('draft-2');
     await run;
@@ -142,7 +155,9 @@ describe('sendPendingDrafts', () => {
   });
 
   it('uploads the photo again when the server has deleted the earlier upload', async () => {
-    const { queue, publishDraft } = createQueue([createDraft({ photo: DRAFT_PHOTO, photoId: 'photo-0' })]);
+    const { queue, publishDraft } = createQueue([
+      createDraft({ photo: DRAFT_PHOTO, photoId: 'photo-0' }),
+    ]);
     publishDraft.mockRejectedValueOnce(createProblem(422, 'photo_invalid'));
     await queue.sendPendingDrafts();
     await jest.advanceTimersByTimeAsync(2000);

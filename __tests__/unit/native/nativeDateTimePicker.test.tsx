@@ -14,13 +14,29 @@ const PICKED_VALUE = new Date('2027-01-14T18:00:00Z');
 
 function renderPicker(os, props = {}) {
   jest.replaceProperty(Platform, 'OS', os);
-  render(<NativeDateTimePicker label="Starts" mode="datetime" value={VALUE} timeZone="Asia/Ho_Chi_Minh" locale="vi" scheme="dark" onChange={jest.fn()} {...props} />);
+  render(
+    <NativeDateTimePicker
+      label="Starts"
+      mode="datetime"
+      value={VALUE}
+      timeZone="Asia/Ho_Chi_Minh"
+      locale="vi"
+      scheme="dark"
+      onChange={jest.fn()}
+      {...props}
+    />,
+  );
 }
 
 describe('on iOS', () => {
   it('passes the time zone, the locale and the scheme to the inline picker', () => {
     renderPicker('ios');
-    expect(DateTimePicker.mock.lastCall[0]).toMatchObject({ mode: 'datetime', timeZoneName: 'Asia/Ho_Chi_Minh', locale: 'vi-VN', themeVariant: 'dark' });
+    expect(DateTimePicker.mock.lastCall[0]).toMatchObject({
+      mode: 'datetime',
+      timeZoneName: 'Asia/Ho_Chi_Minh',
+      locale: 'vi-VN',
+      themeVariant: 'dark',
+    });
   });
 
   it('reports the picked instant', () => {
@@ -38,7 +54,11 @@ describe('on Android', () => {
   ])('the button %s opens the %s dialog in the given time zone', (name, mode) => {
     renderPicker('android');
     fireEvent.press(screen.getByRole('button', { name }));
-    expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({ mode, value: VALUE, timeZoneName: 'Asia/Ho_Chi_Minh' });
+    expect(DateTimePickerAndroid.open.mock.lastCall[0]).toMatchObject({
+      mode,
+      value: VALUE,
+      timeZoneName: 'Asia/Ho_Chi_Minh',
+    });
   });
 
   it('has no time button in date mode', () => {

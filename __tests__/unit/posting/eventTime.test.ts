@@ -1,5 +1,9 @@
 import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
-import { calculateDefaultExpiry, findEventTimeError, suggestEventTime } from '../../../src/services/posting/eventTime';
+import {
+  calculateDefaultExpiry,
+  findEventTimeError,
+  suggestEventTime,
+} from '../../../src/services/posting/eventTime';
 
 const NOW = Date.parse('2027-01-10T10:00:00Z');
 
@@ -9,7 +13,9 @@ it.each([
   ['meetup', '2027-01-14T10:00:00Z', '2027-01-14T22:00:00Z'],
   ['deal', '2027-01-14T10:00:00Z', '2027-01-17T10:00:00Z'],
 ])('a %s pin with eventAt=%s expires at %s', (category, eventAt, expectedExpiry) => {
-  expect(calculateDefaultExpiry({ category, eventAt, createdAt: NOW }, DEFAULT_CONFIG)).toBe(Date.parse(expectedExpiry));
+  expect(calculateDefaultExpiry({ category, eventAt, createdAt: NOW }, DEFAULT_CONFIG)).toBe(
+    Date.parse(expectedExpiry),
+  );
 });
 
 it.each([
@@ -19,7 +25,9 @@ it.each([
   ['event', '2027-02-09T10:01:00Z', 'tooFarAhead'],
   ['traffic', '2027-01-10T12:00:00Z', 'afterExpiry'],
 ])('a %s pin with eventAt=%s has the error %s', (category, eventAt, expectedCode) => {
-  expect(findEventTimeError({ category, eventAt, createdAt: NOW }, DEFAULT_CONFIG, NOW)?.code).toBe(expectedCode);
+  expect(findEventTimeError({ category, eventAt, createdAt: NOW }, DEFAULT_CONFIG, NOW)?.code).toBe(
+    expectedCode,
+  );
 });
 
 it('suggests the first half hour at least 30 minutes ahead', () => {

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useConfig } from '../../hooks/useConfig';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -41,7 +43,7 @@ export function EventTimeField({ control, pin }: EventTimeFieldProps): ReactElem
   });
   if (field.value === null) return null;
   return (
-    <Row gap="xs" align="flex-start">
+    <Row gap="xs" align="flex-start" style={styles.row}>
       <Column isFlexible>
         <DateTimeField
           label={t('posting.startsAt')}
@@ -61,3 +63,5 @@ export function EventTimeField({ control, pin }: EventTimeFieldProps): ReactElem
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginRight: -SPACING.md, paddingTop: SPACING.xs } });

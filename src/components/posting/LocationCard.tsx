@@ -8,10 +8,8 @@ import type { PinCategory } from '../../services/api/generated';
 import { Button } from '../common/Button';
 import { Card, Row } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
-import { CenterMarker } from '../map/CenterMarker';
-import { MapCamera } from '../map/MapCamera';
-import { MapView } from '../map/MapView';
 import { DraftMarker } from './DraftMarker';
+import { MapCard } from './MapCard';
 import { PointSummary } from './PointSummary';
 
 export const STREET_ZOOM = 16.5;
@@ -25,20 +23,16 @@ interface LocationCardProps {
 
 export function LocationCard({ point, category, onMove }: LocationCardProps): ReactElement {
   const { t } = useTranslation();
-  const camera = { center: point, zoom: STREET_ZOOM };
   return (
-    <Card isFlush>
-      <MapView initialCamera={camera} isInteractive={false} style={styles.map}>
-        <MapCamera target={camera} />
-        <CenterMarker>
-          <DraftMarker category={category} />
-        </CenterMarker>
-      </MapView>
+    <MapCard
+      camera={{ center: point, zoom: STREET_ZOOM }}
+      marker={<DraftMarker category={category} />}
+    >
       <Row style={styles.summary}>
         <PointSummary point={point} />
         {onMove && <Button label={t('posting.move')} variant="plain" isCompact onPress={onMove} />}
       </Row>
-    </Card>
+    </MapCard>
   );
 }
 
@@ -57,6 +51,5 @@ export function LocatingCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 150 },
   summary: { minHeight: 62, paddingLeft: SPACING.lg, paddingRight: 2, paddingVertical: SPACING.sm },
 });

@@ -11,8 +11,9 @@ import { suggestEventTime } from '../../services/posting/eventTime';
 import type { PinFormValues } from '../../services/posting/pinForm';
 import { Chip } from '../common/Chip';
 import { FormTextField } from '../common/FormTextField';
-import { Card, Row, Separator } from '../common/Layout';
+import { Card, Separator } from '../common/Layout';
 import { PhotoAttachment } from '../photos/PhotoAttachment';
+import { ChipStrip } from './ChipStrip';
 import { CommunityChip } from './CommunityChip';
 import { EventTimeField } from './EventTimeField';
 import { TitleSuggestions } from './TitleSuggestions';
@@ -87,7 +88,7 @@ export function PinContentCard({
         <PhotoAttachment uri={photoUri} progress={uploadProgress} onRemove={removePhoto} />
       )}
       {isTimeEditable && <EventTimeField control={control} pin={pin} />}
-      <Row isWrapping style={styles.chips}>
+      <ChipStrip>
         {!photoUri && (
           <Chip icon="camera-outline" label={t('posting.photo')} onPress={() => void addPhoto()} />
         )}
@@ -104,7 +105,7 @@ export function PinContentCard({
             onChange={(id) => setValue('communityId', id, AS_EDIT)}
           />
         )}
-      </Row>
+      </ChipStrip>
     </Card>
   );
 }
@@ -112,5 +113,4 @@ export function PinContentCard({
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   title: { fontFamily: FONTS.semibold },
-  chips: { columnGap: 6, rowGap: 0 },
 });

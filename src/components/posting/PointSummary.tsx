@@ -6,6 +6,7 @@ import { useDistanceM } from '../../hooks/location/usePosition';
 import { useFormatter, useLocale } from '../../hooks/useFormatter';
 import type { Point } from '../../models/geo';
 import { getNearestPlaceOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { getPlaceName } from '../../services/places/placeName';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 
@@ -22,7 +23,7 @@ export function PointSummary({ point }: { point: Point }): ReactElement {
     <Column isFlexible>
       <Text variant="headline" numberOfLines={1}>
         {place
-          ? t('posting.nearPlace', { name: (locale === 'vi' && place.nameVi) || place.name })
+          ? t('posting.nearPlace', { name: getPlaceName(place, locale) })
           : t(isAtDevice ? 'posting.yourPosition' : 'posting.chosenSpot')}
       </Text>
       {distanceM !== null && (

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import type { PinCategory } from '../../services/api/generated';
 import { listSuggestedTitles } from '../../services/posting/suggestedTitles';
 import { Chip } from '../common/Chip';
+import { ChipStrip } from './ChipStrip';
 
 interface TitleSuggestionsProps {
   category: PinCategory | null;
@@ -22,13 +21,7 @@ export function TitleSuggestions({
   const suggestions = listSuggestedTitles(category, t);
   if (suggestions.length === 0 || (title !== '' && !suggestions.includes(title))) return null;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <ChipStrip>
       {suggestions.map((suggestion) => (
         <Chip
           key={suggestion}
@@ -37,11 +30,6 @@ export function TitleSuggestions({
           onPress={() => onSelect(suggestion)}
         />
       ))}
-    </ScrollView>
+    </ChipStrip>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xs },
-});

@@ -41,7 +41,7 @@ export const posting = {
   move: 'Move',
   locating: 'Finding you…',
   locatingFailed: "We can't find you yet",
-  locatingHint: 'Step into the open. What you wrote stays here.',
+  locatingHint: 'Step into the open. Your text is safe.',
   locationTitle: 'Move the pin',
   locationHint: 'Drag the map, up to {{distance}} from you.',
   tooFar: 'Too far away. Stay within {{distance}} of you.',

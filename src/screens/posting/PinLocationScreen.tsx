@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { Card, Column, Row } from '../../components/common/Layout';
+import { Card, Row } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { CircleOverlay } from '../../components/map/CircleOverlay';
@@ -53,7 +53,7 @@ export function PinLocationScreen({ navigation, route }: ScreenProps<'PinLocatio
 
   return (
     <Screen title={t('posting.locationTitle')} footer={footer} hasOwnScroll>
-      <Column isFlexible gap="md" style={styles.content}>
+      <Card isFlush isFlexible style={styles.card}>
         <PointPicker
           initialCamera={{ center: initialPoint, zoom: STREET_ZOOM }}
           marker={<DraftMarker category={category} />}
@@ -68,16 +68,15 @@ export function PinLocationScreen({ navigation, route }: ScreenProps<'PinLocatio
           }
           onChange={({ lat, lng }) => setPoint({ lat, lng })}
         />
-        <Card>
-          <Row>
-            <PointSummary point={point} />
-          </Row>
-        </Card>
-      </Column>
+        <Row style={styles.summary}>
+          <PointSummary point={point} />
+        </Row>
+      </Card>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  card: { marginHorizontal: SPACING.lg, marginVertical: SPACING.xs, padding: SPACING.xs },
+  summary: { padding: SPACING.md },
 });
