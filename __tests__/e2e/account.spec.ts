@@ -1,0 +1,100 @@
+import { getMe, requestSignInCode, signOut } from '../../src/services/api/generated';
+import { expect, test } from '../support/e2e';
+import { readSignInMail } from '../support/mail';
+
+const EMAIL = 'thu.ha@quanh.test';
+
+async function submitMailedCode(app, api) {
+  await app.fillField('E-mail', EMAIL);
+  await app.pressButton('Send me a code');
+  await app.fillField('Code', (await readSignInMail(api, EMAIL)).code.toLowerCase());
+  await app.pressButton('Continue');
+}
+
+async function createAccount(app) {
+  await app.fillField('Display name', 'Thu Hà');
+  await app.pressButton('Create account');
+  await app.pressButton('Stay invisible');
+}
+
+async function openSettings(app) {
+  await app.pressTab('Me');
+  await app.pressButton('Settings');
+}
+
+test('a new user goes through onboarding and signs up with a typed code', async ({ app, api }) => {
+  await app.open({
+    preferences: { isOnboarded: false },
+    device: { locationAccess: 'undetermined' },
+  });
+
+  await app.pressButton('Get started');
+  await app.pressButton('Continue');
+  await app.pressButton('Use my location');
+  await submitMailedCode(app, api);
+  await createAccount(app);
+
+  await app.pressTab('Me');
+  await expect(app.page.getByRole('heading', { name: 'Thu Hà' })).toBeVisible();
+  await expect(app.getText('Invisible mode')).toBeVisible();
+});
+
+test('the mailed link signs up a user from a first launch', async ({ app, api }) => {
+  await requestSignInCode({ client: api.guest, body: { email: EMAIL } });
+
+  await app.open({
+    path: (await readSignInMail(api, EMAIL)).path,
+    preferences: { isOnboarded: false },
+  });
+  await createAccount(app);
+
+  await app.pressTab('Me');
+  await expect(app.page.getByRole('heading', { name: 'Thu Hà' })).toBeVisible();
+});
+
+test('a guest who taps "+" signs up with Apple and arrives at Drop Pin', async ({ app }) => {
+  await app.open();
+
+  await app.pressButton('Drop a pin');
+  await app.pressButton('Continue with Apple');
+  await createAccount(app);
+
+  await expect(app.page.getByRole('heading', { name: 'Drop a pin' })).toBeVisible();
+});
+
+test('a refused token returns to sign-in', async ({ app, api }) => {
+  const session = await api.createSession();
+  await signOut({ client: session.client });
+
+  await app.open({ session });
+
+  await expect(app.getButton('Send me a code')).toBeVisible();
+});
+
+test('acceptance 10: "+" explains a denied location and opens settings', async ({ app, api }) => {
+  await app.open({ session: await api.createSession(), device: { locationAccess: 'denied' } });
+
+  await app.pressButton('Drop a pin');
+  await expect(app.getText('Location is off for Quanh')).toBeVisible();
+  await app.pressButton('Open settings');
+
+  expect(await app.getSystemCalls()).toEqual([{ method: 'openSettings', argument: '' }]);
+});
+
+test('acceptance 11: switching to Vietnamese changes the labels without a restart', async ({
+  app,
+  api,
+}) => {
+  const session = await api.createSession();
+  await app.open({ session });
+  await openSettings(app);
+
+  await app.pressTab('Tiếng Việt');
+
+  await expect(app.page.getByRole('heading', { name: 'Cài đặt' })).toBeVisible();
+  await app.pressButton('Quay lại');
+  await expect(app.getText('Thế giới của tôi')).toBeVisible();
+  await app.pressTab('Bản đồ');
+  await expect(app.getButton('Thả ghim')).toBeVisible();
+  await expect.poll(async () => (await getMe({ client: session.client })).data.locale).toBe('vi');
+});

@@ -1,0 +1,71 @@
+import { readSignInMail } from '../support/mail';
+import { expect, test } from '../support/screenshots';
+
+const NEW_EMAIL = 'thu.ha@quanh.test';
+
+test('onboarding and sign-up', async ({ app, api, captureScreen }) => {
+  await app.open({
+    preferences: { isOnboarded: false },
+    device: { locationAccess: 'undetermined' },
+  });
+  await expect(app.getText(app.t('onboarding.welcome.tagline'))).toBeVisible();
+  await captureScreen('account-onboarding-1-welcome');
+  await app.pressButton(app.t('onboarding.welcome.start'));
+  await captureScreen('account-onboarding-2-tour');
+  await app.pressButton(app.t('common.continue'));
+  await captureScreen('account-onboarding-3-location');
+  await app.pressButton(app.t('onboarding.location.chooseCity'));
+  await captureScreen('account-onboarding-4-city');
+  await app.pressButton(app.t('common.continue'));
+  await expect(app.getButton('Apple')).toBeVisible();
+  await captureScreen('account-sign-in-1-method');
+
+  await app.fillField(app.t('auth.email'), NEW_EMAIL);
+  await app.pressButton(app.t('auth.sendCode'));
+  await app.fillField(app.t('auth.code'), 'K7MQ2XWD');
+  await app.pressButton(app.t('common.continue'));
+  await expect(app.getText(app.t('errors.code_invalid'))).toBeVisible();
+  await captureScreen('account-sign-in-2-code-refused');
+  await app.fillField(app.t('auth.code'), (await readSignInMail(api, NEW_EMAIL)).code);
+  await app.pressButton(app.t('common.continue'));
+  await app.fillField(app.t('account.displayName'), 'Thu Hà');
+  await captureScreen('account-sign-in-3-create-account');
+  await app.pressButton(app.t('auth.createAccount'));
+  await expect(app.getText(app.t('account.visibility.title'))).toBeVisible();
+  await captureScreen('account-sign-in-4-visibility');
+});
+
+test('location help and the Me tab of a guest', async ({ app, captureScreen }) => {
+  await app.open({ device: { locationAccess: 'denied' } });
+  await app.pressButton(app.t('map.dropPin'));
+  for (const locationAccess of ['denied', 'approximate', 'disabled', 'undetermined']) {
+    await app.setDevice({ locationAccess });
+    await expect(app.getText(app.t(`location.titles.${locationAccess}`))).toBeVisible();
+    await captureScreen(`account-location-${locationAccess}`);
+  }
+  await app.pressButton(app.t('common.back'));
+  await app.pressTab(app.t('tabs.Me'));
+  await captureScreen('account-me-guest');
+});
+
+test('profile and settings', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSeededSession('commuter') });
+  await app.pressTab(app.t('tabs.Me'));
+  await captureScreen('account-me');
+  await app.pressButton(app.t('account.editProfile'));
+  await captureScreen('account-me-edit-profile');
+  await app.pressButton(app.t('common.close'));
+  await app.pressButton(app.t('settings.title'));
+  await captureScreen('account-settings');
+  await app.getText(app.t('settings.version', { appVersion: '' })).scrollIntoViewIfNeeded();
+  await captureScreen('account-settings-end');
+  await app.pressButton(app.t('settings.legal.privacy'));
+  await expect(app.getText(app.t('settings.legal.updated', { date: '' }))).toBeVisible();
+  await captureScreen('account-settings-privacy-notice');
+  await app.pressButton(app.t('common.back'));
+  await app.pressButton(app.t('settings.licenses.title'));
+  await captureScreen('account-settings-licenses');
+  await app.pressButton(app.t('common.back'));
+  await app.pressButton(app.t('account.deletion.title'));
+  await captureScreen('account-settings-delete-account');
+});
