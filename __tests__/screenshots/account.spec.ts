@@ -65,7 +65,7 @@ test('profile and settings', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('common.back'));
   await app.pressButton(app.t('settings.licenses.title'));
   await captureScreen('account-settings-licenses');
-  await app.pressButton(app.t('common.back'));
+  await app.pressButton(new RegExp(`^${app.t('common.back')}$`));
   await app.pressButton(app.t('account.deletion.title'));
   await captureScreen('account-settings-delete-account');
 });

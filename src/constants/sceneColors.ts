@@ -2,6 +2,7 @@ import type { ColorScheme } from './theme';
 
 const DAY_COLORS = {
   skyTop: '#8EC5F5',
+  skyMiddle: '#D3EAFB',
   skyBottom: '#FFE9C2',
   sun: '#FFC24B',
   cloud: '#FFFFFF',
@@ -22,6 +23,7 @@ export const SCENE_COLORS: Record<ColorScheme, typeof DAY_COLORS> = {
   light: DAY_COLORS,
   dark: {
     skyTop: '#0E1738',
+    skyMiddle: '#292B5E',
     skyBottom: '#54407A',
     sun: '#FFE3A3',
     cloud: '#4A4E85',

@@ -1,6 +1,7 @@
 import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { useLocaleSync } from '../../../src/hooks/account/useLocaleSync';
 import { useSignOut } from '../../../src/hooks/auth/useSignOut';
+import { draftStore } from '../../../src/stores/draftStore';
 import { preferencesStore } from '../../../src/stores/preferencesStore';
 import { createProblem, createTestRuntime, createWrapper } from '../../support/renderWithApp';
 import {
@@ -185,6 +186,18 @@ describe('Delete account', () => {
     await confirmDeletion();
 
     expect(runtime.services.storage.getAllKeys()).not.toContain(ACCOUNT_KEY);
+  });
+
+  it('deletes the photo files of drafts', async () => {
+    const runtime = createSignedInRuntime({ 'DELETE /me': () => undefined });
+    const photo = { uri: 'file:///drafts/flood.jpg', width: 1600, height: 1200 };
+    runtime.services.photos = { deletePhoto: jest.fn() };
+    runtime.stores.get(draftStore, 'user-1').setState({ drafts: [{ id: 'draft-1', photo }] });
+    await renderAccountScreens(runtime, ROUTE);
+
+    await confirmDeletion();
+
+    expect(runtime.services.photos.deletePhoto).toHaveBeenCalledWith(photo);
   });
 
   it('keeps the session when the request fails', async () => {

@@ -123,7 +123,7 @@ describe('creating an account', () => {
       LINK_ROUTE,
     );
 
-    expect(await screen.findByText('Do you want to count on Radar?')).toBeOnTheScreen();
+    expect(await screen.findByText('May Radar count you?')).toBeOnTheScreen();
   });
 });
 

@@ -41,7 +41,7 @@ export function ProfileCard({ user, action, children }: ProfileCardProps): React
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADII.panel },
-  cover: { aspectRatio: 2.1 },
+  cover: { aspectRatio: 1.9 },
   content: { padding: SPACING.lg },
   avatarRow: { marginTop: -46, marginBottom: -SPACING.sm },
   avatar: { padding: SPACING.xs, marginLeft: -SPACING.xs, borderRadius: RADII.round },

@@ -43,7 +43,7 @@ export function MethodStep({
   });
 
   return (
-    <Screen header="floating" hero={<Scene background={<Skyline />} heightRatio={0.32} />}>
+    <Screen header="floating" hero={<Scene background={<Skyline />} contentHeight={440} />}>
       <PageHeading title={t('auth.title')} message={t('auth.message')} />
       {flow.failureCode && <FailureNotice code={flow.failureCode} />}
       <FormTextField

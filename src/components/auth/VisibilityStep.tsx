@@ -8,7 +8,7 @@ import { PageHeading } from '../onboarding/PageHeading';
 export function VisibilityStep(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header="floating" hero={<LocationScene icon="radar" hue="green" heightRatio={0.36} />}>
+    <Screen header="floating" hero={<LocationScene icon="radar" hue="green" contentHeight={390} />}>
       <PageHeading
         title={t('account.visibility.title')}
         message={t('account.visibility.message')}

@@ -15,7 +15,7 @@ const RINGS_SIZE = 272;
 interface LocationSceneProps {
   icon: IconName;
   hue: HueName;
-  heightRatio: number;
+  contentHeight: number;
   /** Greys the pins around the centre, which are out of reach. */
   isMuted?: boolean;
 }
@@ -24,13 +24,13 @@ interface LocationSceneProps {
 export function LocationScene({
   icon,
   hue,
-  heightRatio,
+  contentHeight,
   isMuted,
 }: LocationSceneProps): ReactElement {
   const { colors, getHue } = useTheme();
   const { solid } = getHue(hue);
   return (
-    <Scene background={<StreetMap />} heightRatio={heightRatio}>
+    <Scene background={<StreetMap />} contentHeight={contentHeight}>
       <SceneItem left="50%" top="48%">
         <Svg width={RINGS_SIZE} height={RINGS_SIZE}>
           <G fill={solid} fillOpacity={0.1} stroke={solid} strokeOpacity={0.35}>

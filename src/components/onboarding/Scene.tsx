@@ -5,18 +5,21 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../../constants/theme';
 
 const ITEM_DELAY_MS = 140;
+const MIN_HEIGHT = 170;
+/** Taller than any item. */
+const ITEM_BOX_HEIGHT = 400;
 
 interface SceneProps {
   background: ReactNode;
-  /** The share of the window that the picture takes. */
-  heightRatio: number;
+  /** The height that the rest of the screen needs. The picture takes what is left. */
+  contentHeight: number;
   children?: ReactNode;
 }
 
 /** A screen's opening picture. It reaches under the status bar; its items stay below it. */
-export function Scene({ background, heightRatio, children }: SceneProps): ReactElement {
-  const height = useWindowDimensions().height * heightRatio;
-  const marginTop = useSafeAreaInsets().top;
+export function Scene({ background, contentHeight, children }: SceneProps): ReactElement {
+  const { top: marginTop, bottom } = useSafeAreaInsets();
+  const height = Math.max(useWindowDimensions().height - bottom - contentHeight, MIN_HEIGHT);
   return (
     <View aria-hidden style={[styles.scene, { height }]}>
       {background}
@@ -54,9 +57,9 @@ const styles = StyleSheet.create({
   item: {
     position: 'absolute',
     width: '100%',
-    height: 400,
+    height: ITEM_BOX_HEIGHT,
     marginLeft: '-50%',
-    marginTop: -200,
+    marginTop: -ITEM_BOX_HEIGHT / 2,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -37,7 +37,8 @@ export function Skyline(): ReactElement {
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
           <Stop offset={0.1} stopColor={palette.skyTop} />
-          <Stop offset={0.85} stopColor={palette.skyBottom} />
+          <Stop offset={0.5} stopColor={palette.skyMiddle} />
+          <Stop offset={0.8} stopColor={palette.skyBottom} />
         </LinearGradient>
       </Defs>
       <Rect width={390} height={420} fill={`url(#${gradientId})`} />

@@ -7,7 +7,7 @@ export const account = {
   xpToLevel: '{{xp}} XP to level {{level}}',
   editProfile: 'Edit profile',
   displayName: 'Display name',
-  displayNameHint: 'Shown with your pins and comments. A nickname is fine.',
+  displayNameHint: 'Shown with your posts. A nickname is fine.',
   uploading: 'Sending your photo',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
@@ -20,7 +20,7 @@ export const account = {
     Moderation: { title: 'Moderation queue', subtitle: 'Reports to review' },
   },
   visibility: {
-    title: 'Do you want to count on Radar?',
+    title: 'May Radar count you?',
     message: 'Radar shows how lively the streets are. It never shows a name or an exact spot.',
     visible: { title: 'Count me in', message: 'Anonymously, and only in groups of three or more.' },
     invisible: {

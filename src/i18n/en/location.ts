@@ -14,7 +14,7 @@ export const location = {
     nearby: "With your location, the map shows what's happening right around you.",
   },
   steps: {
-    comeBack: 'Come back, and carry on where you were',
+    comeBack: 'Come back to carry on',
     ios: {
       denied: ['Open settings and tap Location', 'Choose "While Using the App"'],
       approximate: ['Open settings and tap Location', 'Turn on Precise Location'],

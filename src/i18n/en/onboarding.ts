@@ -32,8 +32,8 @@ export const onboarding = {
         "To show what's nearby, and to check that you are there when you post, confirm or unlock.",
     },
     shared: {
-      title: 'Nobody sees where you are',
-      message: 'Your pins are public. Radar counts you in a 200 m square only if you agree.',
+      title: 'Your position stays private',
+      message: 'Your pins are public. Radar counts you in a 200\u00a0m square only if you agree.',
     },
     stored: {
       title: 'What we keep',

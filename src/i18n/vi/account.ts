@@ -9,7 +9,7 @@ export const account: typeof en.account = {
   xpToLevel: 'Còn {{xp}} XP là lên cấp {{level}}',
   editProfile: 'Sửa hồ sơ',
   displayName: 'Tên hiển thị',
-  displayNameHint: 'Hiện cùng ghim và bình luận của bạn. Dùng biệt danh cũng được.',
+  displayNameHint: 'Hiện cùng bài bạn đăng. Biệt danh cũng được.',
   uploading: 'Đang gửi ảnh',
   addPhoto: 'Thêm ảnh',
   changePhoto: 'Đổi ảnh',
@@ -22,7 +22,7 @@ export const account: typeof en.account = {
     Moderation: { title: 'Kiểm duyệt', subtitle: 'Báo cáo cần xem xét' },
   },
   visibility: {
-    title: 'Bạn có muốn góp mặt trên Ra-đa?',
+    title: 'Góp mặt trên Ra-đa nhé?',
     message:
       'Ra-đa cho biết phố đang đông vui ra sao, không bao giờ hiện tên hay vị trí chính xác.',
     visible: { title: 'Tính cả tôi', message: 'Ẩn danh, và chỉ trong nhóm từ ba người trở lên.' },

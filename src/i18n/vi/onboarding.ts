@@ -27,8 +27,8 @@ export const onboarding: typeof en.onboarding = {
       message: 'Để hiện những gì ở gần, và biết bạn có mặt khi thả ghim, xác nhận hay mở trạm.',
     },
     shared: {
-      title: 'Không ai thấy bạn ở đâu',
-      message: 'Ghim của bạn là công khai. Ra-đa chỉ đếm bạn trong ô 200 m khi bạn đồng ý.',
+      title: 'Vị trí của bạn được giữ kín',
+      message: 'Ghim của bạn là công khai. Ra-đa chỉ đếm bạn trong ô 200\u00a0m khi bạn đồng ý.',
     },
     stored: {
       title: 'Những gì được lưu',

@@ -1,14 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { IconDisc } from '../../components/common/IconDisc';
-import { Card, Row } from '../../components/common/Layout';
+import { Card } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
-import { Text } from '../../components/common/Text';
 import { FactRow } from '../../components/onboarding/FactRow';
 import { LocationScene } from '../../components/onboarding/LocationScene';
 import { PageHeading } from '../../components/onboarding/PageHeading';
+import { LocationSteps } from '../../components/settings/LocationSteps';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useResumeAction } from '../../hooks/auth/useResumeAction';
 import { useLocationAccess } from '../../hooks/location/usePosition';
@@ -22,8 +20,6 @@ const SCENES = {
   approximate: { icon: 'crosshairs-question', hue: 'amber' },
   disabled: { icon: 'crosshairs-off', hue: 'gray' },
 } as const;
-
-const STEP_ICONS = ['numeric-1', 'numeric-2', 'numeric-3'] as const;
 
 export function LocationHelpScreen({
   navigation,
@@ -49,7 +45,7 @@ export function LocationHelpScreen({
       hero={
         <LocationScene
           {...SCENES[problem]}
-          heightRatio={0.34}
+          contentHeight={420}
           isMuted={problem !== 'undetermined'}
         />
       }
@@ -77,28 +73,9 @@ export function LocationHelpScreen({
             {...t('onboarding.location.use', { returnObjects: true })}
           />
         ) : (
-          <SettingsSteps problem={problem} />
+          <LocationSteps problem={problem} />
         )}
       </Card>
     </Screen>
   );
-}
-
-function SettingsSteps({
-  problem,
-}: {
-  problem: 'denied' | 'approximate' | 'disabled';
-}): ReactElement[] {
-  const { t } = useTranslation();
-  const platform = Platform.OS === 'android' ? 'android' : 'ios';
-  const steps = [
-    ...t(`location.steps.${platform}.${problem}`, { returnObjects: true }),
-    t('location.steps.comeBack'),
-  ];
-  return STEP_ICONS.map((icon, index) => (
-    <Row key={icon} gap="md">
-      <IconDisc icon={icon} hue="blue" size={36} />
-      <Text variant="control">{steps[index]}</Text>
-    </Row>
-  ));
 }

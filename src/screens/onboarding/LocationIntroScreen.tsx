@@ -33,7 +33,7 @@ export function LocationIntroScreen({
   return (
     <Screen
       header="floating"
-      hero={<LocationScene icon="navigation-variant" hue="blue" heightRatio={0.32} />}
+      hero={<LocationScene icon="navigation-variant" hue="blue" contentHeight={490} />}
       footer={
         <>
           <PageDots page={3} />

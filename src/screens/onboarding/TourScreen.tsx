@@ -31,7 +31,7 @@ export function TourScreen({ navigation }: ScreenProps<'OnboardingTour'>): React
     <Screen
       header="floating"
       hero={
-        <Scene background={<StreetMap />} heightRatio={0.4}>
+        <Scene background={<StreetMap />} contentHeight={400}>
           {MARKERS.map(({ left, top, ...marker }, index) => (
             <SceneItem key={marker.category} left={left} top={top} order={index + 1}>
               <PinMarker {...marker} size={44} />

@@ -17,9 +17,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Onboarding'>): ReactE
   const { t } = useTranslation();
   return (
     <Screen
-      header="floating"
+      header="none"
       hero={
-        <Scene background={<Skyline />} heightRatio={0.54}>
+        <Scene background={<Skyline />} contentHeight={305}>
           <SceneItem left="36%" top="15%" order={1}>
             <PinCallout
               category="food"

@@ -19,7 +19,7 @@ export function CityScreen({
   return (
     <Screen
       header="floating"
-      hero={<Scene background={<Skyline />} heightRatio={0.36} />}
+      hero={<Scene background={<Skyline />} contentHeight={410} />}
       footer={
         route.name === 'OnboardingCity' ? (
           <Button label={t('common.continue')} onPress={finishOnboarding} />
