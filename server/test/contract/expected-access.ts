@@ -35,6 +35,8 @@ export const EXPECTED_ACCESS = {
   deletePin: allowOwner(204),
   endPin: allowOwner(200),
   confirmPin: allowAllButOwner(201),
+  // Only a user who has confirmed the pin may, which its author cannot.
+  setFloodDepth: defineStatuses(401, 200, 403, 200, 403),
   votePinGone: allowAllButOwner(201),
   createComment: allowUnsuspended(201),
   listComments: allowEveryone(200),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { insertTestPin } from '../support/pin-factory.js';
+import { insertTestPin, sendConfirmation } from '../support/pin-factory.js';
 import { insertTestPlace } from '../support/place-factory.js';
 import { buildFollowRequest } from '../support/social.js';
 import {
@@ -23,6 +23,13 @@ export function buildCommunityRequest() {
 
 export async function createPin({ server, owner }) {
   return (await insertTestPin(server, { authorId: owner.id })).id;
+}
+
+/** A pin that `caller` has confirmed, unless `caller` is refused. */
+export async function createConfirmedPin({ server, owner, caller }) {
+  const pin = await insertTestPin(server, { authorId: owner.id });
+  if (caller) await sendConfirmation(caller, pin);
+  return pin.id;
 }
 
 export async function createPlace({ server, owner }) {

@@ -56,6 +56,7 @@ const REQUEST_BUILDERS = {
   deletePin: addressResource(resources.createPin),
   endPin: addressResource(resources.createPin),
   confirmPin: addressResource(resources.createPin, () => ({ devicePosition })),
+  setFloodDepth: addressResource(resources.createConfirmedPin, () => ({ floodDepth: 'seat' })),
   votePinGone: addressResource(resources.createPin, () => ({ devicePosition })),
   createComment: addressResource(resources.createPin, () => ({ id: randomUUID(), body: 'Deep' })),
   listComments: addressResource(resources.createPin),
