@@ -18,7 +18,7 @@ export function PlacePins({ pins }: { pins: PagedQuery<Pin> }): ReactElement {
   const radius = useFormatter().formatDistance(useConfig().place.pinRadiusM);
   return (
     <Column gap="sm">
-      <SectionTitle>{t('places.pins.title', { radius })}</SectionTitle>
+      <SectionTitle>{t('places.pins.title')}</SectionTitle>
       <PagedGroup
         list={pins}
         renderItem={(pin) => <PinRow pin={pin} onPress={() => openPinScreen(pin)} />}
@@ -27,7 +27,7 @@ export function PlacePins({ pins }: { pins: PagedQuery<Pin> }): ReactElement {
             <ListRow
               leading={<IconDisc icon="map-marker-radius" hue="gray" />}
               title={t('places.pins.emptyTitle')}
-              subtitle={t('places.pins.emptyMessage')}
+              subtitle={t('places.pins.emptyMessage', { radius })}
             />
           </ListGroup>
         }

@@ -41,7 +41,7 @@ export function PlaceTypePicker({ value, onChange }: PlaceTypePickerProps): Reac
               <IconDisc {...PLACE_STYLES[type]} size={SIZES.touchTarget} isSolid={isSelected} />
             </View>
             <Text variant="label" isCentered>
-              {t(`places.types.${type}`)}
+              {t(type === 'other' ? 'places.add.otherType' : `places.types.${type}`)}
             </Text>
           </Touchable>
         );

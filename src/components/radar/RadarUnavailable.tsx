@@ -6,7 +6,10 @@ import { useLocationAccess } from '../../hooks/location/usePosition';
 import { usePresenceStatus } from '../../hooks/radar/usePresence';
 import { useConfig } from '../../hooks/useConfig';
 import { useFormatter } from '../../hooks/useFormatter';
+import { VisibilityChoice } from '../account/VisibilityChoice';
 import { EmptyState, GuestState } from '../common/EmptyState';
+import { Column } from '../common/Layout';
+import { Text } from '../common/Text';
 
 /** Explains what Radar still needs, and offers the way to provide it. */
 export function RadarUnavailable(): ReactElement {
@@ -31,6 +34,21 @@ export function RadarUnavailable(): ReactElement {
             : { label: t('common.openSettings'), onPress: () => void system.openSettings() }
         }
       />
+    );
+  }
+  if (status === 'undecided') {
+    return (
+      <>
+        <Column>
+          <Text role="heading" variant="headline">
+            {t('account.visibility.title')}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {t('account.visibility.message')}
+          </Text>
+        </Column>
+        <VisibilityChoice />
+      </>
     );
   }
   if (status === 'guest') {

@@ -14,9 +14,9 @@ export const places = {
   hiddenMessage: "It was reported, so your neighbours can't see it.",
   offlineMessage: 'This page may be out of date.',
   pins: {
-    title: 'Live within {{radius}}',
+    title: 'Live around this place',
     emptyTitle: 'All quiet right now',
-    emptyMessage: 'Pins dropped close by show up here.',
+    emptyMessage: 'Pins within {{radius}} show up here.',
   },
   memories: {
     title: 'Memories',
@@ -34,7 +34,7 @@ export const places = {
     label: 'Your memory',
     placeholder: 'What do you remember about this place?',
     required: 'Write a few words or add a photo',
-    publicNote: 'Everyone sees it on this page, with your name.',
+    publicNote: 'Everyone can see it, with your name.',
     submit: 'Share memory',
     shared: 'Memory shared. Thank you!',
   },
@@ -47,6 +47,7 @@ export const places = {
     name: 'Name',
     namePlaceholder: 'As written on its sign',
     type: 'Type of place',
+    otherType: 'Other',
     movePoint: 'Move the spot',
     distance: '{{distance}} from you',
     publicNote: 'Everyone will see this place on the map, so leave out private homes.',

@@ -23,7 +23,7 @@ export const radar = {
   waitingTitle: 'Finding you',
   waitingMessage: 'Radar starts as soon as there is a GPS signal. Being outdoors helps.',
   invisibleTitle: 'Invisible mode is on',
-  notCounted: "You aren't counted, and your mood isn't shared.",
+  notCounted: "You and your mood aren't counted.",
   privateZoneTitle: "You're in a private zone",
   offlineMessage: 'These numbers may be out of date.',
 };

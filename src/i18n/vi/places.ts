@@ -22,9 +22,9 @@ export const places: typeof en.places = {
   hiddenMessage: 'Có người báo cáo nên hàng xóm không thấy nơi này.',
   offlineMessage: 'Trang này có thể chưa được cập nhật.',
   pins: {
-    title: 'Đang diễn ra trong {{radius}}',
+    title: 'Đang diễn ra quanh đây',
     emptyTitle: 'Lúc này đang yên ắng',
-    emptyMessage: 'Ghim thả gần đây sẽ hiện ở mục này.',
+    emptyMessage: 'Ghim trong vòng {{radius}} sẽ hiện ở mục này.',
   },
   memories: {
     title: 'Kỷ niệm',
@@ -55,6 +55,7 @@ export const places: typeof en.places = {
     name: 'Tên',
     namePlaceholder: 'Ghi như trên bảng hiệu',
     type: 'Loại địa điểm',
+    otherType: 'Khác',
     movePoint: 'Dời vị trí',
     distance: 'Cách bạn {{distance}}',
     publicNote: 'Ai cũng thấy địa điểm này trên bản đồ, nên bạn đừng thêm nhà riêng nhé.',

@@ -31,7 +31,7 @@ export const radar: typeof en.radar = {
   waitingTitle: 'Đang tìm vị trí của bạn',
   waitingMessage: 'Có sóng GPS là ra-đa chạy ngay. Ra chỗ thoáng sẽ nhanh hơn.',
   invisibleTitle: 'Chế độ ẩn đang bật',
-  notCounted: 'Ra-đa không đếm bạn và không chia sẻ tâm trạng của bạn.',
+  notCounted: 'Ra-đa không tính bạn và tâm trạng của bạn.',
   privateZoneTitle: 'Bạn đang ở vùng riêng tư',
   offlineMessage: 'Số liệu này có thể đã cũ.',
 };

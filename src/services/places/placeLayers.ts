@@ -40,13 +40,13 @@ export function buildPlaceLayers(scheme: ColorScheme): LayerSpecification[] {
     buildMarkerLayer(PLACE_SOURCE_ID, scheme, {
       'symbol-sort-key': ['get', 'rank'],
       'icon-size': MARKER_ICON_SIZE,
-      'icon-padding': 4,
+      'icon-padding': 0,
       'text-size': 11.5,
-      'text-variable-anchor': ['left', 'right'],
+      'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
       'text-justify': 'auto',
-      'text-radial-offset': 1.25,
+      'text-radial-offset': 1.15,
       'text-max-width': 10,
-      'text-padding': 8,
+      'text-padding': 2,
     }),
   ];
 }

@@ -20,7 +20,7 @@ const SCENES: Record<PlaceType, ComponentType<SceneProps>> = {
 
 const SKYLINE =
   'M0 214V140h22v-18h24v30h18v-44h10V96h8v12h10v52h34v-24h26v30h96v-40h22v22h18v-36q8-22 18-26v70h20v-26h26v18h16v-34h22v100Z';
-const CLOUDS = 'M92 84h48m-34-9h22M318 62h44m-34-9h18';
+const CLOUDS = 'M92 84h48m-34-9h22M318 48h44m-34-9h18';
 
 /** Fills its parent. A wider parent crops the sky. */
 export function PlaceArtwork({ type }: { type: PlaceType }): ReactElement {

@@ -1,0 +1,43 @@
+import { moveNorth } from '../support/positions';
+import { expect, test } from '../support/screenshots';
+
+async function openRadar(app, options) {
+  await app.open(options);
+  await app.pressButton(app.t('map.tools.radar'));
+}
+
+test('Radar', async ({ app, api, captureScreen, page }) => {
+  await openRadar(app, { session: await api.createSeededSession('commuter') });
+  await page.getByRole('radio', { name: app.t('radar.moods.upbeat') }).click();
+  await captureScreen('radar-live');
+
+  await app.setDevice({ isConnected: false });
+  await expect(app.getText(app.t('radar.offlineMessage'))).toBeVisible();
+  await captureScreen('radar-offline');
+
+  await app.setDevice({ isConnected: true, position: moveNorth(6000) });
+  await expect(app.getText(app.t('radar.quietTitle'))).toBeVisible();
+  await captureScreen('radar-quiet');
+});
+
+test('Radar before and after choosing Invisible', async ({ app, api, captureScreen }) => {
+  await openRadar(app, { session: await api.createSession() });
+  await expect(app.getText(app.t('account.visibility.title'))).toBeVisible();
+  await captureScreen('radar-choice');
+
+  await app.pressButton(app.t('account.visibility.invisible.title'));
+  await expect(app.getText(app.t('radar.invisibleTitle'))).toBeVisible();
+  await captureScreen('radar-invisible');
+});
+
+test('Radar for a guest', async ({ app, captureScreen }) => {
+  await openRadar(app);
+  await expect(app.getText(app.t('radar.guestTitle'))).toBeVisible();
+  await captureScreen('radar-guest');
+});
+
+test('Radar without location', async ({ app, captureScreen }) => {
+  await openRadar(app, { device: { locationAccess: 'denied' } });
+  await expect(app.getText(app.t('radar.noLocationTitle'))).toBeVisible();
+  await captureScreen('radar-location-denied');
+});

@@ -1,0 +1,14 @@
+import { moveNorth } from '../support/positions';
+import { expect, test } from '../support/screenshots';
+
+test('Surprise Me', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSeededSession('visitor') });
+  await app.pressButton(app.t('map.tools.surprise'));
+  await expect.poll(() => app.getMapFeatures('suggested-place')).toHaveLength(1);
+  await captureScreen('surprise-card');
+
+  await app.setDevice({ position: moveNorth(30_000) });
+  await app.pressButton(app.t('surprise.another'));
+  await expect(app.getText(app.t('surprise.empty'))).toBeVisible();
+  await captureScreen('surprise-empty');
+});
