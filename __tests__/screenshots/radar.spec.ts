@@ -1,9 +1,20 @@
+import { requestSignInCode, verifySignInCode } from '../../src/services/api/generated';
+import { readSignInMail } from '../support/mail';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
 
 async function openRadar(app, options) {
   await app.open(options);
   await app.pressButton(app.t('map.tools.radar'));
+}
+
+/** A new account has not chosen between visible and Invisible. */
+async function signUp(api) {
+  const email = 'lan@quanh.test';
+  await requestSignInCode({ client: api.guest, body: { email, locale: 'en' } });
+  const { code } = await readSignInMail(api, email);
+  const body = { email, code, signUp: { displayName: 'Lan' } };
+  return (await verifySignInCode({ client: api.guest, body })).data;
 }
 
 test('Radar', async ({ app, api, captureScreen, page }) => {
@@ -21,7 +32,7 @@ test('Radar', async ({ app, api, captureScreen, page }) => {
 });
 
 test('Radar before and after choosing Invisible', async ({ app, api, captureScreen }) => {
-  await openRadar(app, { session: await api.createSession() });
+  await openRadar(app, { session: await signUp(api) });
   await expect(app.getText(app.t('account.visibility.title'))).toBeVisible();
   await captureScreen('radar-choice');
 

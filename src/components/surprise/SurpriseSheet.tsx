@@ -16,7 +16,8 @@ import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { MapSheet } from '../map/MapSheet';
 import { SuggestionCard } from './SuggestionCard';
 
-const SHEET_HEIGHT = 436;
+const SHEET_HEIGHT = 424;
+const EMPTY_SHEET_HEIGHT = 320;
 const CARD_HEIGHT = 268;
 const PLACE_ZOOM = 15;
 
@@ -33,7 +34,7 @@ export function SurpriseSheet({ onClose }: { onClose: () => void }): ReactElemen
     <MapSheet
       title={t('map.tools.surprise')}
       subtitle={t(hasAccess ? 'surprise.nearYou' : 'surprise.withoutLocation', { radius })}
-      height={SHEET_HEIGHT}
+      height={query.data?.suggestion === null ? EMPTY_SHEET_HEIGHT : SHEET_HEIGHT}
       camera={place && { center: { lat: place.lat, lng: place.lng }, zoom: PLACE_ZOOM }}
       onClose={onClose}
     >

@@ -14,11 +14,13 @@ import { PlacePins } from '../../components/places/PlacePins';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useMemories } from '../../hooks/places/useMemories';
 import { usePlacePins } from '../../hooks/places/usePlacePins';
+import { useLocale } from '../../hooks/useFormatter';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFailureCode } from '../../services/api/errors';
 import { getPlaceOptions } from '../../services/api/generated/@tanstack/react-query.gen';
+import { getPlaceName } from '../../services/places/placeName';
 
 function PlaceSkeleton(): ReactElement {
   return (
@@ -36,6 +38,7 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
   const { placeId } = route.params;
   const { t } = useTranslation();
   const { client } = useRuntime();
+  const locale = useLocale();
   const requireSignIn = useSignInGate();
   const isOffline = useIsOffline();
   const {
@@ -66,7 +69,12 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
 
   const addMemory = (): void => requireSignIn(() => navigation.navigate('AddMemory', { place }));
   return (
-    <Screen header="floating" hero={<PlaceHero place={place} />} onRefresh={refreshPage}>
+    <Screen
+      header="floating"
+      title={getPlaceName(place, locale)}
+      hero={<PlaceHero place={place} />}
+      onRefresh={refreshPage}
+    >
       <PlaceHeading place={place} />
       {place.status === 'hidden' && (
         <Notice
