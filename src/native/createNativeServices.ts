@@ -1,4 +1,3 @@
-import { getAdapter } from 'axios';
 import { fetch } from 'expo/fetch';
 import Constants from 'expo-constants';
 import type { AppServices } from '../services/AppServices';
@@ -18,7 +17,7 @@ export function createNativeServices({
 }: Pick<AppServices, 'apiUrl' | 'basemap'>): AppServices {
   const backend = {
     apiUrl,
-    httpAdapter: getAdapter('xhr'),
+    httpAdapter: 'xhr' as const,
     storage: createNativeStorage(),
     secureStorage: nativeSecureStorage,
   };

@@ -18,7 +18,7 @@ export interface AppServices {
   appVersion: string;
   /** Null draws a blank base. */
   basemap: BasemapUrls | null;
-  httpAdapter: AxiosAdapter;
+  httpAdapter: AxiosAdapter | 'xhr';
   streamTransport: StreamTransport;
   mapRenderer: MapRenderer;
   location: LocationService;
