@@ -7,6 +7,7 @@ import { FakePushService } from '../fakes/FakePushService';
 import { FakeSystemService } from '../fakes/FakeSystemService';
 import { browserStorages } from './browserStorage';
 import { createBrowserServices } from './createBrowserServices';
+import './preview.css';
 
 const DEVICE_KEY = 'preview.device';
 
