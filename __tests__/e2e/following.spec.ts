@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createCommunity, createFollow, listFollows } from '../../src/services/api/generated';
 import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
+import { createCommunity, createFollow, listFollows } from '../../src/services/api/generated';
 import { expect, test } from '../support/e2e';
 import { moveNorth } from '../support/positions';
 

@@ -10,7 +10,7 @@ export const myData = {
   remaining_one: '{{count}} more in the export',
   remaining_other: '{{count}} more in the export',
   groups: {
-    location: 'Where you have been',
+    location: 'Location',
     posts: 'What you posted',
     journeys: 'Worlds and rewards',
     account: 'Your account',
@@ -18,7 +18,7 @@ export const myData = {
   },
   phone: {
     title: 'Only on this phone',
-    footer: 'These are not on our server, so they are not in the export.',
+    footer: 'These stay on your phone, so they are not in the export.',
     privateZones: { title: 'Private zones', detail: 'They never leave this phone' },
     drafts: { title: 'Unsent pins', detail: 'With their photos, until they are posted' },
     preferences: { title: 'Appearance and city', detail: 'How you set the app up' },

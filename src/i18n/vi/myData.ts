@@ -2,7 +2,7 @@ import type * as en from '../en/myData';
 
 export const myData: typeof en.myData = {
   title: 'Quanh lưu gì về tôi',
-  heading: 'Tất cả ở đây, {{name}} nhé',
+  heading: 'Toàn bộ dữ liệu của {{name}}',
   summary: 'Lấy thẳng từ máy chủ. Chạm vào từng mục để xem, hoặc xuất một bản đầy đủ.',
   guestTitle: 'Bạn đang xem với tư cách khách',
   guestMessage: 'Nếu đã có tài khoản, hãy đăng nhập để xem dữ liệu được lưu.',
@@ -12,7 +12,7 @@ export const myData: typeof en.myData = {
   remaining_one: 'Còn {{count}} mục trong tệp xuất',
   remaining_other: 'Còn {{count}} mục trong tệp xuất',
   groups: {
-    location: 'Những nơi bạn đã đến',
+    location: 'Vị trí',
     posts: 'Những gì bạn đã đăng',
     journeys: 'Hành trình và quà',
     account: 'Tài khoản của bạn',
@@ -20,7 +20,7 @@ export const myData: typeof en.myData = {
   },
   phone: {
     title: 'Chỉ có trên điện thoại này',
-    footer: 'Những mục này không nằm trên máy chủ nên không có trong tệp xuất.',
+    footer: 'Những mục này nằm trên máy bạn nên không có trong tệp xuất.',
     privateZones: { title: 'Vùng riêng tư', detail: 'Không bao giờ rời khỏi máy này' },
     drafts: { title: 'Ghim chưa gửi', detail: 'Kèm ảnh, cho tới khi được đăng' },
     preferences: { title: 'Giao diện và thành phố', detail: 'Cách bạn thiết lập ứng dụng' },
