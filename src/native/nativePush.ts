@@ -4,9 +4,9 @@ import * as TaskManager from 'expo-task-manager';
 import { createApiClient } from '../services/api/createApiClient';
 import { ServerClock } from '../services/api/ServerClock';
 import type { AppServices } from '../services/AppServices';
+import { readStoredSession } from '../services/auth/storedSession';
 import { pollInbox } from '../services/push/pollInbox';
 import type { PushPermission, PushService } from '../services/push/PushService';
-import { createSessionStore } from '../stores/sessionStore';
 
 type Backend = Pick<AppServices, 'apiUrl' | 'httpAdapter' | 'storage' | 'secureStorage'>;
 
@@ -78,7 +78,7 @@ const push: PushService = {
 
 /** Builds its own client, because no React tree or runtime exists in a headless start. */
 async function runPollTask(backend: Backend): Promise<BackgroundTask.BackgroundTaskResult> {
-  const { session } = createSessionStore(backend).getState();
+  const session = readStoredSession(backend);
   if (!session) return BackgroundTask.BackgroundTaskResult.Success;
   const clock = new ServerClock();
   const client = createApiClient({
