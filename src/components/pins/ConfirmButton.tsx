@@ -9,14 +9,15 @@ import { useSignInGate } from '../../hooks/useSignInGate';
 import type { IconName } from '../../models/icon';
 import type { Pin } from '../../services/api/generated';
 import { getConfirmState, type ConfirmState, type PinPhase } from '../../services/pins/pinState';
+import { showToast } from '../../utils/toast';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
+import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 
-const STATE_ICONS: Record<Exclude<ConfirmState, 'hidden'>, IconName> = {
+const STATE_ICONS: Record<Exclude<ConfirmState, 'hidden' | 'own'>, IconName> = {
   ready: 'eye-check-outline',
   confirmed: 'check-circle',
-  own: 'account-outline',
   scheduled: 'clock-outline',
   expired: 'timer-sand-complete',
   offline: 'cloud-off-outline',
@@ -46,7 +47,12 @@ export function ConfirmButton({
   const requireLocation = useLocationGate();
   const state = getConfirmState(pin, phase, useReachability(pin));
   if (state === 'hidden') return null;
+  if (state === 'own')
+    return (
+      <Notice icon="account-check" title={t('pins.ownTitle')} message={t('pins.ownMessage')} />
+    );
 
+  const isConfirmed = state === 'confirmed';
   const hint =
     state === 'tooFar'
       ? t('pins.radiusHint', { radius: formatDistance(confirmRadiusM) })
@@ -56,9 +62,12 @@ export function ConfirmButton({
       <Button
         label={t(`pins.confirmStates.${state}`)}
         icon={STATE_ICONS[state]}
-        isDisabled={state !== 'ready'}
+        variant={isConfirmed ? 'secondary' : 'primary'}
+        isDisabled={state !== 'ready' && !isConfirmed}
         isLoading={isPending}
-        onPress={() => requireSignIn(onConfirm)}
+        onPress={() =>
+          isConfirmed ? showToast('info', t('errors.already_confirmed')) : requireSignIn(onConfirm)
+        }
       />
       {hint !== false && (
         <Text variant="caption" color="textSecondary" isCentered>

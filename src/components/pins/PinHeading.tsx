@@ -12,6 +12,8 @@ export function PinHeading({ pin }: { pin: Pin }): ReactElement {
   const { formatAge } = useFormatter();
   const now = useNow();
   const { author } = pin;
+  // The server withholds the author's name once a pin has expired.
+  const withheldName = t(pin.isMine ? 'pins.you' : 'pins.anonymousAuthor');
   return (
     <Column>
       <Text role="heading" variant="title">
@@ -19,7 +21,7 @@ export function PinHeading({ pin }: { pin: Pin }): ReactElement {
       </Text>
       <Text variant="caption" color="textSecondary">
         {joinDetails(
-          author ? (author.displayName ?? t('pins.anonymousAuthor')) : t('common.formerExplorer'),
+          author ? (author.displayName ?? withheldName) : t('common.formerExplorer'),
           author && t('common.level', { level: author.level }),
           formatAge(pin.createdAt, now),
           pin.editedAt !== null && t('pins.edited'),

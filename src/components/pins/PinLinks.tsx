@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PLACE_STYLES } from '../../constants/places';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLocale } from '../../hooks/useFormatter';
 import type { Pin } from '../../services/api/generated';
@@ -9,6 +10,7 @@ import {
   getCommunityOptions,
   getPlaceOptions,
 } from '../../services/api/generated/@tanstack/react-query.gen';
+import { getPlaceName } from '../../services/places/placeName';
 import { IconDisc } from '../common/IconDisc';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -33,8 +35,8 @@ export function PinLinks({ pin: { placeId, communityId } }: { pin: Pin }): React
     <ListGroup>
       {place && (
         <ListRow
-          leading={<IconDisc icon="map-marker" hue="brown" isSquare />}
-          title={(locale === 'vi' && place.nameVi) || place.name}
+          leading={<IconDisc {...PLACE_STYLES[place.type]} isSquare />}
+          title={getPlaceName(place, locale)}
           subtitle={t('pins.nearbyPlace')}
           onPress={() => navigation.dispatch(StackActions.push('Place', { placeId }))}
         />

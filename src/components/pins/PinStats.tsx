@@ -11,14 +11,14 @@ import { StatRow } from '../common/StatRow';
 /** The only part of Pin detail that renders on each tick of the countdown. */
 export function PinStats({ pin }: { pin: Pin }): ReactElement {
   const { t } = useTranslation();
-  const { formatDuration, formatShortAge, formatDistance, formatNumber } = useFormatter();
+  const { formatDuration, formatDistance, formatNumber } = useFormatter();
   const now = useNow(COUNTDOWN_INTERVAL_MS);
   const distanceM = useDistanceM(pin);
 
   function buildCountdown(): { value: string; label: string } {
     const remainingMs = Date.parse(pin.expiresAt) - now;
     if (remainingMs <= 0)
-      return { value: formatShortAge(pin.expiresAt, now), label: t('pins.sinceExpiry') };
+      return { value: formatDuration(Math.max(1, -remainingMs)), label: t('pins.sinceExpiry') };
     if (pin.eventAt && isScheduled(pin, now))
       return { value: formatDuration(Date.parse(pin.eventAt) - now), label: t('pins.untilStart') };
     return { value: formatDuration(remainingMs), label: t('pins.untilExpiry') };

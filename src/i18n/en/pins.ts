@@ -1,5 +1,8 @@
 export const pins = {
   anonymousAuthor: 'An explorer',
+  you: 'You',
+  ownTitle: 'This is your pin',
+  ownMessage: 'It stays longer when neighbours confirm it.',
   edited: 'edited',
   phases: { scheduled: 'Upcoming', expired: 'Expired', hidden: 'Hidden' },
   untilExpiry: 'until it expires',
@@ -18,7 +21,6 @@ export const pins = {
   confirmStates: {
     ready: 'I see it too',
     confirmed: 'You saw it too',
-    own: 'Your pin: neighbours confirm it',
     scheduled: 'Confirm once it starts',
     expired: 'This pin has expired',
     offline: 'Confirming needs a connection',

@@ -2,6 +2,9 @@ import type * as en from '../en/pins';
 
 export const pins: typeof en.pins = {
   anonymousAuthor: 'Một thành viên',
+  you: 'Bạn',
+  ownTitle: 'Đây là ghim của bạn',
+  ownMessage: 'Ghim ở lại lâu hơn khi có người xác nhận.',
   edited: 'đã sửa',
   phases: { scheduled: 'Sắp diễn ra', expired: 'Đã hết hạn', hidden: 'Đã bị ẩn' },
   untilExpiry: 'nữa hết hạn',
@@ -20,7 +23,6 @@ export const pins: typeof en.pins = {
   confirmStates: {
     ready: 'Tôi cũng thấy',
     confirmed: 'Bạn đã xác nhận',
-    own: 'Ghim của bạn: chờ xác nhận',
     scheduled: 'Xác nhận khi đã bắt đầu',
     expired: 'Ghim này đã hết hạn',
     offline: 'Cần có mạng để xác nhận',

@@ -1,0 +1,97 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { PinDetail } from '../../../src/components/pins/PinDetail';
+import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
+import { locationStore } from '../../../src/stores/locationStore';
+import { buildPin, NOW } from '../../support/pinFixtures';
+import { moveNorth } from '../../support/positions';
+import {
+  createProblem,
+  createTestRuntime,
+  renderWithApp,
+  TEST_USER,
+} from '../../support/renderWithApp';
+
+const CONFIRM_ROUTE = 'POST /pins/pin-1/confirmations';
+
+async function renderPin({
+  pin = buildPin(),
+  routes = {},
+  isReadOnly = false,
+  access = 'granted',
+}) {
+  jest.setSystemTime(NOW);
+  const runtime = createTestRuntime({
+    user: TEST_USER,
+    routes: { ...routes, 'GET /config': () => DEFAULT_CONFIG, 'GET .*': () => ({ items: [] }) },
+  });
+  runtime.stores.get(locationStore).setState({ access, position: moveNorth(100), positionAt: NOW });
+  renderWithApp(<PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={jest.fn()} />, runtime);
+  await screen.findByText(pin.title);
+  return runtime;
+}
+
+function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+describe('PinDetail', () => {
+  it('names a deleted author "Former explorer"', async () => {
+    await renderPin({ pin: buildPin({ author: null }) });
+
+    expect(screen.getByText('Former explorer · 24 min ago')).toBeOnTheScreen();
+  });
+
+  it('disables confirming when the countdown ends', async () => {
+    await renderPin({ pin: buildPin({ expiresAt: '2027-01-08T10:00:05Z' }) });
+
+    await act(() => jest.advanceTimersByTimeAsync(6000));
+
+    expect(screen.getByRole('button', { name: 'This pin has expired' })).toBeDisabled();
+  });
+
+  it('counts a confirmation before the server answers', async () => {
+    await renderPin({ routes: { [CONFIRM_ROUTE]: () => new Promise(jest.fn()) } });
+
+    pressButton('I see it too');
+
+    expect(await screen.findByText('7')).toBeOnTheScreen();
+  });
+
+  it('takes back a confirmation that the server refuses', async () => {
+    const refuseRequest = () => Promise.reject(createProblem(422, 'distance_exceeded'));
+    await renderPin({ routes: { [CONFIRM_ROUTE]: refuseRequest } });
+
+    pressButton('I see it too');
+
+    await screen.findByText("You're too far from that spot.");
+    expect(await screen.findByRole('button', { name: 'I see it too' })).toBeEnabled();
+  });
+
+  it('disables confirming without location access', async () => {
+    await renderPin({ access: 'denied' });
+
+    expect(screen.getByRole('button', { name: 'Confirming needs your location' })).toBeDisabled();
+  });
+
+  it.each(['I see it too', "It's gone", 'Comment'])('omits "%s" when read-only', async (name) => {
+    await renderPin({ isReadOnly: true });
+
+    expect(screen.queryByRole('button', { name })).toBeNull();
+  });
+
+  it('tells the author that the pin is hidden', async () => {
+    await renderPin({ pin: buildPin({ status: 'hidden', isMine: true }) });
+
+    expect(screen.getByText('Hidden after reports')).toBeOnTheScreen();
+  });
+
+  it("shares the pin's link", async () => {
+    const { services } = await renderPin({});
+
+    pressButton('Share');
+
+    expect(services.system.calls.getState()).toEqual([
+      { method: 'shareLink', argument: 'https://api.quanh.test/p/pin-1' },
+    ]);
+  });
+});

@@ -1,0 +1,67 @@
+import { findSeededPin } from '../support/pinRequests';
+import { moveNorth } from '../support/positions';
+import { expect, test } from '../support/screenshots';
+
+const FLOOD_TITLE = 'Lê Lợi is under water at Pasteur';
+
+test('a flood', async ({ app, api, captureScreen }) => {
+  const session = await api.createSession();
+  const pin = await findSeededPin(session, FLOOD_TITLE);
+  const device = { position: moveNorth(-110, { lat: pin.lat, lng: pin.lng - 0.001 }) };
+  await app.open({ session, device, path: `/p/${pin.id}` });
+  await expect(app.getButton(app.t('pins.confirmStates.ready'))).toBeEnabled();
+  await captureScreen('pin-detail');
+
+  await app.pressButton(app.t('pins.confirmStates.ready'));
+  await expect(app.getText(app.t('hazards.depthQuestion'))).toBeVisible();
+  await captureScreen('pin-depth-question');
+
+  await app.pressButton(app.t('hazards.depthUnknown'));
+  await app.toggleSheetHeight();
+  await expect(app.getText(app.t('hazards.historyTitle'))).toBeVisible();
+  await captureScreen('pin-expanded');
+
+  await app.pressButton(new RegExp(`^${app.t('pins.comments.action')}$`));
+  await expect(app.getButton(app.t('pins.comments.report'))).toBeVisible();
+  await captureScreen('pin-comments');
+});
+
+test('reasons that prevent a confirmation', async ({ app, api, captureScreen }) => {
+  const pin = await api.createPin(await api.createSession(), {
+    category: 'food',
+    title: 'Xe bánh mì mới mở ngay cổng trường, pa tê nhà làm, bán từ 6 giờ sáng tới trưa',
+  });
+  await app.open({ device: { position: moveNorth(800) }, path: `/p/${pin.id}` });
+  await expect(app.getButton(app.t('pins.confirmStates.tooFar'))).toBeVisible();
+  await captureScreen('pin-too-far');
+
+  await app.setDevice({ isConnected: false });
+  await expect(app.getButton(app.t('pins.confirmStates.offline'))).toBeVisible();
+  await captureScreen('pin-offline');
+});
+
+test('an upcoming event without location', async ({ app, api, captureScreen }) => {
+  const pin = await api.createPin(await api.createSession(), {
+    category: 'event',
+    title: 'Acoustic night on Nguyễn Huệ',
+    body: 'Bring a mat. We start by the fountain.',
+    eventAt: new Date(Date.now() + 5 * 3_600_000).toISOString(),
+  });
+  await app.open({ device: { locationAccess: 'denied' }, path: `/p/${pin.id}` });
+  await expect(app.getButton(app.t('pins.confirmStates.scheduled'))).toBeVisible();
+  await captureScreen('pin-scheduled');
+});
+
+test('my own pin', async ({ app, api, captureScreen }) => {
+  const session = await api.createSession();
+  const pin = await api.createPin(session, { floodDepth: 'ankle' });
+  await app.open({ session, path: `/p/${pin.id}` });
+  await expect(app.getButton(app.t('pins.remove'))).toBeVisible();
+  await captureScreen('pin-own');
+
+  await app.pressButton(app.t('pins.remove'));
+  await app.pressButton(app.t('pins.end.action'));
+  await app.pressButton(app.t('pins.end.confirm'));
+  await expect(app.getButton(app.t('pins.confirmStates.expired'))).toBeVisible();
+  await captureScreen('pin-expired');
+});
