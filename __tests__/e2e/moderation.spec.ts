@@ -30,6 +30,6 @@ test("blocking removes the author's pin from the map", async ({ app, api }) => {
 
   await expect(app.getText('You can undo this in Settings')).toBeVisible();
   await app.pressButton('Close');
-  await expect(app.getText('This is no longer here.')).toBeVisible();
+  await expect(app.getText('Posted by someone you blocked')).toBeVisible();
   await expect.poll(() => app.getMapFeatures('pins')).toEqual([]);
 });

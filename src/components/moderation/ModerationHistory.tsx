@@ -18,7 +18,7 @@ import { PagedList } from '../common/PagedList';
 
 function HistoryRow({ entry }: { entry: ModerationHistoryEntry }): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormatter();
+  const { formatShortAge } = useFormatter();
   const { applyAction, isPending } = useModerationAction();
   const now = useNow();
   const reversal = findReversal(entry);
@@ -29,7 +29,7 @@ function HistoryRow({ entry }: { entry: ModerationHistoryEntry }): ReactElement 
       subtitle={joinDetails(
         t(`moderation.outcomes.${entry.action}`),
         entry.moderatorName,
-        formatAge(entry.createdAt, now),
+        formatShortAge(entry.createdAt, now),
       )}
       trailing={
         reversal && (

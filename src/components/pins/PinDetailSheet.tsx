@@ -1,11 +1,13 @@
 import type { ReactElement } from 'react';
 import { RADII } from '../../constants/theme';
+import { useBlockedUserIds } from '../../hooks/moderation/useBlockedUserIds';
 import { usePin } from '../../hooks/pins/usePin';
 import type { Point } from '../../models/geo';
 import type { CameraTarget } from '../../services/map/MapRenderer';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { MapSheet } from '../map/MapSheet';
+import { BlockedAuthorState } from '../moderation/BlockedAuthorState';
 import { PinDetail } from './PinDetail';
 import { PinTags } from './PinTags';
 
@@ -42,6 +44,7 @@ export function PinDetailSheet({
   onClose,
 }: PinDetailSheetProps): ReactElement {
   const query = usePin(pinId);
+  const blockedUserIds = useBlockedUserIds();
   return (
     <MapSheet
       header={query.data ? <PinTags pin={query.data} /> : <></>}
@@ -50,7 +53,13 @@ export function PinDetailSheet({
       onClose={onClose}
     >
       <QueryView query={query} skeleton={<PinDetailSkeleton />} isCompact>
-        {(pin) => <PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={onClose} />}
+        {(pin) =>
+          pin.authorId !== null && blockedUserIds.has(pin.authorId) ? (
+            <BlockedAuthorState />
+          ) : (
+            <PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={onClose} />
+          )
+        }
       </QueryView>
     </MapSheet>
   );

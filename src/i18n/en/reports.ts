@@ -39,6 +39,7 @@ export const reports = {
   unblock: { action: 'Unblock', done: 'Unblocked' },
   blocked: {
     title: 'Blocked people',
+    authorTitle: 'Posted by someone you blocked',
     since: 'Since {{date}}',
     footer: "You don't see what these people post. They haven't been told.",
     emptyTitle: "You haven't blocked anyone",

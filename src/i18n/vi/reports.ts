@@ -41,6 +41,7 @@ export const reports: typeof en.reports = {
   unblock: { action: 'Bỏ chặn', done: 'Đã bỏ chặn' },
   blocked: {
     title: 'Người đã chặn',
+    authorTitle: 'Bài của một người bạn đã chặn',
     since: 'Từ {{date}}',
     footer: 'Bạn không thấy bài của những người này. Họ không biết mình bị chặn.',
     emptyTitle: 'Bạn chưa chặn ai',
