@@ -1,0 +1,110 @@
+import { hashAnswer } from '../../src/services/worlds/answerHash';
+import { expect, test } from '../support/screenshots';
+import { unlockCheckpoints } from '../support/worlds';
+
+const POSTMAN_WORLD_ID = '5b0c7a52-8f1e-4c63-9d27-3e6a1f40b8d1';
+const POSTMAN_PATH = `/w/${POSTMAN_WORLD_ID}`;
+const POSTMAN_ANSWERS = [
+  { optionIndex: 2 },
+  { answerHash: hashAnswer('Nguyễn Huệ') },
+  { optionIndex: 1 },
+  { answerHash: hashAnswer('1891') },
+  { optionIndex: 3 },
+];
+const OPERA_HOUSE = { lat: 10.7762, lng: 106.7027, accuracyM: 8 };
+const POST_OFFICE = { lat: 10.7796, lng: 106.7002, accuracyM: 8 };
+const PARK = { lat: 10.7784, lng: 106.6975, accuracyM: 8 };
+
+async function openPostmanCheckpoint({ app, api }, order, position) {
+  const session = await api.createSession();
+  await unlockCheckpoints(session, POSTMAN_WORLD_ID, POSTMAN_ANSWERS.slice(0, order - 1));
+  await app.open({ session, path: POSTMAN_PATH, device: { position } });
+  await app.pressButton(app.t('worlds.continue', { order, total: 6 }));
+}
+
+function pressUnlock(app) {
+  return app.page.getByRole('button', { name: app.t('worlds.unlock'), exact: true }).click();
+}
+
+test('Worlds and the Wallet', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSeededSession('commuter') });
+  await app.pressTab(app.t('tabs.Worlds'));
+  await expect(app.getText(app.t('worlds.inProgress'))).toBeVisible();
+  await captureScreen('worlds-list');
+  await app.getText(app.t('worlds.studioTitle')).evaluate((element) => element.scrollIntoView());
+  await captureScreen('worlds-list-nearby');
+
+  await app.pressTab(app.t('tabs.Wallet'));
+  await expect(app.getText(app.t('wallet.showCode'))).toBeVisible();
+  await captureScreen('wallet-rewards');
+  await app.setDevice({ isConnected: false });
+  await expect(app.getText(app.t('wallet.offlineMessage'))).toBeVisible();
+  await captureScreen('wallet-offline');
+  await app.setDevice({ isConnected: true });
+  await app.pressTab(app.t('wallet.badges'));
+  await captureScreen('wallet-badges');
+});
+
+test('a World and the Wallet as a guest', async ({ app, captureScreen }) => {
+  await app.open({ path: POSTMAN_PATH });
+  await expect(app.getButton(app.t('worlds.start'))).toBeVisible();
+  await captureScreen('worlds-detail-new');
+
+  await app.pressButton(app.t('common.back'));
+  await app.pressTab(app.t('tabs.Wallet'));
+  await expect(app.getText(app.t('wallet.guestTitle'))).toBeVisible();
+  await captureScreen('wallet-guest');
+});
+
+test('the way to a checkpoint', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSeededSession('commuter'), path: POSTMAN_PATH });
+  const continueLabel = app.t('worlds.continue', { order: 3, total: 6 });
+  await expect(app.getButton(continueLabel)).toBeVisible();
+  await captureScreen('worlds-detail');
+
+  await app.pressButton(continueLabel);
+  await expect(app.getButton(app.t('worlds.blockers.tooFar'))).toBeVisible();
+  await captureScreen('worlds-checkpoint-far');
+  await app.setDevice({ position: { ...OPERA_HOUSE, accuracyM: 80 } });
+  await expect(app.getButton(app.t('worlds.blockers.inaccurate'))).toBeVisible();
+  await captureScreen('worlds-checkpoint-inaccurate');
+  await app.setDevice({ locationAccess: 'denied' });
+  await expect(app.getButton(app.t('worlds.blockers.noAccess'))).toBeVisible();
+  await captureScreen('worlds-checkpoint-denied');
+  await app.setDevice({ locationAccess: 'granted', position: OPERA_HOUSE });
+  await expect(app.getText(app.t('worlds.proximity.arrived'))).toBeVisible();
+  await captureScreen('worlds-checkpoint-arrived');
+
+  await app.page.getByRole('radio').first().click();
+  await pressUnlock(app);
+  await expect(app.getText(app.t('errors.answer_incorrect'))).toBeVisible();
+  await app.pressButton(app.t('worlds.showHint'));
+  await captureScreen('worlds-checkpoint-wrong');
+  await app.page.getByRole('radio').nth(1).click();
+  await pressUnlock(app);
+  await expect(app.getText(app.t('worlds.unlockedTitle', { order: 3 }))).toBeVisible();
+  await captureScreen('worlds-unlocked');
+});
+
+test('a text puzzle with a reward', async ({ app, api, captureScreen }) => {
+  await openPostmanCheckpoint({ app, api }, 4, POST_OFFICE);
+  await app.fillField(app.t('worlds.answerLabel'), '1891');
+  await captureScreen('worlds-checkpoint-text');
+
+  await pressUnlock(app);
+  await expect(app.getText(app.t('worlds.rewardSaved'))).toBeVisible();
+  await captureScreen('worlds-unlocked-reward');
+});
+
+test('a photo puzzle and the finale', async ({ app, api, captureScreen }) => {
+  await openPostmanCheckpoint({ app, api }, 6, PARK);
+  await app.getButton(app.t('worlds.photoPrivacy')).scrollIntoViewIfNeeded();
+  await captureScreen('worlds-checkpoint-photo');
+
+  await app.pressButton(app.t('worlds.photoPrivacy'));
+  await app.pressButton(app.t('photos.shutter'));
+  await pressUnlock(app);
+  await app.pressButton(app.t('worlds.readEnding'));
+  await expect(app.getText(app.t('worlds.finale.title'))).toBeVisible();
+  await captureScreen('worlds-finale');
+});
