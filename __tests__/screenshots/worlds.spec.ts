@@ -61,6 +61,10 @@ test('the way to a checkpoint', async ({ app, api, captureScreen }) => {
   const continueLabel = app.t('worlds.continue', { order: 3, total: 6 });
   await expect(app.getButton(continueLabel)).toBeVisible();
   await captureScreen('worlds-detail');
+  await app.pressButton('A tower on the square');
+  await expect(app.getText(app.t('worlds.solvedPuzzle'))).toBeVisible();
+  await captureScreen('worlds-checkpoint-recap');
+  await app.pressButton(app.t('common.close'));
 
   await app.pressButton(continueLabel);
   await expect(app.getButton(app.t('worlds.blockers.tooFar'))).toBeVisible();

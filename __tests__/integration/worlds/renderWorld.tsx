@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { useLocationTracking } from '../../../src/hooks/location/useLocationTracking';
 import { worldScreens } from '../../../src/navigation/groups/worldScreens';
@@ -76,7 +76,8 @@ export function renderWorld({ routes, routeName = 'World', device = {}, user = T
 }
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
 }
 
 export async function submitOption(name) {

@@ -6,6 +6,7 @@ import { useProximity } from '../../hooks/worlds/useProximity';
 import { useUnlock } from '../../hooks/worlds/useUnlock';
 import type { Checkpoint, PuzzleType, WorldDetail } from '../../services/api/generated';
 import { isAnswerComplete, type EnteredAnswer } from '../../services/worlds/answers';
+import { countUnlockedCheckpoints } from '../../services/worlds/progress';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
@@ -94,7 +95,10 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
       }
     >
       <Column gap="md">
-        <ProgressSegments world={world} />
+        <ProgressSegments
+          unlockedCount={countUnlockedCheckpoints(world)}
+          total={world.checkpointCount}
+        />
         <ProximityCard checkpoint={checkpoint} status={isPreview ? 'preview' : status} />
         {!isPreview && <HazardWarning checkpoint={checkpoint} />}
       </Column>

@@ -9,7 +9,7 @@ import { MapView } from '../map/MapView';
 import { PositionOverlay } from '../map/PositionOverlay';
 import { RouteOverlay } from './RouteMap';
 
-const PADDING = { top: 16, right: 24, bottom: 24, left: 24 };
+const PADDING = { top: 16, right: 24, bottom: 32, left: 24 };
 
 /** The checkpoint's radius, with the device and its accuracy while it is within walking distance. */
 export function CheckpointMap({
@@ -48,4 +48,4 @@ export function CheckpointMap({
   );
 }
 
-const styles = StyleSheet.create({ map: { height: 164 } });
+const styles = StyleSheet.create({ map: { height: 172 } });

@@ -5,11 +5,11 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import type { World } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
-import { Card, Column } from '../common/Layout';
+import { Card, Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { WorldCover } from './WorldCover';
-import { WorldTags } from './WorldTags';
+import { LengthTags, RewardsTag } from './WorldTags';
 
 /** How much of the next card shows, to invite a swipe. */
 const PEEK_WIDTH = 24;
@@ -24,6 +24,9 @@ function FeaturedCard({ world, width }: { world: World; width: number }): ReactE
     >
       <Card isFlush style={styles.card}>
         <WorldCover world={world} style={styles.cover} />
+        <Card isFlush style={styles.rewards}>
+          <RewardsTag world={world} />
+        </Card>
         <Column gap="md" style={styles.details}>
           <Column gap="xs">
             <Text variant="captionStrong" color="accent">
@@ -40,7 +43,9 @@ function FeaturedCard({ world, width }: { world: World; width: number }): ReactE
               {world.description}
             </Text>
           </Column>
-          <WorldTags world={world} />
+          <Row isWrapping>
+            <LengthTags world={world} />
+          </Row>
         </Column>
       </Card>
     </Touchable>
@@ -71,5 +76,6 @@ const styles = StyleSheet.create({
   cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   card: { flexGrow: 1, borderRadius: RADII.panel },
   cover: { aspectRatio: 1.8 },
+  rewards: { position: 'absolute', top: SPACING.md, left: SPACING.md },
   details: { padding: SPACING.lg },
 });

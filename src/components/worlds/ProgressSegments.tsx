@@ -3,20 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import type { World } from '../../services/api/generated';
-import { countUnlockedCheckpoints } from '../../services/worlds/progress';
 import { Row } from '../common/Layout';
 
 /** One segment for each checkpoint: unlocked, next or locked. */
 export function ProgressSegments({
-  world,
+  unlockedCount,
+  total,
 }: {
-  world: Pick<World, 'progress' | 'checkpointCount'>;
+  unlockedCount: number;
+  total: number;
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const unlockedCount = countUnlockedCheckpoints(world);
-  const total = world.checkpointCount;
   return (
     <Row
       accessible

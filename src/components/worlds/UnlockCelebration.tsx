@@ -3,9 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useInvalidate } from '../../hooks/useInvalidate';
+import { useDirectionsText } from '../../hooks/worlds/useWorldText';
+import type { Checkpoint } from '../../services/api/generated';
 import type { UnlockOutcome } from '../../services/worlds/unlockOutcome';
 import { Button } from '../common/Button';
 import { Confetti } from '../common/Confetti';
+import { Icon } from '../common/Icon';
+import { IconDisc } from '../common/IconDisc';
 import { Column } from '../common/Layout';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -19,6 +23,21 @@ import type { CheckpointProps } from './CheckpointChallenge';
 import { ProgressSegments } from './ProgressSegments';
 import { UnlockMedallion } from './UnlockMedallion';
 
+function NextCheckpointRow({ checkpoint }: { checkpoint: Checkpoint }): ReactElement {
+  const { t } = useTranslation();
+  const directions = useDirectionsText(checkpoint);
+  return (
+    <ListGroup title={t('worlds.states.next')}>
+      <ListRow
+        leading={<IconDisc icon="walk" hue="blue" />}
+        title={checkpoint.title ?? t('worlds.checkpointNumber', { order: checkpoint.order })}
+        subtitle={directions ?? undefined}
+        trailing={checkpoint.hasReward && <Icon name="gift" hue="amber" />}
+      />
+    </ListGroup>
+  );
+}
+
 export function UnlockCelebration({
   world,
   checkpoint,
@@ -31,9 +50,11 @@ export function UnlockCelebration({
   const { reward, rewardOutcome, hasBadge, xpEarned } = outcome;
   const title = t('worlds.unlockedTitle', { order: checkpoint.order });
   const params = { worldId: world.id, isPreview };
-  const next = world.checkpoints.find(
+  // `world` can still be the copy from before this unlock.
+  const remaining = world.checkpoints.filter(
     ({ id, state }) => state !== 'unlocked' && id !== checkpoint.id,
   );
+  const [next] = remaining;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   // The XP is refetched on leaving, so that a level-up does not cover this screen.
@@ -61,7 +82,10 @@ export function UnlockCelebration({
           />
         }
       >
-        <ProgressSegments world={world} />
+        <ProgressSegments
+          unlockedCount={world.checkpointCount - remaining.length}
+          total={world.checkpointCount}
+        />
         <Column align="center" justify="center" gap="sm" style={{ flexGrow: 1 }}>
           <UnlockMedallion size={reward ? 116 : 184} />
           <Column>
@@ -97,6 +121,7 @@ export function UnlockCelebration({
         {rewardOutcome !== 'issued' && rewardOutcome !== 'none' && (
           <Notice icon="gift-off-outline" title={t(`worlds.rewardOutcomes.${rewardOutcome}`)} />
         )}
+        {next && !reward && <NextCheckpointRow checkpoint={next} />}
       </Screen>
       <Confetti />
     </Column>

@@ -2,19 +2,18 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useRuntime } from '../../contexts/RuntimeContext';
 import { useConfig } from '../../hooks/useConfig';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { WorldDetail } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
 import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
 import { Card, Column } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { StatRow } from '../common/StatRow';
 import { Text } from '../common/Text';
 import { BadgeArtwork } from '../wallet/BadgeArtwork';
 import { StoryText } from './CheckpointStory';
+import { ShareWorldButton } from './ShareWorldButton';
 import { WorldCover } from './WorldCover';
 
 const BADGE_SIZE = 116;
@@ -28,23 +27,13 @@ export function WorldFinale({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { system } = useRuntime().services;
   const { xp } = useConfig();
   const { formatDistance, formatNumber } = useFormatter();
   const totalXp = world.checkpointCount * xp.checkpoint + xp.world;
   return (
     <Screen
       header="floating"
-      trailing={
-        !isPreview && (
-          <IconButton
-            icon="export-variant"
-            variant="glass"
-            label={t('common.share')}
-            onPress={() => void system.shareLink({ title: world.title, url: world.shareUrl })}
-          />
-        )
-      }
+      trailing={!isPreview && <ShareWorldButton world={world} />}
       hero={<WorldCover world={world} style={styles.cover} />}
       footer={
         isPreview ? (

@@ -4,10 +4,11 @@ import { StyleSheet } from 'react-native';
 import { useConfig } from '../../hooks/useConfig';
 import { useLocale } from '../../hooks/useFormatter';
 import type { World } from '../../services/api/generated';
+import { getCityName } from '../../services/settings/getCityName';
 import { joinDetails } from '../../utils/text';
-import { Column } from '../common/Layout';
+import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
-import { WorldTags } from './WorldTags';
+import { LengthTags, RewardsTag } from './WorldTags';
 
 export function WorldHeading({ world }: { world: World }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,7 @@ export function WorldHeading({ world }: { world: World }): ReactElement {
         <Text variant="captionStrong" color="accent">
           {joinDetails(
             world.isFeatured && t('worlds.featured'),
-            locale === 'vi' ? city?.nameVi : city?.name,
+            city && getCityName(city, locale),
             world.progress?.completedAt && t('worlds.completed'),
           )}
         </Text>
@@ -27,7 +28,10 @@ export function WorldHeading({ world }: { world: World }): ReactElement {
           {world.title}
         </Text>
       </Column>
-      <WorldTags world={world} />
+      <Row isWrapping>
+        <LengthTags world={world} />
+        <RewardsTag world={world} />
+      </Row>
     </Column>
   );
 }

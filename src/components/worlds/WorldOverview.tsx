@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../constants/theme';
-import { useRuntime } from '../../contexts/RuntimeContext';
 import { usePlayWorld } from '../../hooks/worlds/usePlayWorld';
 import type { Checkpoint, WorldDetail } from '../../services/api/generated';
 import { findNextCheckpoint } from '../../services/worlds/progress';
 import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { CheckpointList } from './CheckpointList';
 import { HazardWarning } from './HazardWarning';
 import { RouteMap } from './RouteMap';
+import { ShareWorldButton } from './ShareWorldButton';
 import { WorldActions } from './WorldActions';
 import { WorldHeading } from './WorldHeading';
 import { WorldIntro } from './WorldIntro';
@@ -63,7 +62,6 @@ function AvailabilityNotice({
 export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { system } = useRuntime().services;
   const mapHeight = useWindowDimensions().height * MAP_HEIGHT_RATIO;
   const topInset = useSafeAreaInsets().top + SIZES.roundControl / 2;
   const params = { worldId: world.id, isPreview };
@@ -89,16 +87,7 @@ export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProp
   return (
     <Screen
       header="floating"
-      trailing={
-        isPublic && (
-          <IconButton
-            icon="export-variant"
-            variant="glass"
-            label={t('common.share')}
-            onPress={() => void system.shareLink({ title: world.title, url: world.shareUrl })}
-          />
-        )
-      }
+      trailing={isPublic && <ShareWorldButton world={world} />}
       hero={
         <RouteMap points={world.checkpoints} topInset={topInset} style={{ height: mapHeight }} />
       }

@@ -6,6 +6,7 @@ import { RADII, SPACING } from '../../constants/theme';
 import { useDistanceM } from '../../hooks/location/usePosition';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDurationText } from '../../hooks/worlds/useWorldText';
+import type { Point } from '../../models/geo';
 import type { World } from '../../services/api/generated';
 import { countUnlockedCheckpoints } from '../../services/worlds/progress';
 import { joinDetails } from '../../utils/text';
@@ -16,51 +17,49 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { ProgressSegments } from './ProgressSegments';
 import { WorldCover } from './WorldCover';
+import { RewardsTag } from './WorldTags';
 
 function WorldProgress({ world }: { world: World }): ReactElement {
   const { t } = useTranslation();
+  const counts = { unlockedCount: countUnlockedCheckpoints(world), total: world.checkpointCount };
   return (
     <Column gap="sm">
       <Text variant="caption" color="textSecondary">
-        {t('worlds.unlockedCount', {
-          unlockedCount: countUnlockedCheckpoints(world),
-          total: world.checkpointCount,
-        })}
+        {t('worlds.unlockedCount', counts)}
       </Text>
-      <ProgressSegments world={world} />
+      <ProgressSegments {...counts} />
     </Column>
+  );
+}
+
+function StartDistance({ start }: { start: Point }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatDistance } = useFormatter();
+  const distanceM = useDistanceM(start);
+  if (distanceM === null) return null;
+  return (
+    <Text variant="caption" color="textSecondary">
+      {t('worlds.distanceAway', { distance: formatDistance(distanceM) })}
+    </Text>
   );
 }
 
 function WorldSummary({ world }: { world: World }): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
   const duration = useDurationText(world);
-  const distanceM = useDistanceM({ lat: world.lat ?? 0, lng: world.lng ?? 0 });
+  const { lat, lng, progress } = world;
   return (
     <Column gap="xs">
       <Text variant="caption" color="textSecondary">
-        {joinDetails(
-          t(`worlds.languages.${world.locale}`),
-          duration,
-          distanceM !== null && t('worlds.distanceAway', { distance: formatDistance(distanceM) }),
-        )}
+        {joinDetails(t(`worlds.languages.${world.locale}`), duration)}
       </Text>
-      <Row>
-        {world.progress ? (
+      <Row isWrapping>
+        {progress ? (
           <Tag icon="check" hue="green" label={t('worlds.completed')} />
-        ) : world.rewardsLeft > 0 ? (
-          <Tag
-            icon="gift-outline"
-            hue="amber"
-            label={t('worlds.rewardsLeft', { count: world.rewardsLeft })}
-          />
         ) : (
-          <Tag
-            icon="flag-variant-outline"
-            label={t('worlds.checkpointCount', { count: world.checkpointCount })}
-          />
+          <RewardsTag world={world} />
         )}
+        {lat !== null && lng !== null && <StartDistance start={{ lat, lng }} />}
       </Row>
     </Column>
   );

@@ -3,23 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useDurationText } from '../../hooks/worlds/useWorldText';
 import type { World } from '../../services/api/generated';
-import { Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
 
-export function WorldTags({ world }: { world: World }): ReactElement {
-  const { t } = useTranslation();
+export function LengthTags({ world }: { world: World }): ReactElement {
   const { formatDistance } = useFormatter();
   return (
-    <Row isWrapping>
+    <>
       <Tag icon="walk" label={formatDistance(world.routeLengthM)} />
       <Tag icon="clock-outline" label={useDurationText(world)} />
-      {world.rewardsLeft > 0 && (
-        <Tag
-          icon="gift-outline"
-          hue="amber"
-          label={t('worlds.rewardsLeft', { count: world.rewardsLeft })}
-        />
-      )}
-    </Row>
+    </>
+  );
+}
+
+export function RewardsTag({ world }: { world: World }): ReactElement | null {
+  const { t } = useTranslation();
+  if (world.rewardsLeft === 0) return null;
+  return (
+    <Tag
+      icon="gift-outline"
+      hue="amber"
+      label={t('worlds.rewardsLeft', { count: world.rewardsLeft })}
+    />
   );
 }
