@@ -5,7 +5,7 @@ import type { GetSurpriseResponse } from '../../services/api/generated';
 import { getSurpriseOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { buildNextExcludeIds } from '../../services/surprise/excludeIds';
 import { surpriseStore } from '../../stores/surpriseStore';
-import { useNearbyCenter } from '../location/usePosition';
+import { useNearbyCenter, usePosition } from '../location/usePosition';
 import { useStoreApi } from '../useAppStore';
 import { useConfig } from '../useConfig';
 
@@ -19,9 +19,11 @@ export function useSuggestion(): SuggestionState {
   const { client } = useRuntime();
   const store = useStoreApi(surpriseStore);
   const { maxSurpriseExcludeCount } = useConfig().place;
-  const center = useNearbyCenter();
+  const nearbyCenter = useNearbyCenter();
+  // The rounded centre would misstate a short walk.
+  const { lat, lng } = usePosition() ?? nearbyCenter;
   // The origin is fixed per request, so that the card does not change while the user walks.
-  const [request, setRequest] = useState({ ...center, excludeIds: [] as string[] });
+  const [request, setRequest] = useState({ lat, lng, excludeIds: [] as string[] });
   const query = useQuery({
     ...getSurpriseOptions({ client, query: request }),
     placeholderData: keepPreviousData,
@@ -38,7 +40,7 @@ export function useSuggestion(): SuggestionState {
   function requestAnother(): void {
     if (!suggestion) return;
     const excludeIds = buildNextExcludeIds(request.excludeIds, suggestion, maxSurpriseExcludeCount);
-    setRequest({ ...center, excludeIds });
+    setRequest({ lat, lng, excludeIds });
   }
 
   return { query, requestAnother };
