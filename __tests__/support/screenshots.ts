@@ -6,9 +6,9 @@ const INSETS_BY_WIDTH = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom: 
 
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa'] })
     // These concern a web page's document and keyboard focus, which a phone app does not have.
     .disableRules(['aria-hidden-focus', 'scrollable-region-focusable', 'document-title'])
-    .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa'] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
