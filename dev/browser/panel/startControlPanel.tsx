@@ -2,6 +2,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { createRoot } from 'react-dom/client';
 import { DeviceControls } from './DeviceControls';
+import { PushControls } from './PushControls';
 import { ServerControls } from './ServerControls';
 import './panel.css';
 
@@ -25,6 +26,7 @@ function ControlPanel(): ReactElement {
             getMapCenter={() => frame.window?.quanhMaps?.at(-1)?.getCenter()}
           />
         )}
+        {controls && <PushControls push={controls.push} />}
       </aside>
     </main>
   );
