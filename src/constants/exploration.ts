@@ -3,7 +3,7 @@ import type { AchievementKey } from '../services/api/generated';
 import type { ColorScheme, HueName } from './theme';
 
 export const FOG_COLORS: Record<ColorScheme, string> = {
-  light: 'rgba(26,34,56,0.78)',
+  light: 'rgba(24,31,52,0.82)',
   dark: 'rgba(3,4,10,0.8)',
 };
 

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useNearbyCenter } from '../../hooks/location/usePosition';
+import { useStoreApi } from '../../hooks/useAppStore';
 import { useConfig } from '../../hooks/useConfig';
 import type { Point } from '../../models/geo';
 import type { CheckpointDraft } from '../../models/worldDraft';
 import { DEFAULT_RADIUS_M } from '../../services/studio/worldDrafts';
+import { locationStore } from '../../stores/locationStore';
 import { calculateDistanceM } from '../../utils/geo';
 import { Button } from '../common/Button';
 import { Card, Column, Row } from '../common/Layout';
@@ -36,11 +38,12 @@ export function LocationForm({
   const { t } = useTranslation();
   const { minRadiusM, maxRadiusM, minCheckpointSpacingM } = useConfig().world;
   const nearbyCenter = useNearbyCenter();
+  const { position } = useStoreApi(locationStore).getState();
   // Fixed on opening, so that a new checkpoint is not its own neighbour while the screen closes.
   const [route] = useState(() => checkpoints.map((item, index) => ({ ...item, order: index + 1 })));
   const [others] = useState(() => route.filter(({ id }) => id !== checkpointId));
   const checkpoint = route.find(({ id }) => id === checkpointId);
-  const [point, setPoint] = useState<Point>(checkpoint ?? route.at(-1) ?? nearbyCenter);
+  const [point, setPoint] = useState<Point>(checkpoint ?? route.at(-1) ?? position ?? nearbyCenter);
   const [radiusM, setRadiusM] = useState(checkpoint?.radiusM ?? DEFAULT_RADIUS_M);
   const order = checkpoint?.order ?? route.length + 1;
   const isTooClose = others.some(

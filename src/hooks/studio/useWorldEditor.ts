@@ -15,7 +15,7 @@ export interface WorldEditor {
   /** The server's copy, with status, stock and player counts. Absent before the first save. */
   savedWorld: EditorWorld | undefined;
   isDirty: boolean;
-  /** Saving changes what players see, so it waits for the creator's word. */
+  /** True unless the World is known to be a draft. Players may see a save, so none is automatic. */
   isLive: boolean;
   errors: DraftError[];
   updateWorld: (changes: Partial<WorldDraft>) => void;
@@ -52,7 +52,7 @@ export function useWorldEditor(worldId: string): {
     draft,
     savedWorld,
     isDirty: edit?.isDirty ?? false,
-    isLive: savedWorld !== undefined && savedWorld.status !== 'draft',
+    isLive: !edit?.isNew && savedWorld?.status !== 'draft',
     errors: edit?.review ? listUnresolvedErrors(edit.review, draft) : [],
     updateWorld,
     updateCheckpoint: (checkpointId, changes) =>

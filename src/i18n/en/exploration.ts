@@ -21,7 +21,7 @@ export const exploration = {
     },
     noLocation: {
       title: 'Turn on location to explore',
-      message: 'The fog lifts where you go while Quanh is open.',
+      message: 'The fog lifts wherever you take Quanh.',
     },
     inaccurate: {
       title: 'Waiting for better GPS',

@@ -22,8 +22,8 @@ export const studio = {
   introduction: {
     title: 'Show people your city',
     message: 'A World is a story that people walk, one checkpoint at a time.',
-    route: { title: 'Pick the spots', message: 'A market gate, a mural, your favourite alley.' },
-    story: { title: 'Tell the story', message: 'Add a puzzle that is solved by looking around.' },
+    route: { title: 'Pick the spots', message: 'A gate, a mural, your favourite alley.' },
+    story: { title: 'Tell the story', message: 'Add a puzzle that rewards a sharp eye.' },
     reward: { title: 'Add a treat', message: 'Team up with a local shop, if you like.' },
   },
   stats: {

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { GuestState } from '../../components/common/EmptyState';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ExplorationSummary } from '../../components/exploration/ExplorationSummary';
@@ -39,6 +40,9 @@ export function MyWorldScreen(): ReactElement {
       }
     >
       {isFocused && <StatusBar style="light" />}
+      <View style={styles.underSheet}>
+        <ScreenHeader header="floating" />
+      </View>
       <MapSheet
         height={SHEET_HEIGHT}
         camera={camera}
@@ -56,7 +60,11 @@ export function MyWorldScreen(): ReactElement {
           />
         )}
       </MapSheet>
-      <ScreenHeader header="floating" />
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  // A stacking context of its own, so that the expanded sheet covers the back button.
+  underSheet: { position: 'absolute', inset: 0, zIndex: 0, pointerEvents: 'box-none' },
+});

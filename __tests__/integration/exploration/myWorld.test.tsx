@@ -1,0 +1,69 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { ExplorationNotice } from '../../../src/components/exploration/ExplorationNotice';
+import { LevelUpCelebration } from '../../../src/components/exploration/LevelUpCelebration';
+import { getMeQueryKey } from '../../../src/services/api/generated/@tanstack/react-query.gen';
+import { locationStore } from '../../../src/stores/locationStore';
+import { moveNorth } from '../../support/positions';
+import { createTestRuntime, renderWithApp, TEST_USER } from '../../support/renderWithApp';
+
+/** Renders the celebration for a user stored at level 1. Returns a function that updates them. */
+async function renderCelebration(serverLevel) {
+  const runtime = createTestRuntime({
+    user: TEST_USER,
+    routes: { 'GET /me': () => ({ ...TEST_USER, level: serverLevel }) },
+  });
+  const queryKey = getMeQueryKey({ client: runtime.client });
+  renderWithApp(<LevelUpCelebration />, runtime);
+  await waitFor(() => expect(runtime.queryClient.getQueryData(queryKey)).toBeDefined());
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  return (changes) =>
+    act(async () => {
+      runtime.queryClient.setQueryData(queryKey, { ...TEST_USER, ...changes });
+      await jest.advanceTimersByTimeAsync(0);
+    });
+}
+
+describe('LevelUpCelebration', () => {
+  it('appears when the level rises', async () => {
+    const updateUser = await renderCelebration(1);
+
+    await updateUser({ level: 2 });
+
+    expect(screen.getByText('Level 2!')).toBeOnTheScreen();
+  });
+
+  it('disappears after four seconds', async () => {
+    const updateUser = await renderCelebration(1);
+    await updateUser({ level: 2 });
+
+    await act(() => jest.advanceTimersByTimeAsync(4000));
+
+    expect(screen.queryByText('Level 2!')).toBeNull();
+  });
+
+  it('does not appear for a level that is higher at start than the stored one', async () => {
+    await renderCelebration(3);
+
+    expect(screen.queryByText('Level 3!')).toBeNull();
+  });
+
+  it('does not appear when another user with a higher level signs in', async () => {
+    const updateUser = await renderCelebration(1);
+
+    await updateUser({ id: 'user-2', level: 5 });
+
+    expect(screen.queryByText('Level 5!')).toBeNull();
+  });
+});
+
+describe('ExplorationNotice', () => {
+  it('waits for better GPS when the accuracy is 80 m', async () => {
+    const runtime = createTestRuntime({ user: TEST_USER });
+    const position = { ...moveNorth(100), accuracyM: 80 };
+    runtime.stores.get(locationStore).setState({ access: 'granted', position });
+
+    renderWithApp(<ExplorationNotice hasCells />, runtime);
+
+    expect(await screen.findByText('Waiting for better GPS')).toBeOnTheScreen();
+  });
+});
