@@ -58,13 +58,14 @@ it("does not replace the typed text with the server's trimmed copy", async () =>
 });
 
 it('saves what is typed during a save', async () => {
-  const response = Promise.withResolvers();
-  const { getSentTitles } = await renderEditor({ handleUpdate: () => response.promise });
+  let sendResponse;
+  const response = new Promise((resolve) => (sendResponse = resolve));
+  const { getSentTitles } = await renderEditor({ handleUpdate: () => response });
   typeTitle('Night');
   await waitFor(() => expect(getSentTitles()).toEqual(['Night']), SAVE_TIMEOUT);
 
   typeTitle('Night market');
-  response.resolve(createTestDraft({ status: 'draft', playerCount: 0 }));
+  sendResponse(createTestDraft({ status: 'draft', playerCount: 0 }));
 
   await screen.findByText('All changes saved', {}, SAVE_TIMEOUT);
   expect(getSentTitles()).toEqual(['Night', 'Night market']);

@@ -13,8 +13,8 @@ import { RouteSection } from '../../components/studio/RouteSection';
 import { WorldEditorFooter } from '../../components/studio/WorldEditorFooter';
 import { WorldStats } from '../../components/studio/WorldStats';
 import { useFieldErrors } from '../../hooks/studio/useErrorMessages';
-import type { WorldEditor } from '../../hooks/studio/useWorldEditor';
 import { useWorldActions } from '../../hooks/studio/useWorldActions';
+import type { WorldEditor } from '../../hooks/studio/useWorldEditor';
 import { useConfig } from '../../hooks/useConfig';
 import type { ScreenProps } from '../../navigation/routes';
 
