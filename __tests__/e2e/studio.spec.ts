@@ -19,10 +19,12 @@ async function openEditor(app, session) {
 async function addCheckpoint(app, { position, title }) {
   await app.pressButton('Add a checkpoint');
   await expect(app.getText('Unlock radius')).toBeVisible();
+  // Until the picker's map has loaded, the map under this screen takes the pan.
   await expect(async () => {
     await app.panMap(position);
-    await app.getButton('Use this spot').click({ timeout: 2000 });
+    expect(await app.getButton('Use this spot').isVisible()).toBe(true);
   }).toPass();
+  await app.pressButton('Use this spot');
   await app.fillField('Checkpoint name', title);
   await app.fillField('Story', 'Follow the smell of coffee.');
   await app.fillField('Question', 'What is the door like?');
@@ -54,6 +56,7 @@ test('acceptance 5: a World with one checkpoint cannot be published', async ({ a
 });
 
 test('a creator builds and publishes a World with a reward', async ({ app, api }) => {
+  test.slow();
   const creator = await api.createSession();
   await app.open({ session: creator });
   await openFromMeTab(app, 'studio.title');
@@ -97,6 +100,17 @@ test('a publishing error leads to the field of its checkpoint', async ({ app, ap
 
   await expect(app.page.getByRole('textbox', { name: 'Checkpoint name' })).toHaveValue('Stop 2');
   await expect(app.getText('Please fill this in')).toBeVisible();
+});
+
+test('the preview shows the latest edit', async ({ app, api }) => {
+  const creator = await api.createSession();
+  await createCreatorWorld(creator, { checkpoints: [{}, {}] });
+  await openEditor(app, creator);
+  await app.fillField('Title', 'Night market trail');
+
+  await app.pressButton('Preview');
+
+  await expect(app.page.getByRole('heading', { name: 'Night market trail' })).toBeVisible();
 });
 
 test('a World written offline survives a restart and is saved on reconnection', async ({

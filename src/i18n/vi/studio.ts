@@ -166,7 +166,7 @@ export const studio: typeof en.studio = {
   },
   shopLink: {
     title: 'Liên kết cho quán',
-    active: 'Đang bật',
+    active: 'Bật',
     message:
       'Nhân viên mở bằng trình duyệt để kiểm tra và đổi mã. Ai có liên kết cũng đổi được, nên bạn chỉ gửi cho quán thôi.',
     sharedMessage: 'Liên kết này bí mật nên không hiện lại. Nếu quán làm mất, bạn gửi cái mới nhé.',
