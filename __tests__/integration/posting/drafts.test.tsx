@@ -75,3 +75,11 @@ it('deletes the photo file of a posted draft', async () => {
   });
   expect(photos.deletePhoto).toHaveBeenCalledWith(DRAFT_PHOTO);
 });
+
+it('does not post a draft while the discard dialog is open', async () => {
+  const app = await renderPosting('Drafts', { drafts: [createDraft()], device: OFFLINE });
+  fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  await app.setDevice({ isConnected: true });
+  await advanceTime(100);
+  expect(app.listBodies('POST /pins')).toEqual([]);
+});

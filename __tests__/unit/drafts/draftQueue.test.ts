@@ -129,7 +129,7 @@ describe('sendPendingDrafts', () => {
 
   it('skips the draft that is open in the form', async () => {
     const { queue, activity, publishDraft } = createQueue([createDraft()]);
-    activity.setState({ editedDraftId: 'draft-1' });
+    activity.setState({ lockedDraftId: 'draft-1' });
     await queue.sendPendingDrafts();
     expect(publishDraft).not.toHaveBeenCalled();
   });
@@ -143,6 +143,13 @@ describe('sendPendingDrafts', () => {
     drafts.getState().deleteDraft('draft-2');
     await run;
     expect(publishDraft).toHaveBeenCalledTimes(1);
+  });
+
+  it('publishes the progress of a photo upload', () => {
+    const { queue, activity, uploadPhoto } = createQueue([createDraft({ photo: DRAFT_PHOTO })]);
+    void queue.sendPendingDrafts();
+    uploadPhoto.mock.lastCall[1](0.4);
+    expect(activity.getState().uploadProgress).toEqual({ 'draft-1': 0.4 });
   });
 
   it('uploads the photo once across retries', async () => {

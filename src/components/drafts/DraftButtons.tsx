@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDraftActions } from '../../hooks/drafts/useDraftActions';
 import { useLocationGate } from '../../hooks/location/useLocationGate';
+import { useStoreApi } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import type { DraftStatus, PinDraft } from '../../services/drafts/pinDraft';
+import { draftActivityStore } from '../../stores/draftActivityStore';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Layout';
@@ -22,8 +24,10 @@ export function DraftButtons({ draft, status, isDisabled }: DraftButtonsProps): 
   const requireLocation = useLocationGate();
   const { askConfirmation } = useDialog();
   const { resendDraft, discardDraft } = useDraftActions();
+  const activity = useStoreApi(draftActivityStore);
 
   async function confirmDiscard(): Promise<void> {
+    activity.setState({ lockedDraftId: draft.id });
     const isConfirmed = await askConfirmation({
       title: t('drafts.discardTitle'),
       message: t('drafts.discardMessage', { title: draft.title }),
@@ -31,6 +35,7 @@ export function DraftButtons({ draft, status, isDisabled }: DraftButtonsProps): 
       isDestructive: true,
     });
     if (isConfirmed) discardDraft(draft);
+    activity.setState({ lockedDraftId: null });
   }
 
   return (

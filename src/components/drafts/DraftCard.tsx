@@ -12,6 +12,7 @@ import { getDraftStatus, type DraftStatus, type PinDraft } from '../../services/
 import { draftActivityStore } from '../../stores/draftActivityStore';
 import { joinDetails } from '../../utils/text';
 import { Card, Column, Row, Separator } from '../common/Layout';
+import { ProgressBar } from '../common/ProgressBar';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Photo } from '../photos/Photo';
@@ -34,8 +35,12 @@ export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
   const isSending = useAppStore(draftActivityStore, ({ sendingDraftIds }) =>
     sendingDraftIds.includes(draft.id),
   );
+  const uploadProgress = useAppStore(
+    draftActivityStore,
+    (state) => state.uploadProgress[draft.id] ?? null,
+  );
   const displayedStatus = isSending ? 'sending' : status;
-  const { category, title, body, eventAt, photo, savedAt, refusal } = draft;
+  const { category, title, body, eventAt, floodDepth, photo, savedAt, refusal } = draft;
   return (
     <Card gap="md">
       <Row gap="md" align="flex-start">
@@ -44,7 +49,7 @@ export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
           <Text variant="headline">{title}</Text>
           <Text variant="caption" color="textSecondary">
             {joinDetails(
-              t(`categories.${category}`),
+              floodDepth ? t(`hazards.depths.${floodDepth}.title`) : t(`categories.${category}`),
               eventAt ? formatDateTime(eventAt, now) : formatAge(savedAt, now),
             )}
           </Text>
@@ -61,6 +66,9 @@ export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
             : t(status === 'stale' ? 'drafts.staleHint' : 'drafts.pendingHint')}
         </Text>
       </Column>
+      {uploadProgress !== null && (
+        <ProgressBar label={t('photos.uploading')} progress={uploadProgress} />
+      )}
       <DraftButtons draft={draft} status={status} isDisabled={isSending} />
     </Card>
   );

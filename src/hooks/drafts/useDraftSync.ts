@@ -53,8 +53,8 @@ function useDraftQueue(canSend: boolean): void {
       activity,
       canSend: getCanSend,
       getStatus,
-      uploadPhoto: async (photo) =>
-        (await uploadPhoto({ client, photos: services.photos, photo })).id,
+      uploadPhoto: async (photo, onProgress) =>
+        (await uploadPhoto({ client, photos: services.photos, photo, onProgress })).id,
       publishDraft: async (draft, signal) =>
         publishDraft(draft, { client, signal, devicePosition: await getFreshPosition() }),
       onPosted: handlePosted,
@@ -73,13 +73,13 @@ export function useDraftSync(): void {
   const canSend = useCanSend();
   const isOffline = useIsOffline();
   const queue = useAppStore(draftActivityStore, (state) => state.queue);
-  const isEditing = useAppStore(draftActivityStore, (state) => state.editedDraftId !== null);
+  const hasLockedDraft = useAppStore(draftActivityStore, (state) => state.lockedDraftId !== null);
   const promptForStaleDrafts = useEffectEvent(useStaleDraftPrompt());
   useDraftQueue(canSend);
 
   useEffect(() => {
-    if (canSend && !isEditing) void queue?.sendPendingDrafts();
-  }, [queue, canSend, isEditing]);
+    if (canSend && !hasLockedDraft) void queue?.sendPendingDrafts();
+  }, [queue, canSend, hasLockedDraft]);
 
   useEffect(() => {
     if (queue && canSend && !isOffline) void promptForStaleDrafts();

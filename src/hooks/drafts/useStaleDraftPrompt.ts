@@ -26,8 +26,8 @@ export function useStaleDraftPrompt(): () => Promise<void> {
 
   return async () => {
     for (const draft of drafts.getState().drafts) {
-      const { editedDraftId, sendingDraftIds } = activity.getState();
-      if (dialog.getState().request || editedDraftId !== null) return;
+      const { lockedDraftId, sendingDraftIds } = activity.getState();
+      if (dialog.getState().request || lockedDraftId !== null) return;
       if (getDraftStatus(draft, config, clock.now()) !== 'stale') continue;
       if (askedDraftIds.current.has(draft.id) || sendingDraftIds.includes(draft.id)) continue;
       askedDraftIds.current.add(draft.id);

@@ -7,7 +7,7 @@ export const drafts = {
     stale: 'Still true?',
     refused: 'Not posted',
   },
-  pendingHint: 'Saved on this phone. It posts by itself as soon as it can.',
+  pendingHint: 'Saved on this phone. It will post by itself.',
   staleHint: 'Things may have changed since you wrote this.',
   tooFar: "You're now more than {{distance}} from this spot. Go closer, or move the pin.",
   offlineMessage: 'Your pins are safe here and post when the signal is back.',

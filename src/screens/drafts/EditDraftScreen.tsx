@@ -13,8 +13,8 @@ export function EditDraftScreen({ route }: ScreenProps<'EditDraft'>): ReactEleme
   const [draft] = useState(() => drafts.getState().drafts.find(({ id }) => id === draftId));
 
   useEffect(() => {
-    activity.setState({ editedDraftId: draftId });
-    return () => activity.setState({ editedDraftId: null });
+    activity.setState({ lockedDraftId: draftId });
+    return () => activity.setState({ lockedDraftId: null });
   }, [activity, draftId]);
 
   return (

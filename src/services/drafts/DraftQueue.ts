@@ -22,7 +22,7 @@ export interface DraftQueueOptions {
   canSend: () => boolean;
   getStatus: (draft: PinDraft) => DraftStatus;
   /** Resolves to the id of the uploaded photo. */
-  uploadPhoto: (photo: LocalPhoto) => Promise<string>;
+  uploadPhoto: (photo: LocalPhoto, onProgress: (progress: number) => void) => Promise<string>;
   publishDraft: (draft: PinDraft, signal: AbortSignal) => Promise<Pin>;
   onPosted: (draft: PinDraft) => void;
   /** Receives the outcome of each attempt that no `submitDraft` caller is waiting for. */
@@ -69,7 +69,7 @@ export class DraftQueue {
       // Read again, because the user can edit or discard a draft while an earlier one is sent.
       const draft = drafts.getState().drafts.find((other) => other.id === id);
       if (!draft || getStatus(draft) !== 'pending') continue;
-      if (id === activity.getState().editedDraftId) continue;
+      if (id === activity.getState().lockedDraftId) continue;
       onBackgroundOutcome(draft, await this.sendDraft(draft));
     }
   }
@@ -103,8 +103,12 @@ export class DraftQueue {
 
   private async getPhotoId({ id, photo, photoId }: PinDraft): Promise<string | null> {
     if (!photo || photoId) return photoId;
-    const uploadedId = await this.options.uploadPhoto(photo);
-    this.options.drafts.getState().updateDraft(id, { photoId: uploadedId });
+    const { drafts, activity, uploadPhoto } = this.options;
+    const { setUploadProgress } = activity.getState();
+    const uploadedId = await uploadPhoto(photo, (progress) =>
+      setUploadProgress(id, progress),
+    ).finally(() => setUploadProgress(id, null));
+    drafts.getState().updateDraft(id, { photoId: uploadedId });
     return uploadedId;
   }
 
