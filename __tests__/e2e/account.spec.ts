@@ -1,6 +1,7 @@
 import { getMe, requestSignInCode, signOut } from '../../src/services/api/generated';
 import { expect, test } from '../support/e2e';
 import { readSignInMail } from '../support/mail';
+import { COFFEE_REWARD, createPublishedWorld, unlockCheckpoints } from '../support/worlds';
 
 const EMAIL = 'thu.ha@quanh.test';
 
@@ -52,6 +53,14 @@ test('the mailed link signs up a user from a first launch', async ({ app, api })
   await expect(app.page.getByRole('heading', { name: 'Thu Hà' })).toBeVisible();
 });
 
+test('a pin link opens Pin detail on a first launch', async ({ app, api }) => {
+  const pin = await api.createPin(await api.createSession());
+
+  await app.open({ path: `/p/${pin.id}`, preferences: { isOnboarded: false } });
+
+  await expect(app.getText('Lê Lợi is under water')).toBeVisible();
+});
+
 test('a guest who taps "+" signs up with Apple and arrives at Drop Pin', async ({ app }) => {
   await app.open();
 
@@ -97,4 +106,34 @@ test('acceptance 11: switching to Vietnamese changes the labels without a restar
   await app.pressTab('Bản đồ');
   await expect(app.getButton('Thả ghim')).toBeVisible();
   await expect.poll(async () => (await getMe({ client: session.client })).data.locale).toBe('vi');
+});
+
+test('acceptance 12: a deleted account has no sign-in, no name on its pins and no Wallet', async ({
+  app,
+  api,
+}) => {
+  const session = await api.createSession({ email: EMAIL });
+  const pin = await api.createPin(session);
+  const world = await createPublishedWorld(await api.createSession(), {
+    first: { reward: COFFEE_REWARD },
+  });
+  await unlockCheckpoints(session, world.id, [{ optionIndex: 1 }]);
+  await app.open({ session });
+  await app.pressTab('Wallet');
+  await expect(app.getText(COFFEE_REWARD.offer)).toBeVisible();
+
+  await openSettings(app);
+  await app.pressButton('Delete account');
+  await app.fillField('Type DELETE to confirm', 'DELETE');
+  await app.pressButton('Delete my account');
+  await expect(app.getText("You're browsing as a guest")).toBeVisible();
+
+  await app.pressButton('Sign in');
+  await submitMailedCode(app, api);
+  await expect(app.getText(`${EMAIL} has no account yet.`)).toBeVisible();
+  await createAccount(app);
+  await app.pressTab('Wallet');
+  await expect(app.getText('No rewards to use')).toBeVisible();
+  await app.restart(`/p/${pin.id}`);
+  await expect(app.getText('Former explorer')).toBeVisible();
 });

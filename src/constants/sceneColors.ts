@@ -35,7 +35,7 @@ export const SCENE_COLORS: Record<ColorScheme, typeof DAY_COLORS> = {
     window: '#FFD27A',
     foliage: '#24604F',
     foliageShade: '#1A4A40',
-    road: '#252A40',
+    road: '#363C5A',
     houses: ['#74505F', '#7C6848', '#33626B', '#5E607A', '#4C4A8C'],
   },
 };

@@ -23,8 +23,7 @@ export const account: typeof en.account = {
   },
   visibility: {
     title: 'Góp mặt trên Ra-đa nhé?',
-    message:
-      'Ra-đa cho biết phố đang đông vui ra sao, không bao giờ hiện tên hay vị trí chính xác.',
+    message: 'Ra-đa cho biết phố đông vui ra sao, không hiện tên hay vị trí chính xác.',
     visible: { title: 'Tính cả tôi', message: 'Ẩn danh, và chỉ trong nhóm từ ba người trở lên.' },
     invisible: { title: 'Bật Chế độ ẩn', message: 'Ra-đa không đếm bạn, nhưng bạn vẫn xem được.' },
     footer: 'Bạn có thể đổi lại trong Cài đặt bất cứ lúc nào.',
@@ -38,7 +37,7 @@ export const account: typeof en.account = {
         'Hồ sơ, cấp, Ví, bản đồ đã khám phá, khu vực theo dõi, tư cách thành viên và bản nháp.',
     },
     postsKept: {
-      title: 'Bài đăng ở lại, không còn tên bạn',
+      title: 'Bài đăng được ẩn tên',
       message: 'Ghim, bình luận, kỷ niệm và hành trình sẽ ghi là "$t(common.formerExplorer)".',
     },
     postsErased: {

@@ -22,6 +22,6 @@ export const auth: typeof en.auth = {
   noAccountFor: 'Chưa có tài khoản nào dùng {{email}}.',
   noAppleAccount: 'Tài khoản Apple này chưa dùng Quanh bao giờ.',
   createAccount: 'Tạo tài khoản',
-  termsNote: 'Tạo tài khoản nghĩa là bạn đồng ý với điều khoản sử dụng.',
+  termsNote: 'Tạo tài khoản là bạn đồng ý với điều khoản.',
   expired: 'Lượt đăng nhập đã hết hạn. Chạm để làm lại.',
 };

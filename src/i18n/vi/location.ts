@@ -9,7 +9,7 @@ export const location: typeof en.location = {
     disabled: 'Định vị đang tắt',
   },
   purposes: {
-    posting: 'Ghim đến từ người có mặt tại chỗ, nên Quanh cần biết bạn đang ở gần trước khi đăng.',
+    posting: 'Chỉ người có mặt mới thả được ghim, nên Quanh cần biết bạn đang ở gần.',
     confirming: 'Chỉ người ở gần mới xác nhận được ghim, nên Quanh cần biết bạn đang ở đó.',
     radar: 'Ra-đa cho thấy phố xá ngay quanh bạn, nên cần biết bạn đang ở đâu.',
     unlocking: 'Trạm chỉ mở khi bạn đứng tại đó, nên Quanh cần biết bạn đã tới nơi.',
