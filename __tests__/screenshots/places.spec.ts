@@ -29,7 +29,7 @@ test('search and the Place page', async ({ app, api, captureScreen, locale }) =>
   await expect(app.page.getByRole('textbox')).toBeFocused();
   await captureScreen('search-nearby');
 
-  await searchFor(app, 'ben thanh');
+  await searchFor(app, 'cho');
   await expect(app.getText(app.t('search.pins'))).toBeVisible();
   await captureScreen('search-results');
 

@@ -13,7 +13,7 @@ import { Text } from '../common/Text';
 import { PlacePicture } from '../places/PlacePicture';
 
 const MAX_PICTURE_HEIGHT = 164;
-const PICTURE_WINDOW_RATIO = 0.21;
+const PICTURE_WINDOW_RATIO = 0.24;
 
 function describeReason({ reason, isRepeat }: Suggestion, t: TFunction): string {
   if (isRepeat) return t('surprise.reasons.repeat');

@@ -13,7 +13,7 @@ export const radar: typeof en.radar = {
   },
   noMood: 'Chưa rõ',
   noMoodHint: 'còn ít người chia sẻ',
-  yourMood: 'Bạn thấy sao?',
+  yourMood: 'Còn bạn?',
   noPins: 'Lúc này chưa có ghim nào trong phạm vi.',
   groupNote: 'Chỉ hiện nhóm từ {{count}} người trở lên',
   quietTitle: 'Quanh đây đang vắng',
@@ -31,7 +31,7 @@ export const radar: typeof en.radar = {
   waitingTitle: 'Đang tìm vị trí của bạn',
   waitingMessage: 'Có sóng GPS là ra-đa chạy ngay. Ra chỗ thoáng sẽ nhanh hơn.',
   invisibleTitle: 'Chế độ ẩn đang bật',
-  notCounted: 'Ra-đa không tính bạn và tâm trạng của bạn.',
+  notCounted: 'Ra-đa không tính bạn vào đây.',
   privateZoneTitle: 'Bạn đang ở vùng riêng tư',
   offlineMessage: 'Số liệu này có thể đã cũ.',
 };
