@@ -110,7 +110,8 @@ describe('Settings', () => {
 
     await toggleSwitch('Invisible mode');
 
-    expect(screen.getByLabelText('Invisible mode')).not.toBeChecked();
+    // `toBeChecked` does not recognize the host component of Android's Switch.
+    expect(screen.UNSAFE_getByProps({ 'aria-label': 'Invisible mode' }).props.value).toBe(false);
   });
 
   it("sends the app's language to the account once", async () => {
