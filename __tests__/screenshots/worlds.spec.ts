@@ -112,3 +112,17 @@ test('a photo puzzle and the finale', async ({ app, api, captureScreen }) => {
   await expect(app.getText(app.t('worlds.finale.title'))).toBeVisible();
   await captureScreen('worlds-finale');
 });
+
+test('a preview', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSeededSession('creator') });
+  await app.pressTab(app.t('tabs.Worlds'));
+  await app.pressButton(app.t('worlds.studioTitle'));
+  await app.pressButton('Three Cups Before Noon');
+  await app.pressButton(app.t('studio.preview'));
+  await expect(app.getButton(app.t('worlds.preview.start'))).toBeVisible();
+  await captureScreen('worlds-preview');
+
+  await app.pressButton(app.t('worlds.preview.start'));
+  await expect(app.getText(app.t('worlds.proximity.preview'))).toBeVisible();
+  await captureScreen('worlds-preview-checkpoint');
+});

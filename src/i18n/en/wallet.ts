@@ -6,7 +6,7 @@ export const wallet = {
   showCode: 'Show this code to the staff',
   codeLabel: 'Code {{characters}}',
   markRedeemed: 'Mark redeemed',
-  redeemOffline: "Mark it redeemed once you're online",
+  redeemOffline: 'Go online to mark redeemed',
   redeemTitle: 'Have you received it?',
   redeemMessage: '“{{offer}}” at {{shopName}}. The code stops working, and this cannot be undone.',
   redeemConfirm: 'Yes, mark redeemed',

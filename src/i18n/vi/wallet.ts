@@ -8,7 +8,7 @@ export const wallet: typeof en.wallet = {
   showCode: 'Đưa mã này cho nhân viên',
   codeLabel: 'Mã {{characters}}',
   markRedeemed: 'Đánh dấu đã dùng',
-  redeemOffline: 'Có mạng rồi hãy đánh dấu đã dùng',
+  redeemOffline: 'Cần có mạng để đánh dấu',
   redeemTitle: 'Bạn nhận quà rồi chứ?',
   redeemMessage: '“{{offer}}” tại {{shopName}}. Mã sẽ hết hiệu lực và không khôi phục được.',
   redeemConfirm: 'Rồi, đánh dấu đã dùng',
