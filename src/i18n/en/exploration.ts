@@ -40,7 +40,7 @@ export const exploration = {
     confirm: 'Erase history',
     done: 'Your exploration history is erased',
   },
-  levelUp: { title: 'Level {{level}}!', message: 'You know this city better every day.' },
+  levelUp: { title: 'Level {{level}}!', message: 'The city is opening up to you.' },
   achievements: {
     first_pin: { title: 'First pin', description: 'Drop your first pin.' },
     first_confirmation: {

@@ -42,7 +42,7 @@ export const exploration: typeof en.exploration = {
     confirm: 'Xoá lịch sử',
     done: 'Đã xoá lịch sử khám phá',
   },
-  levelUp: { title: 'Lên cấp {{level}}!', message: 'Bạn ngày càng rành thành phố này.' },
+  levelUp: { title: 'Lên cấp {{level}}!', message: 'Bạn rành phố hơn rồi đó.' },
   achievements: {
     first_pin: { title: 'Ghim đầu', description: 'Thả chiếc ghim đầu tiên.' },
     first_confirmation: {
