@@ -1,13 +1,17 @@
 import { listMyPins } from '../../src/services/api/generated';
 import { expect, test } from '../support/screenshots';
 
-test('a photo from the camera to the viewer', async ({ app, api, page, captureScreen }) => {
-  const session = await api.createSession();
+/** Fills in Drop Pin and opens the choice between camera and gallery. */
+async function startPhotoPin(app, session) {
   await app.open({ session });
   await app.pressButton(app.t('map.dropPin'));
-  await page.getByRole('radio', { name: app.t('categories.property') }).click();
+  await app.page.getByRole('radio', { name: app.t('categories.property') }).click();
   await app.fillField(app.t('posting.title'), 'Shophouse to let on Pasteur');
   await app.pressButton(app.t('posting.photo'));
+}
+
+test('a photo from the camera', async ({ app, api, captureScreen }) => {
+  await startPhotoPin(app, await api.createSession());
   await app.pressButton(app.t('photos.takePhoto'));
   await expect(app.getButton(app.t('photos.shutter'))).toBeEnabled();
   await captureScreen('photo-camera');
@@ -15,10 +19,17 @@ test('a photo from the camera to the viewer', async ({ app, api, page, captureSc
   await app.pressButton(app.t('photos.shutter'));
   await app.getButton(app.t('photos.remove')).scrollIntoViewIfNeeded();
   await captureScreen('photo-attachment');
+});
 
-  await app.pressButton(app.t('posting.post'));
+test('a photo from the gallery on a pin', async ({ app, api, page, captureScreen }) => {
+  const session = await api.createSession();
   const listPins = async () => (await listMyPins({ client: session.client })).data.items;
+  await startPhotoPin(app, session);
+  await app.pressButton(app.t('photos.chooseFromGallery'));
+  await expect(app.getButton(app.t('photos.remove'))).toBeVisible();
+  await app.pressButton(app.t('posting.post'));
   await expect.poll(listPins).toHaveLength(1);
+
   const [pin] = await listPins();
   await app.restart(`/p/${pin.id}`);
   await app.toggleSheetHeight();

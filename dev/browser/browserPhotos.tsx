@@ -7,7 +7,7 @@ import { drawStreetPicture, PICTURE_SIZE } from './drawStreetPicture';
 function BrowserCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
   const [uri] = useState(drawStreetPicture);
   useImperativeHandle(ref, () => ({ takePicture: () => Promise.resolve(uri) }));
-  return <Image alt="" source={uri} onLoad={onReady} style={StyleSheet.absoluteFill} />;
+  return <Image aria-hidden source={uri} onLoad={onReady} style={StyleSheet.absoluteFill} />;
 }
 
 /** The camera and the gallery yield a drawn picture. A data URL needs no file to persist. */

@@ -40,8 +40,6 @@ export function Photo({
     ) : (
       <Image
         aria-hidden
-        alt=""
-        accessibilityLabel=""
         source={source}
         recyclingKey={uri}
         transition={FADE_MS}

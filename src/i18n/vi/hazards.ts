@@ -8,7 +8,7 @@ export const hazards: typeof en.hazards = {
     seat: { label: 'Yên xe', title: 'Ngập tới yên xe', advice: 'Xe sẽ chết máy' },
     impassable: { label: 'Không qua được', title: 'Không qua được', advice: 'Hãy đi đường khác' },
   },
-  depthAge: 'thấy {{age}}',
+  depthAge: '{{age}}',
   depthUnknown: 'Không rõ',
   history: 'Ngập {{dayCount}} trong {{periodDays}} ngày qua, thường vào {{start}}–{{end}}',
   historyTitle: 'Chỗ này hay ngập',
