@@ -2,7 +2,7 @@ import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
 
-const BEN_THANH_GATE = { lat: 10.7719, lng: 106.6981, accuracyM: 12 };
+const BEN_THANH_GATE = { lat: 10.7732, lng: 106.6976, accuracyM: 12 };
 
 const chooseOption = (app, key) => app.page.getByRole('radio', { name: app.t(key) }).click();
 
@@ -39,7 +39,7 @@ test('drop pin', async ({ app, api, captureScreen }) => {
   await captureScreen('posting-flood-duplicate');
 
   await chooseOption(app, 'categories.food');
-  await app.fillField(app.t('posting.title'), 'Bò lá lốt stall by the south gate');
+  await app.fillField(app.t('posting.title'), 'Bò lá lốt stall by the north gate');
   await captureScreen('posting-food');
 
   await app.pressButton(app.t('posting.move'));

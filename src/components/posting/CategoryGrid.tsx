@@ -45,7 +45,7 @@ export function CategoryGrid({ value, onChange }: CategoryGridProps): ReactEleme
               variant="label"
               isCentered
               maxFontSizeMultiplier={1.3}
-              style={{ fontFamily: isSelected ? FONTS.bold : FONTS.medium }}
+              style={[styles.label, isSelected && styles.selectedLabel]}
             >
               {t(`categories.${category}`)}
             </Text>
@@ -66,5 +66,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   cell: { width: '20%', alignItems: 'center', gap: 1 },
+  label: { fontFamily: FONTS.medium, letterSpacing: -0.3 },
+  selectedLabel: { fontFamily: FONTS.bold },
   ring: { padding: 2, borderWidth: 2, borderRadius: RADII.round },
 });

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SPACING } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useDistanceM } from '../../hooks/location/usePosition';
@@ -37,7 +38,7 @@ function DuplicateCard({ pin, floodDepth, onConfirmed }: DuplicateCardProps): Re
   const isInRange = distanceM !== null && distanceM <= confirmRadiusM;
   const canConfirm = !isReported && isInRange && !isScheduled(pin, now);
   return (
-    <Card gap="md" style={{ borderWidth: 1.5, borderColor: colors.accent }}>
+    <Card gap="sm" style={{ padding: SPACING.md, borderWidth: 1.5, borderColor: colors.accent }}>
       <Row gap="md">
         <PinMarker category={pin.category} freshness={calculateFreshness(pin, now)} />
         <Column isFlexible>
@@ -51,7 +52,6 @@ function DuplicateCard({ pin, floodDepth, onConfirmed }: DuplicateCardProps): Re
             {joinDetails(
               formatAge(pin.createdAt, now),
               distanceM !== null && formatDistance(distanceM),
-              pin.confirmCount > 0 && t('posting.confirmCount', { count: pin.confirmCount }),
             )}
           </Text>
         </Column>

@@ -1,20 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { HueName } from '../../constants/theme';
 import { useMapNavigation } from '../../hooks/map/useMapNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { calculateFreshness } from '../../models/pin';
 import type { Pin } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
+import { Icon } from '../common/Icon';
+import { Row } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
-import { Tag } from '../common/Tag';
+import { Text } from '../common/Text';
 import { PinMarker } from '../pins/PinMarker';
-
-const STATUS_HUES = { active: 'green', expired: 'gray', hidden: 'red' } satisfies Record<
-  string,
-  HueName
->;
 
 export function MyPinRow({ pin }: { pin: Pin }): ReactElement {
   const { t } = useTranslation();
@@ -29,11 +25,21 @@ export function MyPinRow({ pin }: { pin: Pin }): ReactElement {
         <PinMarker category={pin.category} freshness={freshness} isGreyed={status !== 'active'} />
       }
       title={pin.title}
-      subtitle={joinDetails(
-        formatAge(pin.createdAt, now),
-        pin.confirmCount > 0 && t('posting.confirmCount', { count: pin.confirmCount }),
-      )}
-      trailing={<Tag label={t(`posting.statuses.${status}`)} hue={STATUS_HUES[status]} />}
+      subtitle={joinDetails(t(`posting.statuses.${status}`), formatAge(pin.createdAt, now))}
+      trailing={
+        pin.confirmCount > 0 && (
+          <Row
+            role="img"
+            aria-label={t('posting.confirmCount', { count: pin.confirmCount })}
+            gap="xs"
+          >
+            <Icon name="eye-check-outline" size={18} color="textSecondary" />
+            <Text variant="captionStrong" color="textSecondary">
+              {pin.confirmCount}
+            </Text>
+          </Row>
+        )
+      }
       onPress={() => openPinScreen(pin)}
     />
   );

@@ -49,7 +49,7 @@ export const posting = {
   staysFor: 'Stays on the map for {{duration}}',
   staysUntil: 'On the map until {{time}}',
   duplicateTitle: 'Is this the same thing?',
-  duplicateOwn: 'You already told your neighbours',
+  duplicateOwn: 'Already on the map nearby',
   confirmDuplicate: 'I see it too',
   privateZoneTitle: 'Post inside your private zone?',
   privateZoneMessage: 'Everyone will see this spot with your name.',

@@ -9,7 +9,7 @@ export const drafts: typeof en.drafts = {
     stale: 'Còn đúng không?',
     refused: 'Chưa đăng được',
   },
-  pendingHint: 'Đã lưu trên máy. Ghim sẽ tự đăng ngay khi có thể.',
+  pendingHint: 'Đã lưu trên máy và sẽ tự đăng.',
   staleHint: 'Tình hình có thể đã khác từ lúc bạn viết.',
   tooFar: 'Bạn đang cách chỗ này hơn {{distance}}. Hãy lại gần hơn hoặc dời ghim.',
   offlineMessage: 'Ghim của bạn vẫn còn đây, có sóng là đăng ngay.',

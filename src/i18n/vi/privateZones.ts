@@ -5,7 +5,7 @@ export const privateZones: typeof en.privateZones = {
   emptyTitle: 'Nhà mình, chỉ mình biết',
   description:
     'Trong vùng riêng tư, bạn không được tính trên Ra-đa, Thế giới của tôi không ghi lại gì, và Quanh sẽ hỏi trước khi bạn đăng.',
-  storedLocally: 'Các vùng chỉ lưu trên máy này. Quanh không hề biết.',
+  storedLocally: 'Chỉ lưu trên máy bạn, không gửi đi đâu.',
   add: 'Thêm vùng riêng tư',
   limitReached: 'Bạn có tối đa {{count}} vùng. Xoá bớt một vùng để thêm nhé.',
   newTitle: 'Vùng riêng tư mới',

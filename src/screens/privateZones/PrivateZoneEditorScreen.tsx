@@ -115,18 +115,23 @@ export function PrivateZoneEditorScreen({
           {t('privateZones.dragHint')}
         </Text>
         <Card gap="xs" style={styles.fields}>
-          <FormTextField
-            control={control}
-            name="name"
-            label={t('privateZones.name')}
-            placeholder={t('privateZones.namePlaceholder')}
-            minLength={1}
-            maxLength={PRIVATE_ZONE_RULES.maxNameLength}
-            isBare
-          />
+          <Row gap="md">
+            <Text color="textSecondary">{t('privateZones.name')}</Text>
+            <Column isFlexible>
+              <FormTextField
+                control={control}
+                name="name"
+                label={t('privateZones.name')}
+                placeholder={t('privateZones.namePlaceholder')}
+                minLength={1}
+                maxLength={PRIVATE_ZONE_RULES.maxNameLength}
+                isBare
+              />
+            </Column>
+          </Row>
           <Separator />
           <Row justify="space-between" style={styles.radius}>
-            <Text>{t('privateZones.radius')}</Text>
+            <Text color="textSecondary">{t('privateZones.radius')}</Text>
             <Text variant="headline">{formatDistance(radius.value)}</Text>
           </Row>
           <Slider
