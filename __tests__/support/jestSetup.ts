@@ -1,5 +1,3 @@
-// Loaded before the timers are faked, because its class must extend the real `Date`.
-import '@date-fns/tz';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

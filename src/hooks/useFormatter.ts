@@ -13,6 +13,9 @@ export function useLocale(): Locale {
 export function useFormatter(): Formatter {
   const { t } = useTranslation();
   const locale = useLocale();
-  const { timeZone } = useCity();
-  return useMemo(() => createFormatter({ t, locale, timeZone }), [t, locale, timeZone]);
+  const { utcOffsetMinutes } = useCity();
+  return useMemo(
+    () => createFormatter({ t, locale, utcOffsetMinutes }),
+    [t, locale, utcOffsetMinutes],
+  );
 }

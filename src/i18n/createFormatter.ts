@@ -1,12 +1,9 @@
-import { tz } from '@date-fns/tz';
-import { format, isSameDay } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import { enGB } from 'date-fns/locale/en-GB';
 import { vi } from 'date-fns/locale/vi';
 import type { TFunction } from 'i18next';
 import type { Locale } from '../services/api/generated';
-
-/** An ISO 8601 string, epoch milliseconds or a `Date`. */
-type Instant = string | number | Date;
+import { toIsoDate, toIsoTime, type Instant } from '../utils/isoDate';
 
 /** Dates and times are shown in the city's time zone. */
 export interface Formatter {
@@ -40,19 +37,21 @@ const DATE_FORMATS = {
 export function createFormatter({
   t,
   locale,
-  timeZone,
+  utcOffsetMinutes,
 }: {
   t: TFunction;
   locale: Locale;
-  timeZone: string;
+  utcOffsetMinutes: number;
 }): Formatter {
   const formats = DATE_FORMATS[locale];
-  const options = { locale: formats.locale, in: tz(timeZone) };
 
   const formatNumber: Formatter['formatNumber'] = (value, maximumFractionDigits = 0) =>
     value.toLocaleString(locale, { maximumFractionDigits });
 
-  const formatTime: Formatter['formatTime'] = (instant) => format(instant, 'HH:mm', options);
+  const formatTime: Formatter['formatTime'] = (instant) => toIsoTime(instant, utcOffsetMinutes);
+
+  const formatDay = (instant: Instant, pattern: string): string =>
+    format(parseISO(toIsoDate(instant, utcOffsetMinutes)), pattern, { locale: formats.locale });
 
   function formatLargestUnit(minuteCount: number): string {
     if (minuteCount < HOUR_MINUTES) return t('units.minutes', { count: minuteCount });
@@ -67,7 +66,7 @@ export function createFormatter({
   return {
     formatNumber,
     formatTime,
-    formatDate: (instant) => format(instant, formats.date, options),
+    formatDate: (instant) => formatDay(instant, formats.date),
     formatDistance(distanceM) {
       const roundedM = Math.round(distanceM / 10) * 10;
       return roundedM < 1000
@@ -93,8 +92,10 @@ export function createFormatter({
         : t('units.ago', { age: formatLargestUnit(minuteCount) });
     },
     formatDateTime(instant, now) {
-      const isToday = now !== undefined && isSameDay(instant, now, options);
-      return `${isToday ? t('units.today') : format(instant, formats.day, options)}, ${formatTime(instant)}`;
+      const isToday =
+        now !== undefined &&
+        toIsoDate(instant, utcOffsetMinutes) === toIsoDate(now, utcOffsetMinutes);
+      return `${isToday ? t('units.today') : formatDay(instant, formats.day)}, ${formatTime(instant)}`;
     },
   };
 }

@@ -1,19 +1,22 @@
-import { tz } from '@date-fns/tz';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { format } from 'date-fns';
+import { format, parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet, Text, View } from 'react-native';
 import { COLORS, RADII, SIZES, SPACING, TYPOGRAPHY } from '../constants/theme';
 import type { DateTimePickerProps } from '../services/device/DateTimePickerProps';
+import { toIsoDate, toIsoTime } from '../utils/isoDate';
 
 const IOS_LOCALES = { en: 'en-GB', vi: 'vi-VN' };
-const ANDROID_FORMATS = { date: 'd/M/yyyy', time: 'HH:mm' };
 
 /** Android has no inline picker and no combined mode, so one button opens each system dialog. */
 function AndroidDateTimePicker(props: DateTimePickerProps): ReactElement {
   const { label, mode, value, minimumDate, maximumDate, timeZone, scheme, onChange } = props;
   const { fill, separator, text } = COLORS[scheme];
   const dialogModes = mode === 'date' ? (['date'] as const) : (['date', 'time'] as const);
+  const buttonLabels = {
+    date: format(parseISO(toIsoDate(value, props.utcOffsetMinutes)), 'd/M/yyyy'),
+    time: toIsoTime(value, props.utcOffsetMinutes),
+  };
 
   function openDialog(dialogMode: 'date' | 'time'): void {
     DateTimePickerAndroid.open({
@@ -37,9 +40,7 @@ function AndroidDateTimePicker(props: DateTimePickerProps): ReactElement {
           onPress={() => openDialog(dialogMode)}
           style={({ pressed }) => [styles.button, { backgroundColor: pressed ? separator : fill }]}
         >
-          <Text style={[TYPOGRAPHY.control, { color: text }]}>
-            {format(value, ANDROID_FORMATS[dialogMode], { in: tz(timeZone) })}
-          </Text>
+          <Text style={[TYPOGRAPHY.control, { color: text }]}>{buttonLabels[dialogMode]}</Text>
         </Pressable>
       ))}
     </View>
@@ -48,10 +49,14 @@ function AndroidDateTimePicker(props: DateTimePickerProps): ReactElement {
 
 export function NativeDateTimePicker(props: DateTimePickerProps): ReactElement {
   if (Platform.OS === 'android') return <AndroidDateTimePicker {...props} />;
-  const { label, timeZone, locale, scheme, onChange, ...pickerProps } = props;
+  const { label, mode, value, minimumDate, maximumDate, timeZone, locale, scheme, onChange } =
+    props;
   return (
     <DateTimePicker
-      {...pickerProps}
+      mode={mode}
+      value={value}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
       accessibilityLabel={label}
       display="compact"
       timeZoneName={timeZone}

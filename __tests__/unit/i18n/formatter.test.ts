@@ -2,7 +2,7 @@ import { createFormatter } from '../../../src/i18n/createFormatter';
 import { createI18n } from '../../../src/i18n/createI18n';
 
 const createSaigonFormatter = (locale) =>
-  createFormatter({ t: createI18n(locale).t, locale, timeZone: 'Asia/Ho_Chi_Minh' });
+  createFormatter({ t: createI18n(locale).t, locale, utcOffsetMinutes: 420 });
 const english = createSaigonFormatter('en');
 
 it.each([
@@ -29,4 +29,25 @@ it.each([
 
 it("shows a time in the city's zone", () => {
   expect(english.formatDateTime('2027-01-14T17:30:00Z')).toBe('Fri 15 Jan, 00:30');
+});
+
+it("calls an instant today by the city's calendar day", () => {
+  const now = Date.parse('2027-01-15T03:00:00Z');
+
+  expect(english.formatDateTime('2027-01-14T17:30:00Z', now)).toBe('Today, 00:30');
+});
+
+describe('where Intl.DateTimeFormat throws, as it can on Hermes', () => {
+  beforeEach(() => {
+    jest.spyOn(Intl, 'DateTimeFormat').mockImplementation(() => {
+      throw new RangeError('Invalid timeZoneName');
+    });
+  });
+  afterEach(() => jest.restoreAllMocks());
+
+  it("shows a time in the city's zone", () => {
+    expect(createSaigonFormatter('en').formatDateTime('2027-01-14T17:30:00Z')).toBe(
+      'Fri 15 Jan, 00:30',
+    );
+  });
 });

@@ -20,6 +20,7 @@ function renderPicker(os, props = {}) {
       mode="datetime"
       value={VALUE}
       timeZone="Asia/Ho_Chi_Minh"
+      utcOffsetMinutes={420}
       locale="vi"
       scheme="dark"
       onChange={jest.fn()}

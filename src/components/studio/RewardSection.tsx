@@ -26,9 +26,9 @@ export function RewardSection({
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const rules = useConfig().world;
-  const { timeZone } = useCity();
+  const { utcOffsetMinutes } = useCity();
   const { askConfirmation } = useDialog();
-  const isExpired = checkpoint.validUntil < toIsoDate(clock.now(), timeZone);
+  const isExpired = checkpoint.validUntil < toIsoDate(clock.now(), utcOffsetMinutes);
 
   async function toggleReward(hasReward: boolean): Promise<void> {
     const isInUse =
@@ -42,7 +42,7 @@ export function RewardSection({
       });
       if (!isConfirmed) return;
     }
-    const defaultDay = toIsoDate(addDays(clock.now(), DEFAULT_VALIDITY_DAYS), timeZone);
+    const defaultDay = toIsoDate(addDays(clock.now(), DEFAULT_VALIDITY_DAYS), utcOffsetMinutes);
     onChange({ hasReward, validUntil: checkpoint.validUntil || defaultDay });
   }
 
@@ -88,9 +88,9 @@ export function RewardSection({
             <DateTimeField
               mode="date"
               label={t('studio.reward.validUntil')}
-              value={parseIsoDate(checkpoint.validUntil, timeZone)}
+              value={parseIsoDate(checkpoint.validUntil, utcOffsetMinutes)}
               error={isExpired ? t('studio.reward.expired') : getError('validUntil')}
-              onChange={(date) => onChange({ validUntil: toIsoDate(date, timeZone) })}
+              onChange={(date) => onChange({ validUntil: toIsoDate(date, utcOffsetMinutes) })}
             />
           </Card>
           {savedReward ? (

@@ -19,7 +19,7 @@ export function useExplorationTracking(): void {
   const location = useStoreApi(locationStore);
   const isInPrivateZone = useIsInPrivateZone();
   const rules = useConfig().exploration;
-  const { timeZone } = useCity();
+  const { utcOffsetMinutes } = useCity();
   const isSignedIn = useIsSignedIn();
   const isForeground = useIsForeground();
   useCellUpload();
@@ -33,10 +33,10 @@ export function useExplorationTracking(): void {
       const cellId = getExploredCellId(position, rules);
       if (cellId === null || cellId === lastCellId) return;
       lastCellId = cellId;
-      store.getState().addCell({ cellId, day: toIsoDate(clock.now(), timeZone) });
+      store.getState().addCell({ cellId, day: toIsoDate(clock.now(), utcOffsetMinutes) });
     }
 
     recordFix(location.getState());
     return location.subscribe(recordFix);
-  }, [isSignedIn, isForeground, store, location, isInPrivateZone, rules, clock, timeZone]);
+  }, [isSignedIn, isForeground, store, location, isInPrivateZone, rules, clock, utcOffsetMinutes]);
 }

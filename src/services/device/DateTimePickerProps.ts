@@ -10,6 +10,8 @@ export interface DateTimePickerProps {
   maximumDate?: Date;
   /** The IANA zone in which `value` is shown and entered, whatever the phone's own zone. */
   timeZone: string;
+  /** The offset of `timeZone`, for text that the app formats itself. */
+  utcOffsetMinutes: number;
   locale: Locale;
   scheme: ColorScheme;
   onChange: (value: Date) => void;

@@ -5,6 +5,8 @@ export interface City extends Point {
   name: string;
   nameVi: string;
   timeZone: string;
+  /** The offset of `timeZone`, which must have no daylight saving time. The app computes with it. */
+  utcOffsetMinutes: number;
 }
 
 export const CITIES: [City, ...City[]] = [
@@ -15,6 +17,7 @@ export const CITIES: [City, ...City[]] = [
     lat: 10.7755,
     lng: 106.7005,
     timeZone: 'Asia/Ho_Chi_Minh',
+    utcOffsetMinutes: 420,
   },
   {
     id: 'hanoi',
@@ -23,6 +26,7 @@ export const CITIES: [City, ...City[]] = [
     lat: 21.0285,
     lng: 105.8522,
     timeZone: 'Asia/Ho_Chi_Minh',
+    utcOffsetMinutes: 420,
   },
   {
     id: 'da-nang',
@@ -31,6 +35,7 @@ export const CITIES: [City, ...City[]] = [
     lat: 16.0611,
     lng: 108.2233,
     timeZone: 'Asia/Ho_Chi_Minh',
+    utcOffsetMinutes: 420,
   },
 ];
 

@@ -45,7 +45,13 @@ export const DEFAULT_CONFIG = {
 };
 
 const citySchema = pointSchema
-  .extend({ id: z.string(), name: z.string(), nameVi: z.string(), timeZone: z.string() })
+  .extend({
+    id: z.string(),
+    name: z.string(),
+    nameVi: z.string(),
+    timeZone: z.string(),
+    utcOffsetMinutes: z.int(),
+  })
   .meta({ id: 'City' });
 
 export const configSchema = z

@@ -145,7 +145,8 @@ export const DEFAULT_CONFIG: AppConfig = {
       "nameVi": "TP. Hồ Chí Minh",
       "lat": 10.7755,
       "lng": 106.7005,
-      "timeZone": "Asia/Ho_Chi_Minh"
+      "timeZone": "Asia/Ho_Chi_Minh",
+      "utcOffsetMinutes": 420
     },
     {
       "id": "hanoi",
@@ -153,7 +154,8 @@ export const DEFAULT_CONFIG: AppConfig = {
       "nameVi": "Hà Nội",
       "lat": 21.0285,
       "lng": 105.8522,
-      "timeZone": "Asia/Ho_Chi_Minh"
+      "timeZone": "Asia/Ho_Chi_Minh",
+      "utcOffsetMinutes": 420
     },
     {
       "id": "da-nang",
@@ -161,7 +163,8 @@ export const DEFAULT_CONFIG: AppConfig = {
       "nameVi": "Đà Nẵng",
       "lat": 16.0611,
       "lng": 108.2233,
-      "timeZone": "Asia/Ho_Chi_Minh"
+      "timeZone": "Asia/Ho_Chi_Minh",
+      "utcOffsetMinutes": 420
     }
   ],
   "contactEmail": null
