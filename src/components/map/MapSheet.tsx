@@ -155,7 +155,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   attribution: { alignItems: 'flex-start', padding: SPACING.sm, pointerEvents: 'box-none' },
-  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
   heading: { alignSelf: 'stretch' },
   content: { paddingHorizontal: SPACING.lg },
 });

@@ -2,6 +2,7 @@ import type { ExpressionSpecification, LayerSpecification } from '@maplibre/mapl
 import { MARKER_COLORS } from '../../constants/mapColors';
 import type { Point } from '../../models/geo';
 import { MAX_ZOOM, MIN_ZOOM, TILE_SIZE } from './camera';
+import { getRingImage, MARKER_ICON_SIZE, RING_STEP_COUNT } from './markerImages';
 
 export const POSITION_SOURCE_ID = 'position';
 
@@ -71,5 +72,17 @@ export const POSITION_LAYERS: LayerSpecification[] = [
       'circle-stroke-width': 3,
       'circle-stroke-color': MARKER_COLORS.outline,
     },
+  },
+  // Circles take no part in label placement, so an invisible icon keeps labels off the dot.
+  {
+    id: 'position-clearance',
+    type: 'symbol',
+    source: POSITION_SOURCE_ID,
+    layout: {
+      'icon-image': getRingImage(RING_STEP_COUNT),
+      'icon-size': MARKER_ICON_SIZE,
+      'icon-allow-overlap': true,
+    },
+    paint: { 'icon-opacity': 0 },
   },
 ];
