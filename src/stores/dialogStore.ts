@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { IconName } from '../models/icon';
 import type { StoreDefinition } from './StoreRegistry';
 
@@ -9,6 +10,7 @@ export interface DialogOption<Value extends string = string> {
 }
 
 export interface Dialog<Value extends string = string> {
+  picture?: ReactNode;
   title: string;
   message?: string;
   options: DialogOption<Value>[];

@@ -26,7 +26,7 @@ export function DialogHost(): ReactElement | null {
   const [answer, setAnswer] = useState<{ value: string | null } | null>(null);
   if (!request) return null;
 
-  const { title, message, options, cancelLabel } = request.dialog;
+  const { picture, title, message, options, cancelLabel } = request.dialog;
   const cancelDialog = (): void => setAnswer({ value: null });
   const finishDialog = (): void => {
     store.setState({ request: null });
@@ -55,7 +55,8 @@ export function DialogHost(): ReactElement | null {
         style={[styles.card, { backgroundColor: colors.surface }]}
         contentContainerStyle={styles.content}
       >
-        <Column gap="xs" style={styles.heading}>
+        <Column gap="xs" align="center" style={styles.heading}>
+          {picture}
           <Text role="heading" variant="title" isCentered>
             {title}
           </Text>
