@@ -125,7 +125,6 @@ export function buildPinLayers({
     layout: {
       'icon-size': scaleBySelection(MARKER_ICON_SIZE),
       'icon-allow-overlap': true,
-      'icon-padding': 0,
       ...layout,
     },
   });

@@ -40,7 +40,6 @@ export function buildPlaceLayers(scheme: ColorScheme): LayerSpecification[] {
     buildMarkerLayer(PLACE_SOURCE_ID, scheme, {
       'symbol-sort-key': ['get', 'rank'],
       'icon-size': MARKER_ICON_SIZE,
-      'icon-padding': 0,
       'text-size': 11.5,
       'text-variable-anchor': ['left', 'right', 'top', 'bottom'],
       'text-justify': 'auto',
