@@ -31,7 +31,7 @@ export function Glass({
   ...props
 }: ViewProps & { radius: number }): ReactElement {
   return (
-    <View {...props} style={[{ borderRadius: radius, boxShadow: SHADOWS.floating }, style]}>
+    <View {...props} style={[styles.frame, { borderRadius: radius }, style]}>
       <Material radius={radius} />
       {children}
     </View>
@@ -39,6 +39,8 @@ export function Glass({
 }
 
 const styles = StyleSheet.create({
+  // Without a stacking context, a phone flattens the frame and draws the material behind the map.
+  frame: { isolation: 'isolate', boxShadow: SHADOWS.floating },
   material: {
     position: 'absolute',
     inset: 0,
