@@ -9,6 +9,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
   ...jest.requireActual('@gorhom/bottom-sheet/mock'),
 }));
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual('./MockModal').MockModal,
+}));
 
 // Cache and retry timers would outlive a test. Testing Library advances fake timers while it waits.
 jest.useFakeTimers();

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RADII, SPACING } from '../../constants/theme';
@@ -13,6 +13,11 @@ import { Column } from './Layout';
 import { Text } from './Text';
 
 const ANIMATION_MS = 200;
+/**
+ * On iOS `onModalHide` precedes the native dismissal, and a picker or share sheet that opens in
+ * between is dismissed instead of the dialog. Only iOS has `onDismiss`.
+ */
+const CLOSE_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 /** Shows the dialog that `useDialog` requested. */
 export function DialogHost(): ReactElement | null {
@@ -47,7 +52,7 @@ export function DialogHost(): ReactElement | null {
       statusBarTranslucent
       onBackdropPress={cancelDialog}
       onBackButtonPress={cancelDialog}
-      onModalHide={finishDialog}
+      {...{ [CLOSE_EVENT]: finishDialog }}
       style={[styles.modal, { marginBottom }]}
     >
       <ScrollView
