@@ -5,7 +5,9 @@ import type { LocationAccess, LocationService } from '../services/location/Locat
 /** Stands for a null or negative accuracy, so that such a fix fails every accuracy rule. */
 const UNKNOWN_ACCURACY_M = 10_000;
 
-const WATCH_OPTIONS = { accuracy: Location.Accuracy.High, timeInterval: 2000, distanceInterval: 0 };
+// Android's accuracy dialog pauses the app, and each return restarts the watch: it would never end.
+const FIX_OPTIONS = { accuracy: Location.Accuracy.High, mayShowUserSettingsDialog: false };
+const WATCH_OPTIONS = { ...FIX_OPTIONS, timeInterval: 2000, distanceInterval: 0 };
 
 function toDevicePosition({ coords }: Location.LocationObject): DevicePosition {
   const { latitude, longitude, accuracy } = coords;
@@ -28,7 +30,7 @@ export const nativeLocation: LocationService = {
   getAccess: async () => toAccess(await Location.getForegroundPermissionsAsync()),
   requestAccess: async () => toAccess(await Location.requestForegroundPermissionsAsync()),
   getCurrentPosition: async () =>
-    toDevicePosition(await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High })),
+    toDevicePosition(await Location.getCurrentPositionAsync(FIX_OPTIONS)),
   async getLastKnownPoint() {
     const location = await Location.getLastKnownPositionAsync().catch(() => null);
     return location && toDevicePosition(location);

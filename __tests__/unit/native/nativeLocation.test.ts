@@ -47,3 +47,11 @@ it('removes a watch that is stopped before it has started', async () => {
 
   expect(remove).toHaveBeenCalledTimes(1);
 });
+
+it("starts a watch without Android's accuracy dialog", () => {
+  Location.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+
+  nativeLocation.watchPosition(jest.fn());
+
+  expect(Location.watchPositionAsync.mock.lastCall[0].mayShowUserSettingsDialog).toBe(false);
+});
