@@ -99,7 +99,7 @@ export function SwitchRow({ isOn, onChange, ...row }: SwitchRowProps): ReactElem
       {...row}
       trailing={
         <Switch
-          aria-label={row.title}
+          accessibilityLabel={row.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={trackColor}

@@ -26,7 +26,8 @@ export function Slider({
   const { colors } = useTheme();
   return (
     <NativeSlider
-      aria-label={label}
+      // Unlike View, a native control does not translate `aria-label`.
+      accessibilityLabel={label}
       aria-valuemin={min}
       aria-valuemax={max}
       aria-valuenow={value}
