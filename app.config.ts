@@ -134,10 +134,11 @@ export function buildAppConfig({ rootPath, apiUrl }: BuildOptions): ExpoConfig {
   };
 }
 
-/** The production app. Development builds use dev/phone, which needs neither setting. */
-export default function getProductionConfig(): ExpoConfig {
+/** A development build holds no bundle. It loads dev/phone, which needs neither setting. */
+export default function getAppConfig(): ExpoConfig {
+  const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
   const missingSettings = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
-  if (missingSettings.length > 0)
+  if (missingSettings.length > 0 && !isDevelopmentBuild)
     throw new Error(`Missing settings: ${missingSettings.join(', ')}`);
   return buildAppConfig({ rootPath: '.', apiUrl: process.env.EXPO_PUBLIC_API_URL });
 }
