@@ -13,6 +13,7 @@ function restrictImports(files, directories) {
   const toPattern = (names) => `^(\\./|(\\.\\./)+)(${names.join('|')})/`;
   const patterns = [
     { regex: toPattern(['dev', 'server', '__tests__']), message: 'The app ships without these.' },
+    { regex: '^date-fns(/locale)?$', message: 'Import by path: Metro bundles a whole index.' },
     directories.length > 0 && {
       regex: toPattern(directories),
       allowTypeImports: true,

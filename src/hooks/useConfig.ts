@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { hoursToMilliseconds } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
 import { useRuntime } from '../contexts/RuntimeContext';
 import type { AppConfig, City } from '../services/api/generated';
 import { getConfigOptions } from '../services/api/generated/@tanstack/react-query.gen';

@@ -1,6 +1,7 @@
-import { format, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
 import { enGB } from 'date-fns/locale/en-GB';
 import { vi } from 'date-fns/locale/vi';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 import type { Locale } from '../services/api/generated';
 import { toIsoDate, toIsoTime, type Instant } from '../utils/isoDate';

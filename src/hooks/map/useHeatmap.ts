@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Heatmap } from '../../services/api/generated';
 import { getHeatmapOptions } from '../../services/api/generated/@tanstack/react-query.gen';

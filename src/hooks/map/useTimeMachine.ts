@@ -1,4 +1,6 @@
-import { hoursToMilliseconds, millisecondsToHours, roundToNearestMinutes } from 'date-fns';
+import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
+import { millisecondsToHours } from 'date-fns/millisecondsToHours';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { mapStore } from '../../stores/mapStore';

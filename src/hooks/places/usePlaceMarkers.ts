@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../contexts/RuntimeContext';

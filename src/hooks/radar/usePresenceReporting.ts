@@ -1,4 +1,4 @@
-import { secondsToMilliseconds } from 'date-fns';
+import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import { useEffect } from 'react';
 import { useConfig } from '../useConfig';
 import { useIsForeground } from '../useIsForeground';

@@ -1,4 +1,4 @@
-import { minutesToMilliseconds } from 'date-fns';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { Point } from '../../models/geo';
 import { getFailureCode, getProblem, type FailureCode } from '../api/errors';
 import type { AppConfig, FloodDepth, PinCategory } from '../api/generated';
