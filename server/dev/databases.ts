@@ -33,13 +33,17 @@ export async function createDatabaseIfMissing(
   );
 }
 
-export async function dropDatabases(namePrefix: string): Promise<void> {
+export async function listDatabases(namePrefix: string): Promise<string[]> {
   const rows = await runAdminQuery(
     'select datname from pg_database where starts_with(datname, $1)',
     [namePrefix],
   );
-  for (const { datname } of rows) {
-    await runAdminQuery(`drop database ${pg.escapeIdentifier(datname)} with (force)`);
+  return rows.map((row) => row.datname);
+}
+
+export async function dropDatabases(namePrefix: string): Promise<void> {
+  for (const name of await listDatabases(namePrefix)) {
+    await runAdminQuery(`drop database ${pg.escapeIdentifier(name)} with (force)`);
   }
 }
 
