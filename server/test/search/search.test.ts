@@ -35,6 +35,13 @@ describe('GET /search', () => {
     expect(await searchNames(server.guest, 'nha hat')).toEqual(['Opera House']);
   });
 
+  it('omits similar pins when a place matches as typed', async ({ server }) => {
+    await insertTestPlace(server, { name: 'Chợ Bến Thành' });
+    await insertTestPin(server, { title: 'Ngập ở Bình Thạnh' });
+
+    expect(await searchNames(server.guest, 'ben thanh')).toEqual(['Chợ Bến Thành']);
+  });
+
   it('ranks equal matches by distance', async ({ server }) => {
     await insertTestPlace(server, { name: 'Highlands A', ...moveNorth(BEN_THANH, 900) });
     await insertTestPlace(server, { name: 'Highlands B', ...moveNorth(BEN_THANH, 200) });

@@ -1,4 +1,4 @@
-import { and, inArray, sql } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { sortBy } from 'es-toolkit';
 import type { Executor } from '../../db/database.js';
 import { pins } from '../../db/schema/pins.js';
@@ -20,7 +20,6 @@ export function selectMatchingPlaces(
 ): Promise<NearbyPlace[]> {
   const { where, orderBy } = buildTextMatch(mode, search, {
     table: places,
-    searchText: places.searchText,
     isListed: isVisiblePlace(),
   });
   return executor
@@ -39,7 +38,6 @@ export async function selectMatchingPins(
   const { viewerId, now } = search;
   const { where, orderBy } = buildTextMatch(mode, search, {
     table: pins,
-    searchText: sql`normalize_search_text(${pins.title})`,
     isListed: and(isLivePin(now), isAuthorNotBlocked(pins.authorId, viewerId)),
   });
   const matches = await executor

@@ -5,14 +5,7 @@ import { selectMatchingPins, selectMatchingPlaces } from './search.repository.js
 import type { SearchQuery, SearchResults } from './search.schemas.js';
 import { setSimilarityThreshold, type MatchMode } from './text-match.repository.js';
 
-/** Similar text is slower to find and is noise beside exact matches, so it is the fallback. */
-async function findMatches<Row>(
-  selectMatches: (mode: MatchMode) => Promise<Row[]>,
-): Promise<Row[]> {
-  const rows = await selectMatches('substring');
-  return rows.length > 0 ? rows : selectMatches('similar');
-}
-
+/** Similar text is slower to find and is noise beside any exact match, so it is the fallback. */
 export function searchMap(
   context: Context,
   viewer: UserRow | null,
@@ -20,9 +13,15 @@ export function searchMap(
 ): Promise<SearchResults> {
   const search = { ...query, viewerId: viewer?.id, now: context.clock.now() };
   return context.database.transaction(async (transaction) => {
+    async function findMatches(mode: MatchMode): Promise<SearchResults> {
+      const places = await selectMatchingPlaces(transaction, mode, search);
+      const pins = await selectMatchingPins(transaction, mode, search);
+      return { places, pins: pins.map((pin) => toPin(context, pin, viewer?.id)) };
+    }
+
+    const results = await findMatches('substring');
+    if (results.places.length + results.pins.length > 0) return results;
     await setSimilarityThreshold(transaction);
-    const places = await findMatches((mode) => selectMatchingPlaces(transaction, mode, search));
-    const pins = await findMatches((mode) => selectMatchingPins(transaction, mode, search));
-    return { places, pins: pins.map((pin) => toPin(context, pin, viewer?.id)) };
+    return findMatches('similar');
   });
 }

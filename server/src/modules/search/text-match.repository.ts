@@ -1,4 +1,4 @@
-import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { toSqlPoint } from '../../db/columns.js';
 import type { Executor } from '../../db/database.js';
 import type { pins } from '../../db/schema/pins.js';
@@ -10,9 +10,8 @@ import type { SearchQuery } from './search.schemas.js';
 export type MatchMode = 'substring' | 'similar';
 
 interface SearchSource {
+  /** Its `searchText` holds normalized names, separated by ` | `. */
   table: typeof places | typeof pins;
-  /** Normalized names, separated by ` | `. */
-  searchText: SQLWrapper;
   isListed: SQL | undefined;
 }
 
@@ -38,8 +37,9 @@ export async function setSimilarityThreshold(transaction: Executor): Promise<voi
 export function buildTextMatch(
   mode: MatchMode,
   search: SearchQuery,
-  { table, searchText, isListed }: SearchSource,
+  { table, isListed }: SearchSource,
 ): TextMatch {
+  const { searchText } = table;
   const distanceM = selectDistanceM(table, search);
   const normalizedQuery = sql`normalize_search_text(${search.query})`;
   if (mode === 'similar') {
