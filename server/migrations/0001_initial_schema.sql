@@ -1,3 +1,12 @@
+CREATE TABLE "daily_pin_counts" (
+	"time_zone" text NOT NULL,
+	"tile_x" integer NOT NULL,
+	"tile_y" integer NOT NULL,
+	"day_start" timestamp (3) with time zone NOT NULL,
+	"pin_count" integer NOT NULL,
+	CONSTRAINT "daily_pin_counts_time_zone_tile_x_tile_y_day_start_pk" PRIMARY KEY("time_zone","tile_x","tile_y","day_start")
+);
+--> statement-breakpoint
 CREATE TABLE "apple_identities" (
 	"subject" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -172,6 +181,7 @@ CREATE TABLE "pins" (
 	"author_id" uuid,
 	"category" text NOT NULL,
 	"title" text NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (normalize_search_text(title)) STORED NOT NULL,
 	"body" text DEFAULT '' NOT NULL,
 	"photo_id" uuid,
 	"lat" double precision NOT NULL,
@@ -402,6 +412,7 @@ ALTER TABLE "rewards" ADD CONSTRAINT "rewards_world_id_worlds_id_fk" FOREIGN KEY
 ALTER TABLE "rewards" ADD CONSTRAINT "rewards_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worlds" ADD CONSTRAINT "worlds_creator_id_users_id_fk" FOREIGN KEY ("creator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "worlds" ADD CONSTRAINT "worlds_cover_photo_id_photos_id_fk" FOREIGN KEY ("cover_photo_id") REFERENCES "public"."photos"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "daily_pin_counts_day_start_index" ON "daily_pin_counts" USING btree ("day_start");--> statement-breakpoint
 CREATE INDEX "apple_identities_user_id_index" ON "apple_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "email_codes_email_hash_created_at_index" ON "email_codes" USING btree ("email_hash","created_at");--> statement-breakpoint
 CREATE INDEX "blocks_blocked_user_id_index" ON "blocks" USING btree ("blocked_user_id");--> statement-breakpoint
@@ -411,7 +422,7 @@ CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id"
 CREATE INDEX "diagnostics_user_id_index" ON "diagnostics" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "diagnostics_created_at_index" ON "diagnostics" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "presences_cell_index" ON "presences" USING btree ("cell");--> statement-breakpoint
-CREATE INDEX "follows_box_index" ON "follows" USING gist (box(point("lng" - "radius_m" / 110000::float8 / cos(radians("lat")), "lat" - "radius_m" / 110000::float8), point("lng" + "radius_m" / 110000::float8 / cos(radians("lat")), "lat" + "radius_m" / 110000::float8)));--> statement-breakpoint
+CREATE INDEX "follows_delivery_index" ON "follows" USING gist (box(point("lng" - "radius_m" / 110000::float8 / cos(radians("lat")), "lat" - "radius_m" / 110000::float8), point("lng" + "radius_m" / 110000::float8 / cos(radians("lat")), "lat" + "radius_m" / 110000::float8)),tstzrange("last_notified_at", null),tstzrange(null, "held_since"));--> statement-breakpoint
 CREATE INDEX "follows_user_id_index" ON "follows" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "follows_place_id_index" ON "follows" USING btree ("place_id") WHERE "follows"."place_id" is not null;--> statement-breakpoint
 CREATE INDEX "follows_held_since_index" ON "follows" USING btree ("held_since") WHERE "follows"."held_since" is not null;--> statement-breakpoint
@@ -427,14 +438,21 @@ CREATE UNIQUE INDEX "notifications_comment_id_index" ON "notifications" USING bt
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "comments_pin_id_created_at_index" ON "comments" USING btree ("pin_id","created_at");--> statement-breakpoint
 CREATE INDEX "comments_author_id_index" ON "comments" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "confirmations_pin_id_created_at_index" ON "confirmations" USING btree ("pin_id","created_at");--> statement-breakpoint
 CREATE INDEX "confirmations_user_id_index" ON "confirmations" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "confirmations_created_at_index" ON "confirmations" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "confirmations_with_coordinates_index" ON "confirmations" USING btree ("created_at") WHERE "confirmations"."lat" is not null;--> statement-breakpoint
 CREATE INDEX "gone_votes_user_id_index" ON "gone_votes" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "pins_active_point_index" ON "pins" USING gist (point("lng", "lat")) WHERE "pins"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "pins_active_point_index" ON "pins" USING gist (point("lng", "lat")) WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "pins_history_index" ON "pins" USING gist (point("lng", "lat"),tstzrange("created_at", "expires_at"));--> statement-breakpoint
-CREATE INDEX "pins_last_activity_at_index" ON "pins" USING btree ("last_activity_at") WHERE "pins"."status" = 'active';--> statement-breakpoint
-CREATE INDEX "pins_flooding_point_index" ON "pins" USING gist (point("lng", "lat")) WHERE "pins"."category" = 'flooding';--> statement-breakpoint
+CREATE INDEX "pins_last_activity_at_index" ON "pins" USING btree ("last_activity_at") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "pins_active_coordinates_index" ON "pins" USING btree ("lat","lng") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "pins_active_created_at_index" ON "pins" USING btree ("created_at") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "pins_active_event_at_index" ON "pins" USING btree ("event_at") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "pins_active_community_index" ON "pins" USING btree ("community_id","created_at") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "pins_active_search_text_index" ON "pins" USING gin ("search_text" gin_trgm_ops) WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "pins_removed_point_index" ON "pins" USING gist (point("lng", "lat")) WHERE "pins"."status" in ('hidden', 'deleted');--> statement-breakpoint
+CREATE INDEX "pins_flooding_index" ON "pins" USING btree ("lat","lng","created_at","status") WHERE "pins"."category" = 'flooding';--> statement-breakpoint
 CREATE INDEX "pins_status_expires_at_index" ON "pins" USING btree ("status","expires_at");--> statement-breakpoint
 CREATE INDEX "pins_created_at_index" ON "pins" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "pins_author_id_created_at_index" ON "pins" USING btree ("author_id","created_at");--> statement-breakpoint
@@ -446,6 +464,7 @@ CREATE INDEX "memories_created_at_index" ON "memories" USING btree ("created_at"
 CREATE INDEX "memories_author_id_index" ON "memories" USING btree ("author_id");--> statement-breakpoint
 CREATE INDEX "memories_photo_id_index" ON "memories" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "places_point_index" ON "places" USING gist (point("lng", "lat"));--> statement-breakpoint
+CREATE INDEX "places_lat_lng_index" ON "places" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "places_search_text_index" ON "places" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "places_creator_id_index" ON "places" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
@@ -463,7 +482,7 @@ CREATE INDEX "checkpoints_reward_id_index" ON "checkpoints" USING btree ("reward
 CREATE INDEX "progress_world_id_index" ON "progress" USING btree ("world_id");--> statement-breakpoint
 CREATE INDEX "rewards_world_id_index" ON "rewards" USING btree ("world_id");--> statement-breakpoint
 CREATE INDEX "rewards_creator_id_index" ON "rewards" USING btree ("creator_id");--> statement-breakpoint
-CREATE INDEX "worlds_point_index" ON "worlds" USING gist (point("lng", "lat"));--> statement-breakpoint
+CREATE INDEX "worlds_lat_lng_index" ON "worlds" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "worlds_creator_id_index" ON "worlds" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "worlds_cover_photo_id_index" ON "worlds" USING btree ("cover_photo_id");--> statement-breakpoint
 CREATE INDEX "worlds_featured_at_index" ON "worlds" USING btree ("featured_at");

@@ -1,3 +1,4 @@
+import { activityJobs } from './activity/activity.jobs.js';
 import { activityRoutes } from './activity/activity.routes.js';
 import { eventRoutes } from './events/events.routes.js';
 import type { Feature } from './feature.js';
@@ -6,4 +7,5 @@ import { tileRoutes } from './tiles/tiles.routes.js';
 
 export const mapFeature: Feature = {
   routes: [...tileRoutes, ...eventRoutes, ...heatmapRoutes, ...activityRoutes],
+  jobs: activityJobs,
 };

@@ -1,5 +1,6 @@
 import { hoursToMilliseconds } from 'date-fns';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
+import { refreshDailyPinCounts } from '../../src/modules/activity/activity.service.js';
 import { DISTRICT_BOUNDS, hideAndPublishPin, insertTestPins, waitUntil } from '../support/map.js';
 import { insertTestPin } from '../support/pin-factory.js';
 import { it } from '../support/test-server.js';
@@ -69,4 +70,44 @@ it('shifts a cached histogram at midnight', async ({ server }) => {
   server.clock.advance(1);
 
   expect(await getPinCounts(server)).toEqual({ '-1': 1 });
+});
+
+describe('after the daily counts are stored', () => {
+  const YESTERDAY = { createdAt: new Date('2027-01-07T23:59:59+07:00') };
+
+  it('counts each pin once', async ({ server }) => {
+    await insertTestPins(server, 2, YESTERDAY);
+    await insertTestPin(server, { createdAt: new Date('2027-01-08T00:00:00+07:00') });
+
+    await refreshDailyPinCounts(server.context);
+
+    expect(await getPinCounts(server)).toEqual({ '-1': 2, '0': 1 });
+  });
+
+  it('omits a pin of another district', async ({ server }) => {
+    await insertTestPin(server, { ...YESTERDAY, lat: 10.9 });
+
+    await refreshDailyPinCounts(server.context);
+
+    expect(await getPinCounts(server)).toEqual({});
+  });
+
+  it('omits a pin that is hidden afterwards', async ({ server }) => {
+    const [pin] = await insertTestPins(server, 3, YESTERDAY);
+    await refreshDailyPinCounts(server.context);
+
+    await hideAndPublishPin(server, pin);
+
+    expect(await getPinCounts(server)).toEqual({ '-1': 2 });
+  });
+
+  it('counts a day that ended afterwards', async ({ server }) => {
+    await insertTestPin(server, YESTERDAY);
+    await insertTestPin(server);
+    await refreshDailyPinCounts(server.context);
+
+    server.clock.advance(hoursToMilliseconds(24));
+
+    expect(await getPinCounts(server)).toEqual({ '-2': 1, '-1': 1 });
+  });
 });

@@ -44,7 +44,13 @@ export const follows = pgTable(
     ...createdAtColumn,
   },
   (table) => [
-    index('follows_box_index').using('gist', toSqlFollowBox(table)),
+    // A central pin lies in thousands of areas. The ranges skip those that it cannot change.
+    index('follows_delivery_index').using(
+      'gist',
+      toSqlFollowBox(table),
+      sql`tstzrange(${table.lastNotifiedAt}, null)`,
+      sql`tstzrange(null, ${table.heldSince})`,
+    ),
     index().on(table.userId),
     index()
       .on(table.placeId)

@@ -21,6 +21,8 @@ import { communities } from './communities.js';
 import { places } from './places.js';
 import { photos, users } from './users.js';
 
+const IS_ACTIVE = sql`status = 'active'`;
+
 export const pins = pgTable(
   'pins',
   {
@@ -28,6 +30,9 @@ export const pins = pgTable(
     authorId: uuid().references(() => users.id, { onDelete: 'set null' }),
     category: text({ enum: PIN_CATEGORIES }).notNull(),
     title: text().notNull(),
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(sql`normalize_search_text(title)`),
     body: text().notNull().default(''),
     photoId: uuid().references(() => photos.id, { onDelete: 'set null' }),
     ...pointColumns,
@@ -47,19 +52,26 @@ export const pins = pgTable(
     status: text({ enum: PIN_STATUSES }).notNull().default('active'),
   },
   (table) => [
-    index('pins_active_point_index')
-      .using('gist', toSqlPoint(table))
-      .where(sql`${table.status} = 'active'`),
+    index('pins_active_point_index').using('gist', toSqlPoint(table)).where(IS_ACTIVE),
     index('pins_history_index').using(
       'gist',
       toSqlPoint(table),
       sql`tstzrange(${table.createdAt}, ${table.expiresAt})`,
     ),
-    index()
-      .on(table.lastActivityAt)
-      .where(sql`${table.status} = 'active'`),
-    index('pins_flooding_point_index')
+    index().on(table.lastActivityAt).where(IS_ACTIVE),
+    index('pins_active_coordinates_index').on(table.lat, table.lng).where(IS_ACTIVE),
+    index('pins_active_created_at_index').on(table.createdAt).where(IS_ACTIVE),
+    index('pins_active_event_at_index').on(table.eventAt).where(IS_ACTIVE),
+    index('pins_active_community_index').on(table.communityId, table.createdAt).where(IS_ACTIVE),
+    index('pins_active_search_text_index')
+      .using('gin', table.searchText.op('gin_trgm_ops'))
+      .where(IS_ACTIVE),
+    index('pins_removed_point_index')
       .using('gist', toSqlPoint(table))
+      .where(sql`${table.status} in ('hidden', 'deleted')`),
+    // Holds every column that flood history reads.
+    index('pins_flooding_index')
+      .on(table.lat, table.lng, table.createdAt, table.status)
       .where(sql`${table.category} = 'flooding'`),
     index().on(table.status, table.expiresAt),
     index().on(table.createdAt),
@@ -91,6 +103,7 @@ export const confirmations = pgTable(
   },
   (table) => [
     unique().on(table.pinId, table.userId),
+    index().on(table.pinId, table.createdAt),
     index().on(table.userId),
     index().on(table.createdAt),
     index('confirmations_with_coordinates_index')

@@ -29,6 +29,7 @@ export const places = pgTable(
   },
   (table) => [
     index('places_point_index').using('gist', toSqlPoint(table)),
+    index().on(table.lat, table.lng),
     index('places_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')),
     index().on(table.creatorId),
   ],

@@ -15,7 +15,7 @@ import {
 import { PUZZLE_TYPES } from '../../modules/checkpoints/checkpoints.rules.js';
 import { WORLD_STATUSES } from '../../modules/worlds/worlds.rules.js';
 import { LOCALES } from '../../utils/locales.js';
-import { createdAtColumn, pointColumns, TIMESTAMP_OPTIONS, toSqlPoint } from '../columns.js';
+import { createdAtColumn, pointColumns, TIMESTAMP_OPTIONS } from '../columns.js';
 import { photos, users } from './users.js';
 
 export const worlds = pgTable(
@@ -44,7 +44,7 @@ export const worlds = pgTable(
     editedAt: timestamp(TIMESTAMP_OPTIONS),
   },
   (table) => [
-    index('worlds_point_index').using('gist', toSqlPoint(table)),
+    index().on(table.lat, table.lng),
     index().on(table.creatorId),
     index().on(table.coverPhotoId),
     index().on(table.featuredAt),

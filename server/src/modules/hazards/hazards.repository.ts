@@ -28,16 +28,16 @@ export function selectHazardPinViews(
   return selectPinViews(executor, query.viewerId, where, query.limit);
 }
 
+/** `since` is a midnight in `timeZone`. */
 export function selectFloodedHours(
   executor: Executor,
   query: { center: Point; radiusM: number; since: Date; now: Date; timeZone: string },
 ): Promise<FloodedHour[]> {
-  const localTime = sql`(${pins.createdAt} at time zone ${query.timeZone})`;
-  return executor
+  // Pins are grouped first, so that the time zone is applied once for each hour.
+  const hours = executor
     .select({
-      date: sql<string>`${localTime}::date::text`.as('date'),
-      hour: sql<number>`date_part('hour', ${localTime})`.as('hour'),
-      pinCount: count(),
+      startsAt: sql`date_bin('1 hour', ${pins.createdAt}, ${query.since})`.as('starts_at'),
+      pinCount: count().as('pin_count'),
     })
     .from(pins)
     .where(
@@ -49,5 +49,14 @@ export function selectFloodedHours(
         lte(pins.createdAt, query.now),
       ),
     )
-    .groupBy(({ date, hour }) => [date, hour]);
+    .groupBy(({ startsAt }) => startsAt)
+    .as('hours');
+  const localTime = sql`(${hours.startsAt} at time zone ${query.timeZone})`;
+  return executor
+    .select({
+      date: sql<string>`${localTime}::date::text`,
+      hour: sql<number>`date_part('hour', ${localTime})`,
+      pinCount: hours.pinCount,
+    })
+    .from(hours);
 }

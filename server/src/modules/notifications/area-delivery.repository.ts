@@ -3,7 +3,6 @@ import {
   and,
   desc,
   eq,
-  gt,
   gte,
   inArray,
   isNotNull,
@@ -11,7 +10,6 @@ import {
   lte,
   min,
   not,
-  or,
   sql,
   type SQL,
 } from 'drizzle-orm';
@@ -36,10 +34,10 @@ export async function lockAreaDelivery(transaction: Executor): Promise<void> {
   await acquireAdvisoryLock(transaction, 'area_delivery');
 }
 
-/** The follow's notification limit has ended, or never started. */
+/** The follow's notification limit has ended, or never started: a null bound is unlimited. */
 function isDue(now: Date): SQL {
   const cutoff = subMinutes(now, FOLLOW_RULES.notificationIntervalMinutes);
-  return sql`(${isNull(follows.lastNotifiedAt)} or ${lte(follows.lastNotifiedAt, cutoff)})`;
+  return sql`(tstzrange(${follows.lastNotifiedAt}, null) @> ${cutoff}::timestamptz)`;
 }
 
 /** The follow matches `pin`, and its user has not been notified of that pin. */
@@ -97,7 +95,8 @@ export async function insertAreaNotifications(
 
 /** Marks the follows whose limit kept `pin` from their user. Needs `lockAreaDelivery`. */
 export async function holdPin(transaction: Executor, pin: PinRow, now: Date): Promise<void> {
-  const isNotHoldingPin = or(isNull(follows.heldSince), gt(follows.heldSince, pin.createdAt));
+  // `heldSince` is null or after the pin, in the form of `follows_delivery_index`.
+  const isNotHoldingPin = sql`tstzrange(null, ${follows.heldSince}) @> ${pin.createdAt}::timestamptz`;
   await transaction
     .update(follows)
     .set({ heldSince: pin.createdAt })

@@ -3,7 +3,7 @@ import type { Executor } from '../../db/database.js';
 import { isAfterCursor, orderByNewest } from '../../db/keyset.js';
 import { comments, confirmations, goneVotes, pins, type PinRow } from '../../db/schema/pins.js';
 import { users } from '../../db/schema/users.js';
-import { isInBounds, isWithinRadius } from '../../db/spatial.js';
+import { isInCoordinateRanges, isWithinRadius } from '../../db/spatial.js';
 import type { Bounds, Point } from '../../utils/geo.js';
 import type { PageRequest } from '../../utils/pagination.js';
 import { isAuthorNotBlocked } from '../blocks/blocks.repository.js';
@@ -76,7 +76,7 @@ export function selectLivePinViews(
     isAuthorNotBlocked(pins.authorId, viewerId),
     isAfterCursor(pins, query.cursor),
     ids && inArray(pins.id, ids),
-    bounds && isInBounds(pins, bounds),
+    bounds && isInCoordinateRanges(pins, bounds),
     circle && isWithinRadius(pins, circle.center, circle.radiusM),
     categories?.length ? inArray(pins.category, categories) : undefined,
     communityId ? eq(pins.communityId, communityId) : undefined,
