@@ -5,6 +5,7 @@ import { useConfig } from '../useConfig';
 import { useIsOffline } from '../useIsOffline';
 import type { WorldEditor } from './useWorldEditor';
 import { useWorldRequests } from './useWorldRequests';
+import { WORLD_WRITE_SCOPE } from './useWorldSaving';
 
 const AUTOSAVE_DELAY_MS = 1000;
 
@@ -21,7 +22,7 @@ export function useAutosave({ draft, isDirty, isLive }: WorldEditor): {
   const { saveEdit, recordFieldErrors } = useWorldRequests(draft);
   const { mutate, error } = useMutation({
     mutationFn: saveEdit,
-    scope: { id: draft.id },
+    scope: WORLD_WRITE_SCOPE,
     meta: { isErrorHandled: true },
     onError: recordFieldErrors,
   });

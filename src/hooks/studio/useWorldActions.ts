@@ -7,6 +7,7 @@ import { useStoreApi } from '../useAppStore';
 import { useDialog } from '../useDialog';
 import type { WorldEditor } from './useWorldEditor';
 import { useWorldRequests } from './useWorldRequests';
+import { WORLD_WRITE_SCOPE } from './useWorldSaving';
 
 type WorldAction = 'unpublish' | 'discard' | 'delete';
 
@@ -17,16 +18,14 @@ export function useWorldActions({ draft }: WorldEditor): (action: WorldAction) =
   const store = useStoreApi(studioStore);
   const { askConfirmation } = useDialog();
   const { unpublishSavedWorld, deleteSavedWorld } = useWorldRequests(draft);
-  // The shared scope makes these wait for an autosave that is under way.
-  const scope = { id: draft.id };
   const unpublishing = useMutation({
     mutationFn: unpublishSavedWorld,
-    scope,
+    scope: WORLD_WRITE_SCOPE,
     onSuccess: () => showToast('success', t('studio.toasts.unpublish')),
   });
   const deletion = useMutation({
     mutationFn: deleteSavedWorld,
-    scope,
+    scope: WORLD_WRITE_SCOPE,
     onSuccess() {
       showToast('success', t('studio.toasts.delete'));
       if (navigation.isFocused()) navigation.goBack();

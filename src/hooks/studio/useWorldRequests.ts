@@ -1,24 +1,14 @@
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { WorldDraft } from '../../models/worldDraft';
 import { getFailureCode, getProblem } from '../../services/api/errors';
-import {
-  createWorld,
-  deleteWorld,
-  publishWorld,
-  saveCheckpoints,
-  unpublishWorld,
-  updateWorld,
-  type EditorWorld,
-} from '../../services/api/generated';
-import { getEditorWorldQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
+import { deleteWorld, publishWorld, unpublishWorld } from '../../services/api/generated';
 import { toDraftErrors } from '../../services/studio/draftErrors';
-import { toCheckpointInput } from '../../services/studio/worldDrafts';
 import { studioStore } from '../../stores/studioStore';
 import { useStoreApi } from '../useAppStore';
 import { useInvalidate } from '../useInvalidate';
+import { useWorldSaving } from './useWorldSaving';
 
 interface WorldRequests {
-  /** Sends the phone's edit, if the server does not have it yet. */
   saveEdit: () => Promise<void>;
   publishEdit: () => Promise<void>;
   unpublishSavedWorld: () => Promise<void>;
@@ -29,41 +19,19 @@ interface WorldRequests {
 
 /** The writes of the World editor. Each is idempotent, so a retry is safe. */
 export function useWorldRequests(draft: WorldDraft): WorldRequests {
-  const { client, queryClient } = useRuntime();
+  const { client } = useRuntime();
   const store = useStoreApi(studioStore);
   const invalidate = useInvalidate();
+  const { saveWorld, cacheResponse } = useWorldSaving();
   const request = { client, path: { id: draft.id } };
 
-  function storeResponse({ data }: { data: EditorWorld }): void {
-    queryClient.setQueryData(getEditorWorldQueryKey(request), data);
-    invalidate('listMyWorlds', 'listWorlds', 'getWorld');
-  }
-
-  async function saveEdit(): Promise<void> {
-    const { editsByWorldId, updateEdit, markSaved } = store.getState();
-    const edit = editsByWorldId[draft.id];
-    if (!edit?.isDirty) return;
-    const { id, title, description, epilogue, locale, coverPhotoId, checkpoints } = edit.draft;
-    const fields = { title, description, epilogue, locale, coverPhotoId };
-    if (edit.isNew) {
-      storeResponse(await createWorld({ client, body: { id, ...fields } }));
-      updateEdit(edit.draft, { isNew: false });
-    }
-    await saveCheckpoints({
-      ...request,
-      body: { checkpoints: checkpoints.map(toCheckpointInput) },
-    });
-    storeResponse(await updateWorld({ ...request, body: fields }));
-    markSaved(edit.draft);
-  }
-
   return {
-    saveEdit,
+    saveEdit: () => saveWorld(draft.id),
     async publishEdit() {
-      await saveEdit();
-      storeResponse(await publishWorld(request));
+      await saveWorld(draft.id);
+      cacheResponse(await publishWorld(request));
     },
-    unpublishSavedWorld: async () => storeResponse(await unpublishWorld(request)),
+    unpublishSavedWorld: async () => cacheResponse(await unpublishWorld(request)),
     async deleteSavedWorld() {
       try {
         if (!store.getState().editsByWorldId[draft.id]?.isNew) await deleteWorld(request);
@@ -71,7 +39,7 @@ export function useWorldRequests(draft: WorldDraft): WorldRequests {
         if (getFailureCode(error) !== 'not_found') throw error;
       }
       store.getState().removeWorld(draft.id);
-      invalidate('listMyWorlds', 'listWorlds');
+      invalidate('listMyWorlds', 'listWorlds', 'getWorld');
     },
     recordFieldErrors(error) {
       const problem = getProblem(error);

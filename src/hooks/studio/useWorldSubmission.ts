@@ -10,6 +10,7 @@ import { useStoreApi } from '../useAppStore';
 import { useConfig } from '../useConfig';
 import type { WorldEditor } from './useWorldEditor';
 import { useWorldRequests } from './useWorldRequests';
+import { WORLD_WRITE_SCOPE } from './useWorldSaving';
 
 type Submission = 'preview' | 'publish' | 'save';
 
@@ -25,7 +26,7 @@ export function useWorldSubmission({ draft }: WorldEditor): {
   const { saveEdit, publishEdit, recordFieldErrors } = useWorldRequests(draft);
   const { mutate, isPending, variables } = useMutation({
     mutationFn: (submission: Submission) => (submission === 'publish' ? publishEdit() : saveEdit()),
-    scope: { id: draft.id },
+    scope: WORLD_WRITE_SCOPE,
     meta: { isErrorHandled: true },
     onError(error) {
       if (!recordFieldErrors(error)) showToast('error', t(`errors.${getFailureCode(error)}`));
