@@ -68,6 +68,13 @@ it('explains how to earn the first badge', async () => {
   expect(await screen.findByText('No badges yet')).toBeOnTheScreen();
 });
 
+it('opens on the badges when the Wallet holds no reward', async () => {
+  const badge = { id: 'item-1', kind: 'badge', refId: 'world-1', worldTitle: 'A Letter for Lan' };
+  renderWallet(() => ({ items: [{ ...badge, earnedAt: '2027-01-10T03:00:00Z' }] }));
+
+  expect(await screen.findByText('A Letter for Lan')).toBeOnTheScreen();
+});
+
 it('treats a reward that the shop redeemed first as redeemed', async () => {
   const routes = {
     'POST /wallet/item-1/redeem': () => Promise.reject(createProblem(409, 'already_redeemed')),

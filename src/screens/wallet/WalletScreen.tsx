@@ -15,7 +15,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { useWalletItems } from '../../hooks/wallet/useWallet';
 import type { WalletItem, WalletItemKind } from '../../services/api/generated';
-import { groupWalletItems } from '../../services/wallet/walletItems';
+import { getDefaultKind, groupWalletItems } from '../../services/wallet/walletItems';
 
 function WalletItems({ items, kind }: { items: WalletItem[]; kind: WalletItemKind }): ReactElement {
   const { t } = useTranslation();
@@ -63,7 +63,8 @@ function OwnWallet(): ReactElement {
   const isOffline = useIsOffline();
   const query = useWalletItems();
   const { refetch } = query;
-  const [kind, setKind] = useState<WalletItemKind>('reward');
+  const [selectedKind, setSelectedKind] = useState<WalletItemKind | null>(null);
+  const kind = selectedKind ?? getDefaultKind(query.data ?? []);
   // The tab stays mounted, and a shop can redeem a code at any time.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
@@ -75,10 +76,11 @@ function OwnWallet(): ReactElement {
           { value: 'badge', label: t('wallet.badges') },
         ]}
         value={kind}
-        onChange={setKind}
+        onChange={setSelectedKind}
       />
       {isOffline && query.data && (
         <Notice
+          tone="warning"
           icon="cloud-off-outline"
           title={t('common.offlineTitle')}
           message={t('wallet.offlineMessage')}

@@ -1,4 +1,9 @@
-import { listWalletItems, type WalletItem, type WalletItemState } from '../api/generated';
+import {
+  listWalletItems,
+  type WalletItem,
+  type WalletItemKind,
+  type WalletItemState,
+} from '../api/generated';
 import type { Client } from '../api/generated/client';
 
 const CODE_GROUP_LENGTH = 4;
@@ -50,4 +55,9 @@ export function groupWalletItems(items: WalletItem[], now: number): WalletGroups
 /** "K7MP 4XQ2" */
 export function formatRewardCode(code: string): string {
   return `${code.slice(0, CODE_GROUP_LENGTH)} ${code.slice(CODE_GROUP_LENGTH)}`;
+}
+
+/** A World without rewards leaves only a badge, which an empty Rewards tab would hide. */
+export function getDefaultKind(items: WalletItem[]): WalletItemKind {
+  return items.length > 0 && items.every(({ kind }) => kind === 'badge') ? 'badge' : 'reward';
 }
