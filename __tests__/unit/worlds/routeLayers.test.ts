@@ -1,7 +1,9 @@
 import { validateStyleMin } from '@maplibre/maplibre-gl-style-spec';
 import {
   buildRouteFeatures,
-  buildRouteLayers,
+  buildRouteLineLayers,
+  ROUTE_LINE_SOURCE_ID,
+  ROUTE_MARKER_LAYERS,
   ROUTE_SOURCE_ID,
 } from '../../../src/services/worlds/routeLayers';
 import { moveNorth } from '../../support/positions';
@@ -11,8 +13,11 @@ it('builds layers that the style specification accepts', () => {
 
   const errors = validateStyleMin({
     version: 8,
-    sources: { [ROUTE_SOURCE_ID]: { type: 'geojson', data } },
-    layers: buildRouteLayers('#0A62D6'),
+    sources: {
+      [ROUTE_LINE_SOURCE_ID]: { type: 'geojson', data },
+      [ROUTE_SOURCE_ID]: { type: 'geojson', data },
+    },
+    layers: [...buildRouteLineLayers('#0A62D6'), ...ROUTE_MARKER_LAYERS],
   });
 
   expect(errors).toEqual([]);

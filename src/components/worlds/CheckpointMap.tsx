@@ -38,8 +38,8 @@ export function CheckpointMap({
             radiusM={checkpoint.radiusM}
             hue={isReached ? 'green' : 'blue'}
           />
-          <RouteOverlay points={points} />
           <PositionOverlay />
+          <RouteOverlay points={points} />
         </>
       }
     >

@@ -1,11 +1,13 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCity } from '../../hooks/useConfig';
 import type { CameraTarget } from '../../services/map/MapRenderer';
 import {
   buildRouteFeatures,
-  buildRouteLayers,
+  buildRouteLineLayers,
+  ROUTE_LINE_SOURCE_ID,
+  ROUTE_MARKER_LAYERS,
   ROUTE_SOURCE_ID,
   type RoutePoint,
 } from '../../services/worlds/routeLayers';
@@ -16,12 +18,25 @@ import { PositionOverlay } from '../map/PositionOverlay';
 
 const EDGE_PADDING = 36;
 
-/** Checkpoint markers joined by a dotted line, for the `overlays` of any map. Memoize `points`. */
-export function RouteOverlay({ points }: { points: RoutePoint[] }): ReactElement {
+interface RouteOverlayProps {
+  /** Memoize it. */
+  points: RoutePoint[];
+  /** Overlays to draw over the line and under the markers. */
+  children?: ReactNode;
+}
+
+/** Checkpoint markers joined by a dotted line, for the `overlays` of any map. */
+export function RouteOverlay({ points, children }: RouteOverlayProps): ReactElement {
   const { accent } = useTheme().colors;
   const data = useMemo(() => buildRouteFeatures(points), [points]);
-  const layers = useMemo(() => buildRouteLayers(accent), [accent]);
-  return <MapOverlay id={ROUTE_SOURCE_ID} data={data} layers={layers} />;
+  const lineLayers = useMemo(() => buildRouteLineLayers(accent), [accent]);
+  return (
+    <>
+      <MapOverlay id={ROUTE_LINE_SOURCE_ID} data={data} layers={lineLayers} />
+      {children}
+      <MapOverlay id={ROUTE_SOURCE_ID} data={data} layers={ROUTE_MARKER_LAYERS} />
+    </>
+  );
 }
 
 interface RouteMapProps {
@@ -50,10 +65,9 @@ export function RouteMap({ points, topInset = 0, style }: RouteMapProps): ReactE
       initialCamera={camera}
       style={style}
       overlays={
-        <>
-          <RouteOverlay points={points} />
+        <RouteOverlay points={points}>
           <PositionOverlay />
-        </>
+        </RouteOverlay>
       }
     >
       <MapCamera target={camera} />

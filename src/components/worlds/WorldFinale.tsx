@@ -33,6 +33,7 @@ export function WorldFinale({
   return (
     <Screen
       header="floating"
+      title={world.title}
       trailing={!isPreview && <ShareWorldButton world={world} />}
       hero={<WorldCover world={world} style={styles.cover} />}
       footer={

@@ -87,6 +87,7 @@ export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProp
   return (
     <Screen
       header="floating"
+      title={world.title}
       trailing={isPublic && <ShareWorldButton world={world} />}
       hero={
         <RouteMap points={world.checkpoints} topInset={topInset} style={{ height: mapHeight }} />

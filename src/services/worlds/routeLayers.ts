@@ -5,6 +5,7 @@ import type { CheckpointState } from '../api/generated';
 import { getCheckpointImage, MARKER_ICON_SIZE } from '../map/markerImages';
 
 export const ROUTE_SOURCE_ID = 'route';
+export const ROUTE_LINE_SOURCE_ID = 'route-line';
 
 export interface RoutePoint extends Point {
   /** Left out, the marker shows the number. */
@@ -27,27 +28,30 @@ export function buildRouteFeatures(points: RoutePoint[]): GeoJSON.FeatureCollect
   return createFeatureCollection([{ type: 'Feature', geometry, properties: {} }, ...markers]);
 }
 
-export function buildRouteLayers(lineColor: string): LayerSpecification[] {
+export function buildRouteLineLayers(lineColor: string): LayerSpecification[] {
   return [
     {
       id: 'route-line',
       type: 'line',
-      source: ROUTE_SOURCE_ID,
+      source: ROUTE_LINE_SOURCE_ID,
       filter: ['==', ['geometry-type'], 'LineString'],
       layout: { 'line-cap': 'round', 'line-join': 'round' },
       paint: { 'line-color': lineColor, 'line-width': 4, 'line-dasharray': [0.1, 2] },
     },
-    {
-      id: 'route-markers',
-      type: 'symbol',
-      source: ROUTE_SOURCE_ID,
-      filter: ['==', ['geometry-type'], 'Point'],
-      layout: {
-        'icon-image': ['get', 'image'],
-        'icon-size': MARKER_ICON_SIZE,
-        'icon-allow-overlap': true,
-        'symbol-sort-key': ['get', 'sortKey'],
-      },
-    },
   ];
 }
+
+export const ROUTE_MARKER_LAYERS: LayerSpecification[] = [
+  {
+    id: 'route-markers',
+    type: 'symbol',
+    source: ROUTE_SOURCE_ID,
+    filter: ['==', ['geometry-type'], 'Point'],
+    layout: {
+      'icon-image': ['get', 'image'],
+      'icon-size': MARKER_ICON_SIZE,
+      'icon-allow-overlap': true,
+      'symbol-sort-key': ['get', 'sortKey'],
+    },
+  },
+];
