@@ -12,6 +12,8 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { AchievementBadge } from './AchievementBadge';
 
+const DIALOG_BADGE_SIZE = 96;
+
 function AchievementTile({ achievement }: { achievement: Achievement }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatNumber } = useFormatter();
@@ -24,6 +26,7 @@ function AchievementTile({ achievement }: { achievement: Achievement }): ReactEl
 
   function showDescription(): void {
     void chooseOption({
+      picture: <AchievementBadge achievement={achievement} size={DIALOG_BADGE_SIZE} />,
       title,
       message: `${t(`exploration.achievements.${key}.description`)}\n${status}`,
       options: [],
