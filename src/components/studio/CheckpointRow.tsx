@@ -31,7 +31,7 @@ export function CheckpointRow({
 }: CheckpointRowProps): ReactElement {
   const { t } = useTranslation();
   const describeError = useDescribeError();
-  const title = checkpoint.title.trim() || t('studio.checkpointTitle', { order: index + 1 });
+  const title = checkpoint.title.trim() || t('worlds.checkpointNumber', { order: index + 1 });
   const error = errors.find(({ checkpointId }) => checkpointId === checkpoint.id);
   const playerCount = savedWorld?.playerCount ?? 0;
   const reachedCount = savedWorld?.checkpoints.find(({ id }) => id === checkpoint.id)?.reachedCount;

@@ -43,7 +43,7 @@ export function RouteSection({ editor }: { editor: WorldEditor }): ReactElement 
   return (
     <EditorSection
       title={t('studio.route.title')}
-      detail={t('studio.checkpointCount', { count: checkpoints.length })}
+      detail={t('worlds.checkpointCount', { count: checkpoints.length })}
     >
       <ListGroup>
         <RouteMap points={checkpoints} style={styles.map} />

@@ -31,8 +31,8 @@ export function StudioCard({
             </Text>
             <Text variant="caption" color="textSecondary">
               {joinDetails(
-                t('studio.checkpointCount', { count: checkpointCount }),
-                rewardsLeft > 0 && t('studio.rewardsLeft', { count: rewardsLeft }),
+                t('worlds.checkpointCount', { count: checkpointCount }),
+                rewardsLeft > 0 && t('worlds.rewardsLeft', { count: rewardsLeft }),
               )}
             </Text>
           </Column>

@@ -4,7 +4,6 @@ export const worlds = {
   nearbySection: 'Near you',
   emptyTitle: 'No Worlds around here yet',
   emptyMessage: 'A World is a story that you walk, one checkpoint at a time. Write the first one.',
-  studio: 'Creator Studio',
   studioTitle: 'Know a street with a story?',
   studioMessage: 'Make your own World in Creator Studio.',
   languages: { en: 'English', vi: 'Tiếng Việt' },

@@ -24,5 +24,5 @@ export const wallet: typeof en.wallet = {
     'Mỗi hành trình có một huy hiệu riêng. Đi thử một chuyến để nhận cái đầu tiên nhé.',
   findWorld: 'Tìm hành trình',
   guestTitle: 'Quà của bạn nằm ở đây',
-  guestMessage: 'Đăng nhập để đi hành trình, sưu tầm huy hiệu và nhận quà từ hàng quán quanh bạn.',
+  guestMessage: 'Đăng nhập để sưu tầm huy hiệu và nhận quà từ hàng quán quanh bạn.',
 };

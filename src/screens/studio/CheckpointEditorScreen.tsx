@@ -53,7 +53,7 @@ function CheckpointForm({
 
   return (
     <Screen
-      title={t('studio.checkpointTitle', { order: index + 1 })}
+      title={t('worlds.checkpointNumber', { order: index + 1 })}
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
       <LocationCard

@@ -65,8 +65,8 @@ function WorldForm({ editor }: { editor: WorldEditor }): ReactElement {
           <SectionTitle>{t('studio.world.language')}</SectionTitle>
           <SegmentedControl
             options={[
-              { value: 'vi', label: t('studio.world.vietnamese') },
-              { value: 'en', label: t('studio.world.english') },
+              { value: 'vi', label: t('worlds.languages.vi') },
+              { value: 'en', label: t('worlds.languages.en') },
             ]}
             value={draft.locale}
             onChange={(locale) => updateWorld({ locale })}

@@ -48,7 +48,7 @@ function WorldList({
         hue="purple"
         title={t('worlds.emptyTitle')}
         message={t('worlds.emptyMessage')}
-        action={{ label: t('worlds.studio'), onPress: onOpenStudio }}
+        action={{ label: t('studio.title'), onPress: onOpenStudio }}
       />
     );
   }
@@ -89,7 +89,7 @@ export function WorldsScreen(): ReactElement {
       header="tab"
       title={t('tabs.Worlds')}
       trailing={
-        <IconButton icon="fountain-pen-tip" label={t('worlds.studio')} onPress={openStudio} />
+        <IconButton icon="fountain-pen-tip" label={t('studio.title')} onPress={openStudio} />
       }
       onRefresh={query.refetch}
     >
