@@ -1,14 +1,9 @@
-import {
-  getEditorWorld,
-  listMyWorlds,
-  listWalletItems,
-  startWorld,
-  unlockCheckpoint,
-} from '../../src/services/api/generated';
+import { getEditorWorld, listMyWorlds } from '../../src/services/api/generated';
 import { hashAnswer } from '../../src/services/worlds/answerHash';
 import { expect, test } from '../support/e2e';
 import { moveNorth } from '../support/positions';
-import { COFFEE_REWARD, createCreatorWorld, openFromMeTab } from '../support/studio';
+import { createCreatorWorld, earnRewardCode, openFromMeTab } from '../support/studio';
+import { COFFEE_REWARD } from '../support/worlds';
 
 async function openEditor(app, session) {
   await app.open({ session });
@@ -30,19 +25,16 @@ async function addCheckpoint(app, { position, title }) {
   await app.fillField('Question', 'What is the door like?');
 }
 
+async function confirmAction(app, action) {
+  const label = app.t(`studio.actions.${action}.label`);
+  await app.pressButton(label);
+  await expect(app.getText(app.t(`studio.actions.${action}.title`))).toBeVisible();
+  await app.pressButton(label);
+}
+
 async function getOnlyWorld({ client }) {
   const [{ id }] = (await listMyWorlds({ client })).data.items;
   return (await getEditorWorld({ client, path: { id } })).data;
-}
-
-async function earnRewardCode({ client }, { id, checkpoints: [checkpoint] }) {
-  await startWorld({ client, path: { id } });
-  await unlockCheckpoint({
-    client,
-    path: { id: checkpoint.id },
-    body: { devicePosition: moveNorth(0), answer: { optionIndex: 0 } },
-  });
-  return (await listWalletItems({ client, query: { kind: 'reward' } })).data.items[0].code;
 }
 
 test('acceptance 5: a World with one checkpoint cannot be published', async ({ app, api }) => {
@@ -132,6 +124,38 @@ test('a World written offline survives a restart and is saved on reconnection', 
 
   await expect(app.getText('All changes saved')).toBeVisible();
   expect((await getOnlyWorld(creator)).title).toBe('Written in a lift');
+});
+
+test('a cover photo is saved with its World', async ({ app, api }) => {
+  const creator = await api.createSession();
+  await createCreatorWorld(creator, { checkpoints: [] });
+  await openEditor(app, creator);
+
+  await app.pressButton(app.t('studio.cover.add'));
+  await app.pressButton(app.t('photos.chooseFromGallery'));
+
+  await expect.poll(async () => (await getOnlyWorld(creator)).coverUrl).toMatch(/^http/);
+});
+
+test('unpublishing makes a World a draft again', async ({ app, api }) => {
+  const creator = await api.createSession();
+  await createCreatorWorld(creator, { checkpoints: [{}, {}], isPublished: true });
+  await openEditor(app, creator);
+
+  await confirmAction(app, 'unpublish');
+
+  await expect(app.getText('Draft World')).toBeVisible();
+  expect((await getOnlyWorld(creator)).status).toBe('draft');
+});
+
+test('a deleted World leaves Creator Studio', async ({ app, api }) => {
+  const creator = await api.createSession();
+  await createCreatorWorld(creator, { checkpoints: [{}] });
+  await openEditor(app, creator);
+
+  await confirmAction(app, 'delete');
+
+  await expect(app.getText(app.t('studio.introduction.title'))).toBeVisible();
 });
 
 test("staff redeem a player's code through the shared shop link", async ({ app, api, context }) => {

@@ -1,6 +1,16 @@
+import { LEVEL_UP_DURATION_MS } from '../../src/constants/exploration';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
 import { openFromMeTab } from '../support/studio';
+
+/** Drops the page's timers of `delayMs`. Pausing the clock would also stop the map and axe. */
+function disableTimers(page, delayMs) {
+  return page.evaluate((disabledDelayMs) => {
+    const startTimer = window.setTimeout;
+    window.setTimeout = (callback, delay, ...values) =>
+      delay === disabledDelayMs ? 0 : startTimer(callback, delay, ...values);
+  }, delayMs);
+}
 
 test('My World of a regular explorer', async ({ app, api, captureScreen }) => {
   await app.open({ session: await api.createSeededSession('commuter') });
@@ -31,6 +41,7 @@ test('level-up', async ({ app, api, captureScreen }) => {
   await openFromMeTab(app, 'exploration.title');
   await expect(app.getText(/^1 XP/)).toBeVisible();
 
+  await disableTimers(app.page, LEVEL_UP_DURATION_MS);
   await Promise.all(Array.from({ length: 5 }, () => api.createPin(session)));
   await app.setDevice({ position: moveNorth(160) });
   await expect(app.getText(app.t('exploration.levelUp.title', { level: 2 }))).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/screenshots';
-import { COFFEE_REWARD, createCreatorWorld, openFromMeTab } from '../support/studio';
+import { createCreatorWorld, openFromMeTab } from '../support/studio';
+import { COFFEE_REWARD } from '../support/worlds';
 
 function scrollToTop(app, heading) {
   return app.page

@@ -42,6 +42,7 @@ test('Worlds and the Wallet', async ({ app, api, captureScreen }) => {
   await captureScreen('wallet-offline');
   await app.setDevice({ isConnected: true });
   await app.pressTab(app.t('wallet.badges'));
+  await expect(app.getText(app.t('wallet.showCode'))).toBeHidden();
   await captureScreen('wallet-badges');
 });
 
@@ -49,6 +50,9 @@ test('a World and the Wallet as a guest', async ({ app, captureScreen }) => {
   await app.open({ path: POSTMAN_PATH });
   await expect(app.getButton(app.t('worlds.start'))).toBeVisible();
   await captureScreen('worlds-detail-new');
+  await app.getButton(app.t('worlds.report')).scrollIntoViewIfNeeded();
+  await expect(app.page.getByRole('heading', { name: 'Postman' })).toHaveCount(2);
+  await captureScreen('worlds-detail-scrolled');
 
   await app.pressButton(app.t('common.back'));
   await app.pressTab(app.t('tabs.Wallet'));
@@ -93,6 +97,7 @@ test('the way to a checkpoint', async ({ app, api, captureScreen }) => {
 test('a text puzzle with a reward', async ({ app, api, captureScreen }) => {
   await openPostmanCheckpoint({ app, api }, 4, POST_OFFICE);
   await app.fillField(app.t('worlds.answerLabel'), '1891');
+  await app.getButton(app.t('worlds.showHint')).scrollIntoViewIfNeeded();
   await captureScreen('worlds-checkpoint-text');
 
   await pressUnlock(app);

@@ -1,13 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { createWorld, publishWorld, saveCheckpoints } from '../../src/services/api/generated';
+import {
+  createWorld,
+  listWalletItems,
+  publishWorld,
+  saveCheckpoints,
+} from '../../src/services/api/generated';
 import { moveNorth } from './positions';
-
-export const COFFEE_REWARD = {
-  shopName: 'Cà Phê Hẻm Nhỏ',
-  offer: 'One free iced coffee',
-  quantity: 5,
-  validUntil: '2099-03-31',
-};
+import { unlockCheckpoints } from './worlds';
 
 /** Creates a World with one complete checkpoint, 200 m apart, for each entry of `checkpoints`. */
 export async function createCreatorWorld({ client }, { checkpoints, isPublished = false }) {
@@ -31,6 +30,13 @@ export async function createCreatorWorld({ client }, { checkpoints, isPublished 
   });
   const saved = await saveCheckpoints({ client, path, body: { checkpoints: inputs } });
   return (isPublished ? await publishWorld({ client, path }) : saved).data;
+}
+
+/** Unlocks the first checkpoint of a World from `createCreatorWorld` and returns its code. */
+export async function earnRewardCode(session, world) {
+  await unlockCheckpoints(session, world.id, [{ optionIndex: 0 }]);
+  const { data } = await listWalletItems({ client: session.client, query: { kind: 'reward' } });
+  return data.items[0].code;
 }
 
 /** `titleKey` is the translation key of a row or card on the Me tab. */

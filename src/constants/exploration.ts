@@ -2,6 +2,8 @@ import type { IconName } from '../models/icon';
 import type { AchievementKey } from '../services/api/generated';
 import type { ColorScheme, HueName } from './theme';
 
+export const LEVEL_UP_DURATION_MS = 4000;
+
 export const FOG_COLORS: Record<ColorScheme, string> = {
   light: 'rgba(24,31,52,0.82)',
   dark: 'rgba(3,4,10,0.8)',

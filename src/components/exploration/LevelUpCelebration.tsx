@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LEVEL_UP_DURATION_MS } from '../../constants/exploration';
 import { RADII, SHADOWS, SPACING, SPRING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useLevelUp } from '../../hooks/exploration/useLevelUp';
@@ -12,7 +13,6 @@ import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 import { LevelRing } from './LevelRing';
 
-const CELEBRATION_DURATION_MS = 4000;
 /** Leaves room above for the toast of the action that earned the level. */
 const TOP_OFFSET = 72;
 
@@ -45,7 +45,7 @@ function LevelCard({ level }: { level: number }): ReactElement {
 
 /** Appears over any screen for a moment when the user's level rises. Taps pass through it. */
 export function LevelUpCelebration(): ReactElement | null {
-  const level = useLevelUp(CELEBRATION_DURATION_MS);
+  const level = useLevelUp(LEVEL_UP_DURATION_MS);
   if (level === null) return null;
   return (
     <View key={level} style={styles.overlay}>
