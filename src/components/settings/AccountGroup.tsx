@@ -10,7 +10,7 @@ export function AccountGroup(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useDialog();
-  const { mutateAsync: signOut, isPending } = useSignOut();
+  const signOut = useSignOut();
 
   async function confirmSignOut(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -19,17 +19,13 @@ export function AccountGroup(): ReactElement {
       confirmLabel: t('settings.signOut'),
     });
     if (!isConfirmed) return;
-    await signOut();
-    if (navigation.isFocused()) navigation.goBack();
+    signOut();
+    navigation.goBack();
   }
 
   return (
     <ListGroup title={t('settings.account')}>
-      <ListRow
-        icon="logout"
-        title={t(isPending ? 'settings.signingOut' : 'settings.signOut')}
-        onPress={isPending ? undefined : () => void confirmSignOut()}
-      />
+      <ListRow icon="logout" title={t('settings.signOut')} onPress={() => void confirmSignOut()} />
       <ListRow
         icon="delete"
         hue="red"

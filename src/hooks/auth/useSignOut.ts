@@ -1,19 +1,23 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { signOut } from '../../services/api/generated';
-import { useUnregisterPush } from '../notifications/useUnregisterPush';
+import { enqueueRevocation } from '../../services/auth/revocationQueue';
+import { pushStore } from '../../stores/pushStore';
 
-/** Ends the session on this phone, with or without a connection. Drafts stay with their account. */
-export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { client, sessionStore } = useRuntime();
-  const unregisterPush = useUnregisterPush();
-  return useMutation({
-    async mutationFn() {
-      await unregisterPush();
-      const { session, endSession } = sessionStore.getState();
-      // Ending it first keeps a request in flight from reporting the revoked token as expired.
-      endSession({ isExpired: false });
-      void signOut({ client, auth: session?.token, throwOnError: false });
-    },
-  });
+/**
+ * Returns a function that ends the session on this phone at once, with or without a connection.
+ * `useSessionRevocation` then tells the server. Drafts stay with their account.
+ */
+export function useSignOut(): () => void {
+  const { services, sessionStore, stores } = useRuntime();
+  return () => {
+    const { session, endSession } = sessionStore.getState();
+    if (!session) return;
+    const push = stores.get(pushStore);
+    enqueueRevocation(services.secureStorage, {
+      sessionToken: session.token,
+      pushToken: push.getState().token,
+    });
+    // The next session registers a new push token, which a late revocation cannot remove.
+    push.setState({ token: null });
+    endSession({ isExpired: false });
+  };
 }

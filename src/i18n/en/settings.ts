@@ -25,7 +25,6 @@ export const settings = {
   version: 'Version {{appVersion}}',
   account: 'Account',
   signOut: 'Sign out',
-  signingOut: 'Signing out…',
   signOutTitle: 'Sign out of Quanh?',
   signOutMessage: 'Your drafts stay on this phone until you sign in again.',
   crash: {

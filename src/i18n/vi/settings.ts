@@ -18,7 +18,7 @@ export const settings: typeof en.settings = {
     MyData: 'Quanh lưu gì về tôi',
   },
   diagnostics: 'Gửi báo cáo lỗi',
-  diagnosticsHint: 'Không kèm vị trí hay nội dung bạn viết',
+  diagnosticsHint: 'Không kèm vị trí, nội dung',
   about: 'Về Quanh',
   legal: {
     privacy: 'Quyền riêng tư',
@@ -35,7 +35,6 @@ export const settings: typeof en.settings = {
   version: 'Phiên bản {{appVersion}}',
   account: 'Tài khoản',
   signOut: 'Đăng xuất',
-  signingOut: 'Đang đăng xuất…',
   signOutTitle: 'Đăng xuất khỏi Quanh?',
   signOutMessage: 'Bản nháp vẫn nằm trên máy, chờ bạn đăng nhập lại.',
   crash: {
