@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useStoreApi } from '../../hooks/useAppStore';
+import { crashStore } from '../../stores/crashStore';
 import { mapStore } from '../../stores/mapStore';
 import { EmptyState } from '../common/EmptyState';
 
@@ -10,10 +11,12 @@ export function CrashView({ onRestart }: { onRestart: () => void }): ReactElemen
   const { t } = useTranslation();
   const { colors } = useTheme();
   const map = useStoreApi(mapStore);
+  const crash = useStoreApi(crashStore);
 
   function restartApp(): void {
     // An open sheet may be what failed, and would fail again.
     map.setState(map.getInitialState());
+    crash.setState({ hasCrashed: true });
     onRestart();
   }
 
