@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pendingActionStore } from '../../../src/stores/pendingActionStore';
 import { createProblem, createTestRuntime } from '../../support/renderWithApp';
 import {
   ACCOUNT_USER,
   fillField,
   findRequests,
+  flushUpdates,
   pressButton,
   renderAccountScreens,
 } from './renderAccountScreens';
@@ -51,6 +52,18 @@ describe('the e-mail step', () => {
 
     expect(await screen.findByText(/Quanh is busy right now/)).toBeOnTheScreen();
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(/minh\.anh@quanh\.test/);
+  });
+
+  it('ignores the return key while a mail is being sent', async () => {
+    const runtime = createTestRuntime({
+      routes: { 'POST /auth/email': () => new Promise(() => undefined) },
+    });
+    await requestCode(runtime);
+
+    fireEvent(screen.getByLabelText('E-mail'), 'submitEditing');
+    await flushUpdates();
+
+    expect(findRequests(runtime, 'POST /auth/email')).toHaveLength(1);
   });
 
   it('hides the Apple button where Sign in with Apple is unavailable', async () => {

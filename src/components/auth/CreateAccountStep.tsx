@@ -29,9 +29,9 @@ export function CreateAccountStep({ flow, credential }: CreateAccountStepProps):
     defaultValues: { displayName: isEmail ? '' : (credential.fullName ?? '') },
   });
   const typedName = useWatch({ control, name: 'displayName' }).trim();
-  const submitName = handleSubmit(({ displayName }) =>
-    flow.signIn({ credential, signUp: { displayName, locale } }),
-  );
+  const submitName = handleSubmit(({ displayName }) => {
+    if (!flow.isPending) flow.signIn({ credential, signUp: { displayName, locale } });
+  });
   const hasExpired =
     flow.failureCode === 'code_invalid' || flow.failureCode === 'apple_token_invalid';
 

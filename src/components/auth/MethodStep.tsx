@@ -35,6 +35,8 @@ export function MethodStep({
   }
 
   const submitEmail = handleSubmit((values) => {
+    // The return key stays enabled during a request, and each request sends a mail.
+    if (sendCode.isPending) return;
     const address = values.email.trim();
     sendCode.mutate(address, {
       onSuccess: () => flow.showStep({ name: 'code', email: address }),
@@ -43,7 +45,11 @@ export function MethodStep({
   });
 
   return (
-    <Screen header="floating" hero={<Scene background={<Skyline />} contentHeight={440} />}>
+    <Screen
+      header="floating"
+      title={t('common.signIn')}
+      hero={<Scene background={<Skyline />} contentHeight={440} />}
+    >
       <PageHeading title={t('auth.title')} message={t('auth.message')} />
       {flow.failureCode && <FailureNotice code={flow.failureCode} />}
       <FormTextField

@@ -8,7 +8,11 @@ import { PageHeading } from '../onboarding/PageHeading';
 export function VisibilityStep(): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen header="floating" hero={<LocationScene icon="radar" hue="green" contentHeight={390} />}>
+    <Screen
+      header="floating"
+      title={t('account.visibility.title')}
+      hero={<LocationScene icon="radar" hue="green" contentHeight={390} />}
+    >
       <PageHeading
         title={t('account.visibility.title')}
         message={t('account.visibility.message')}

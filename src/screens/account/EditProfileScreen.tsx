@@ -42,9 +42,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     navigation.goBack();
   }
 
-  const saveProfile = handleSubmit(({ displayName }) =>
-    mutate(displayName, { onSuccess: closeScreen }),
-  );
+  const saveProfile = handleSubmit(({ displayName }) => {
+    if (!isPending) mutate(displayName, { onSuccess: closeScreen });
+  });
 
   return (
     <Screen
@@ -52,6 +52,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       title={t('account.editProfile')}
       footer={
         <>
+          {error && <FailureNotice code={getFailureCode(error)} />}
           {progress !== null && <ProgressBar label={t('account.uploading')} progress={progress} />}
           <Button
             label={t('common.save')}
@@ -67,7 +68,6 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
         onChange={setPhoto}
       />
       <DisplayNameField control={control} onSubmit={() => void saveProfile()} />
-      {error && <FailureNotice code={getFailureCode(error)} />}
     </Screen>
   );
 }
