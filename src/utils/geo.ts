@@ -59,13 +59,17 @@ export function createFeatureCollection(features: GeoJSON.Feature[]): GeoJSON.Fe
   return { type: 'FeatureCollection', features };
 }
 
-/** Widens the viewport's bounds to a grid of about a third of a screen's width at its zoom. */
-export function snapBounds({ zoom, bounds }: Viewport): Bounds {
-  const step = 360 / 2 ** (Math.floor(zoom) + 2);
+/** Widens `bounds` to the nearest multiples of `step` degrees. */
+export function expandBoundsToGrid(bounds: Bounds, step: number): Bounds {
   return {
     west: Math.floor(bounds.west / step) * step,
     south: Math.floor(bounds.south / step) * step,
     east: Math.ceil(bounds.east / step) * step,
     north: Math.ceil(bounds.north / step) * step,
   };
+}
+
+/** Widens the viewport's bounds to a grid of about a third of a screen's width at its zoom. */
+export function snapBounds({ zoom, bounds }: Viewport): Bounds {
+  return expandBoundsToGrid(bounds, 360 / 2 ** (Math.floor(zoom) + 2));
 }

@@ -2,21 +2,19 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RADII, SPACING } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useTheme } from '../../contexts/ThemeContext';
 import { useConfig } from '../../hooks/useConfig';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Community, CommunityKind } from '../../services/api/generated';
 import { listCommunitiesOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { COMMUNITY_KINDS } from '../../services/communities/communityStyle';
+import { truncateCharacters } from '../../utils/text';
 import { Chip } from '../common/Chip';
 import { EmptyState } from '../common/EmptyState';
-import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { ListGroup, SectionTitle } from '../common/ListGroup';
 import { QueryView } from '../common/QueryView';
-import { TextField } from '../common/TextField';
+import { SearchInput } from '../search/SearchInput';
 import { CommunityRow } from './CommunityRow';
 import { MyCommunities } from './MyCommunities';
 
@@ -29,14 +27,11 @@ function sortJoinedLast(communities: Community[]): Community[] {
 export function CommunityDirectory({ onCreate }: { onCreate: () => void }): ReactElement {
   const { t } = useTranslation();
   const { client } = useRuntime();
-  const { colors } = useTheme();
   const { maxNameLength } = useConfig().community;
   const [text, setText] = useState('');
   const [kind, setKind] = useState<CommunityKind>();
   const [isSearching, setIsSearching] = useState(false);
-  const searchText = Array.from(useDebouncedValue(text.trim(), SEARCH_DELAY_MS))
-    .slice(0, maxNameLength)
-    .join('');
+  const searchText = useDebouncedValue(truncateCharacters(text, maxNameLength), SEARCH_DELAY_MS);
   const query = useQuery({
     ...listCommunitiesOptions({ client, query: { kind, query: searchText || undefined } }),
     placeholderData: keepPreviousData,
@@ -48,23 +43,13 @@ export function CommunityDirectory({ onCreate }: { onCreate: () => void }): Reac
       {!isSearching && text === '' && <MyCommunities />}
       <Column gap="sm">
         <SectionTitle>{t('communities.discover')}</SectionTitle>
-        <Row style={[styles.search, { backgroundColor: colors.fill }]}>
-          <Icon name="magnify" color="textSecondary" />
-          <Column isFlexible>
-            <TextField
-              isBare
-              label={t('communities.search')}
-              placeholder={t('communities.search')}
-              value={text}
-              onChangeText={setText}
-              onFocus={() => setIsSearching(true)}
-              onBlur={() => setIsSearching(false)}
-              autoCorrect={false}
-              clearButtonMode="while-editing"
-              returnKeyType="search"
-            />
-          </Column>
-        </Row>
+        <SearchInput
+          label={t('communities.search')}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => setIsSearching(true)}
+          onBlur={() => setIsSearching(false)}
+        />
         <Row isWrapping style={styles.kinds}>
           {[undefined, ...COMMUNITY_KINDS].map((option) => (
             <Chip
@@ -100,7 +85,4 @@ export function CommunityDirectory({ onCreate }: { onCreate: () => void }): Reac
   );
 }
 
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.md, borderRadius: RADII.round },
-  kinds: { rowGap: 0 },
-});
+const styles = StyleSheet.create({ kinds: { rowGap: 0 } });

@@ -8,12 +8,12 @@ import { useFormatter } from '../../hooks/useFormatter';
 import type { Point } from '../../models/geo';
 import { getFailureCode } from '../../services/api/errors';
 import type { PlaceType } from '../../services/api/generated';
+import { FailureNotice } from '../account/FailureNotice';
 import { Button } from '../common/Button';
 import { FormTextField } from '../common/FormTextField';
 import { Card } from '../common/Layout';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
-import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { PlacePicture } from './PlacePicture';
 import { PlaceRow } from './PlaceRow';
@@ -57,13 +57,7 @@ export function PlaceDetailsStep({
       title={t('places.add.title')}
       footer={
         <>
-          {error && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              title={t(`errors.${getFailureCode(error)}`)}
-            />
-          )}
+          {error && <FailureNotice code={getFailureCode(error)} />}
           <Button
             label={t(hasDuplicates ? 'places.add.submitAnyway' : 'places.add.submit')}
             variant={hasDuplicates ? 'secondary' : 'primary'}

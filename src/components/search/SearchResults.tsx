@@ -10,8 +10,8 @@ import { EmptyState } from '../common/EmptyState';
 import { ListGroup } from '../common/ListGroup';
 import { QueryView } from '../common/QueryView';
 import { PinRow } from '../pins/PinRow';
-import { PlaceRow } from '../places/PlaceRow';
 import { AddPlaceRow } from './AddPlaceRow';
+import { PlaceResults } from './PlaceResults';
 
 export function SearchResults({ query }: { query: string }): ReactElement {
   const { t } = useTranslation();
@@ -37,11 +37,7 @@ export function SearchResults({ query }: { query: string }): ReactElement {
         ) : (
           <>
             {places.length > 0 && (
-              <ListGroup title={t('search.places')}>
-                {places.map((place) => (
-                  <PlaceRow key={place.id} place={place} />
-                ))}
-              </ListGroup>
+              <PlaceResults key={query} places={places} isCollapsible={pins.length > 0} />
             )}
             {pins.length > 0 && (
               <ListGroup title={t('search.pins')}>

@@ -4,8 +4,8 @@ import { useKeyboardHeight } from '../../hooks/search/useKeyboardHeight';
 import { useAppStore, useStoreApi } from '../../hooks/useAppStore';
 import { useConfig } from '../../hooks/useConfig';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import { toSearchQuery } from '../../services/search/searchQuery';
 import { searchStore } from '../../stores/searchStore';
+import { truncateCharacters } from '../../utils/text';
 import { MapSheet } from '../map/MapSheet';
 import { NearbyPlaces } from './NearbyPlaces';
 import { SearchField } from './SearchField';
@@ -17,7 +17,7 @@ export function SearchSheet({ onClose }: { onClose: () => void }): ReactElement 
   const store = useStoreApi(searchStore);
   const text = useAppStore(searchStore, (state) => state.text);
   const { maxSearchQueryLength } = useConfig().place;
-  const query = useDebouncedValue(toSearchQuery(text, maxSearchQueryLength), DEBOUNCE_MS);
+  const query = useDebouncedValue(truncateCharacters(text, maxSearchQueryLength), DEBOUNCE_MS);
   const keyboardHeight = useKeyboardHeight();
 
   function closeSearch(): void {

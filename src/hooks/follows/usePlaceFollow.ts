@@ -2,6 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { createFollow, deleteFollow, listFollows, type Place } from '../../services/api/generated';
+import { getPlaceName } from '../../services/places/placeName';
+import { truncateCharacters } from '../../utils/text';
 import { useOfferPush } from '../notifications/usePushPermission';
 import { useConfig } from '../useConfig';
 import { useLocale } from '../useFormatter';
@@ -18,7 +20,7 @@ interface PlaceFollow {
 export function usePlaceFollow(place: Place): PlaceFollow {
   const { client } = useRuntime();
   const { minRadiusM, maxLabelLength } = useConfig().follow;
-  const name = (useLocale() === 'vi' && place.nameVi) || place.name;
+  const name = getPlaceName(place, useLocale());
   const follows = useFollows();
   const requireSignIn = useSignInGate();
   const offerPush = useOfferPush();
@@ -31,7 +33,7 @@ export function usePlaceFollow(place: Place): PlaceFollow {
     if (storedFollow && !shouldFollow)
       await deleteFollow({ client, path: { id: storedFollow.id } });
     if (!storedFollow && shouldFollow) {
-      const label = Array.from(name).slice(0, maxLabelLength).join('');
+      const label = truncateCharacters(name, maxLabelLength);
       const body = { placeId, lat, lng, label, radiusM: minRadiusM, categories: [] };
       await createFollow({ client, body: { id: randomUUID(), ...body } });
     }

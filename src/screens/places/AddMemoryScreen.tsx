@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { FailureNotice } from '../../components/account/FailureNotice';
 import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
 import { IconDisc } from '../../components/common/IconDisc';
 import { Column, Row } from '../../components/common/Layout';
-import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { PhotoAttachment } from '../../components/photos/PhotoAttachment';
@@ -58,13 +58,7 @@ export function AddMemoryScreen({ navigation, route }: ScreenProps<'AddMemory'>)
       title={t('places.composer.title')}
       footer={
         <>
-          {mutation.error && (
-            <Notice
-              tone="danger"
-              icon="alert-circle-outline"
-              title={t(`errors.${getFailureCode(mutation.error)}`)}
-            />
-          )}
+          {mutation.error && <FailureNotice code={getFailureCode(mutation.error)} />}
           <Button
             label={t('places.composer.submit')}
             isLoading={mutation.isPending}

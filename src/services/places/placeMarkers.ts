@@ -1,5 +1,5 @@
 import type { Bounds, Viewport } from '../../models/geo';
-import { createFeatureCollection, createPointFeature } from '../../utils/geo';
+import { createFeatureCollection, createPointFeature, expandBoundsToGrid } from '../../utils/geo';
 import type { Locale, PlaceSummary } from '../api/generated';
 import { getPlaceImage } from '../map/markerImages';
 import { getPlaceName } from './placeName';
@@ -25,14 +25,7 @@ export interface PlaceMarkerProperties {
 export function calculatePlaceBounds({ zoom, bounds }: Viewport): Bounds | null {
   if (zoom < MIN_PLACE_ZOOM) return null;
   const stepDegrees = 360 / 2 ** Math.min(Math.floor(zoom), MAX_GRID_ZOOM);
-  const roundDown = (degrees: number): number => Math.floor(degrees / stepDegrees) * stepDegrees;
-  const roundUp = (degrees: number): number => Math.ceil(degrees / stepDegrees) * stepDegrees;
-  return {
-    west: roundDown(bounds.west),
-    south: roundDown(bounds.south),
-    east: roundUp(bounds.east),
-    north: roundUp(bounds.north),
-  };
+  return expandBoundsToGrid(bounds, stepDegrees);
 }
 
 /** `places` is in the server's order, most active first. */
