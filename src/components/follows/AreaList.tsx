@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useFollows } from '../../hooks/follows/useFollows';
 import { useOpenNewArea } from '../../hooks/follows/useOpenNewArea';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { EmptyState, GuestState } from '../common/EmptyState';
-import { Notice } from '../common/Notice';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { AreaCard } from './AreaCard';
+import { OutdatedNotice } from './OutdatedNotice';
 
 const SKELETON = (
   <Skeleton>
@@ -21,7 +20,6 @@ export function AreaList(): ReactElement {
   const { t } = useTranslation();
   const query = useFollows();
   const openNewArea = useOpenNewArea();
-  const isOffline = useIsOffline();
   const isSignedIn = useIsSignedIn();
   const invitation = {
     icon: 'home-heart',
@@ -37,14 +35,7 @@ export function AreaList(): ReactElement {
           <EmptyState {...invitation} action={{ label: t('follows.add'), onPress: openNewArea }} />
         ) : (
           <>
-            {isOffline && (
-              <Notice
-                tone="warning"
-                icon="cloud-off-outline"
-                title={t('common.offlineTitle')}
-                message={t('follows.outdated')}
-              />
-            )}
+            <OutdatedNotice />
             {follows.map((follow, index) => (
               <AreaCard key={follow.id} follow={follow} hasMap={index === 0} />
             ))}

@@ -14,6 +14,7 @@ import { AreaCaption } from '../../components/follows/AreaCaption';
 import { AreaMap } from '../../components/follows/AreaMap';
 import { AreaNotifyRow } from '../../components/follows/AreaNotifyRow';
 import { AreaStatus } from '../../components/follows/AreaStatus';
+import { OutdatedNotice } from '../../components/follows/OutdatedNotice';
 import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
 import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
 import { PinRow } from '../../components/pins/PinRow';
@@ -44,6 +45,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
   return (
     <Screen
       header={area ? 'floating' : 'back'}
+      title={area?.label}
       hero={
         area && <AreaMap area={area} pins={pins.items} height={MAP_HEIGHT} topInset={topInset} />
       }
@@ -71,6 +73,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
               </Column>
               <AreaStatus follow={follow} />
             </Column>
+            <OutdatedNotice />
             <FloodHistoryCard center={follow} radiusM={follow.radiusM} />
             <ListGroup>
               <AreaNotifyRow follow={follow} title={t('follows.notify')} />
