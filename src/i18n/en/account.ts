@@ -13,7 +13,7 @@ export const account = {
   changePhoto: 'Change photo',
   removePhoto: 'Remove',
   destinations: {
-    MyWorld: { title: 'My World', subtitle: 'Your explored map and achievements' },
+    MyWorld: { title: 'My World', subtitle: 'Your map and achievements' },
     MyPins: { title: 'My pins', subtitle: 'Everything you have dropped' },
     Drafts: { title: 'Drafts', subtitle: 'Pins waiting to be posted' },
     Studio: { title: 'Creator Studio', subtitle: 'Build a World of your own' },
@@ -38,7 +38,7 @@ export const account = {
     },
     postsKept: {
       title: 'Your posts stay, without your name',
-      message: 'Pins, comments, memories and Worlds will show "Former explorer".',
+      message: 'Pins, comments, memories and Worlds will show “Former explorer”.',
     },
     postsErased: {
       title: 'Your posts go too',

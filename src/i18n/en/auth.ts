@@ -20,6 +20,6 @@ export const auth = {
   noAccountFor: '{{email}} has no account yet.',
   noAppleAccount: 'Your Apple Account is new to Quanh.',
   createAccount: 'Create account',
-  termsNote: 'By creating an account you accept the terms of use.',
+  termsNote: 'By creating an account you accept the terms.',
   expired: 'That sign-in has expired. Tap to start again.',
 };

@@ -10,13 +10,13 @@ export const onboarding = {
     traffic: { title: 'Jam on Khánh Hội Bridge', detail: '12 see it too · 2 min ago' },
   },
   tour: {
-    title: 'A map that neighbours keep fresh',
+    title: 'Kept fresh by neighbours',
     drop: {
       title: 'Drop a pin',
       message: 'A flood, a jam, a great bowl of phở. It takes a few taps.',
     },
     confirm: {
-      title: 'Say "I see it too"',
+      title: 'Say “I see it too”',
       message: 'Confirmed pins stay longer. Old ones disappear by themselves.',
     },
     explore: {

@@ -38,7 +38,7 @@ export const account: typeof en.account = {
     },
     postsKept: {
       title: 'Bài đăng được ẩn tên',
-      message: 'Ghim, bình luận, kỷ niệm và hành trình sẽ ghi là "$t(common.formerExplorer)".',
+      message: 'Ghim, bình luận, kỷ niệm và hành trình sẽ ghi là “$t(common.formerExplorer)”.',
     },
     postsErased: {
       title: 'Bài đăng cũng bị xoá',

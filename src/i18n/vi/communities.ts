@@ -36,7 +36,7 @@ export const communities: typeof en.communities = {
     description: 'Giới thiệu',
     descriptionPlaceholder: 'Thành viên nên ghim gì ở đây? (không bắt buộc)',
     publicHint: 'Ai cũng có thể tìm thấy, tham gia và xem ghim của cộng đồng.',
-    create: 'Tạo cộng đồng',
+    create: 'Lập cộng đồng',
     limit:
       'Bạn lập được tối đa {{maxCreatedCount}} cộng đồng và tham gia tối đa {{maxMembershipCount}}.',
   },

@@ -18,13 +18,13 @@ export const location: typeof en.location = {
   steps: {
     comeBack: 'Quay lại đây để làm tiếp',
     ios: {
-      denied: ['Mở cài đặt rồi chạm Vị trí', 'Chọn "Khi dùng ứng dụng"'],
+      denied: ['Mở cài đặt rồi chạm Vị trí', 'Chọn “Khi dùng ứng dụng”'],
       approximate: ['Mở cài đặt rồi chạm Vị trí', 'Bật Vị trí chính xác'],
       disabled: ['Trong Cài đặt, vào Quyền riêng tư & Bảo mật', 'Bật Dịch vụ định vị'],
     },
     android: {
-      denied: ['Mở cài đặt, vào Quyền rồi Vị trí', 'Chọn "Chỉ cho phép khi dùng ứng dụng"'],
-      approximate: ['Mở cài đặt, vào Quyền rồi Vị trí', 'Bật "Sử dụng vị trí chính xác"'],
+      denied: ['Mở cài đặt, vào Quyền rồi Vị trí', 'Chọn “Chỉ cho phép khi dùng ứng dụng”'],
+      approximate: ['Mở cài đặt, vào Quyền rồi Vị trí', 'Bật “Sử dụng vị trí chính xác”'],
       disabled: ['Vuốt xuống từ mép trên màn hình', 'Bật Vị trí'],
     },
   },

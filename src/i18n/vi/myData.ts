@@ -28,7 +28,7 @@ export const myData: typeof en.myData = {
   },
   sections: {
     presence: {
-      title: 'Ô trên Radar',
+      title: 'Ô trên Ra-đa',
       detail:
         'Ô vuông 200 m bạn ở gần đây nhất, kèm tâm trạng nếu bạn có chọn. Không lưu vị trí chính xác. Tự xoá sau một giờ.',
     },
@@ -74,7 +74,7 @@ export const myData: typeof en.myData = {
     xpEvents: { title: 'Lịch sử XP', detail: 'Những việc đã đem lại XP, để không tính hai lần.' },
     profile: {
       title: 'Hồ sơ',
-      detail: 'Tên, ảnh đại diện, e-mail, ngôn ngữ, XP và lựa chọn Chế độ ẩn của bạn.',
+      detail: 'Tên, ảnh đại diện, email, ngôn ngữ, XP và lựa chọn Chế độ ẩn của bạn.',
     },
     sessions: { title: 'Phiên đăng nhập', detail: 'Mỗi điện thoại đang đăng nhập có một phiên.' },
     appleIdentities: {

@@ -36,7 +36,7 @@ export const notifications: typeof en.notifications = {
     open: 'Cài đặt thông báo',
     kinds: 'Báo cho tôi khi có',
     areas: 'Ghim mới trong khu vực',
-    areasDetail: 'Mỗi khu vực tối đa một tin trong {{minutes}} phút',
+    areasDetail: 'Mỗi nơi tối đa một tin mỗi {{minutes}}\u00a0phút',
     comments: 'Bình luận về ghim của tôi',
     commentsDetail: 'Khi hàng xóm trả lời bạn',
     byArea: 'Theo từng khu vực',

@@ -2,7 +2,7 @@ import type * as en from '../en/onboarding';
 
 export const onboarding: typeof en.onboarding = {
   progress: 'Bước {{page}} trên {{pageCount}}',
-  welcome: { tagline: 'Quanh đây đang có gì, nghe từ chính người ở đó.', start: 'Bắt đầu' },
+  welcome: { tagline: 'Chuyện quanh đây, do người ở đây kể.', start: 'Bắt đầu' },
   examples: {
     food: { title: 'Xe bánh mì mới mở', detail: 'Cách 40 m' },
     flooding: { title: 'Lê Lợi đang ngập', detail: '6 người cũng thấy' },
@@ -12,7 +12,7 @@ export const onboarding: typeof en.onboarding = {
     title: 'Bản đồ do hàng xóm cập nhật',
     drop: { title: 'Thả ghim', message: 'Đường ngập, kẹt xe hay tô phở ngon. Vài chạm là xong.' },
     confirm: {
-      title: 'Bấm "Tôi cũng thấy"',
+      title: 'Bấm “Tôi cũng thấy”',
       message: 'Ghim được xác nhận sẽ ở lại lâu hơn. Ghim cũ tự biến mất.',
     },
     explore: {

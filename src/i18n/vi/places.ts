@@ -17,7 +17,7 @@ export const places: typeof en.places = {
   directionsFailed: 'Không mở được ứng dụng bản đồ trên máy này.',
   follow: 'Theo dõi',
   following: 'Đang theo dõi',
-  addMemory: 'Kỷ niệm',
+  addMemory: 'Viết kỷ niệm',
   hiddenTitle: 'Địa điểm này đang bị ẩn',
   hiddenMessage: 'Có người báo cáo nên hàng xóm không thấy nơi này.',
   offlineMessage: 'Trang này có thể chưa được cập nhật.',

@@ -44,6 +44,7 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactEleme
   return (
     <Screen
       header={community ? 'floating' : 'back'}
+      title={community?.name}
       hero={community && <CommunityCover community={community} height={coverHeight} />}
       trailing={community && <CommunityMenu community={community} />}
       onRefresh={() => Promise.all([query.refetch(), pins.query.refetch()])}

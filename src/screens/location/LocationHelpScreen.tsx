@@ -42,6 +42,7 @@ export function LocationHelpScreen({
   return (
     <Screen
       header="floating"
+      title={t(`location.titles.${problem}`)}
       hero={
         <LocationScene
           {...SCENES[problem]}

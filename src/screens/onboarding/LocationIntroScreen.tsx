@@ -33,6 +33,7 @@ export function LocationIntroScreen({
   return (
     <Screen
       header="floating"
+      title={t('onboarding.location.title')}
       hero={<LocationScene icon="navigation-variant" hue="blue" contentHeight={490} />}
       footer={
         <>

@@ -30,6 +30,7 @@ export function TourScreen({ navigation }: ScreenProps<'OnboardingTour'>): React
   return (
     <Screen
       header="floating"
+      title={t('onboarding.tour.title')}
       hero={
         <Scene background={<StreetMap />} contentHeight={400}>
           {MARKERS.map(({ left, top, ...marker }, index) => (

@@ -19,6 +19,7 @@ export function CityScreen({
   return (
     <Screen
       header="floating"
+      title={t('settings.city')}
       hero={<Scene background={<Skyline />} contentHeight={410} />}
       footer={
         route.name === 'OnboardingCity' ? (
