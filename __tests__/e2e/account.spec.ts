@@ -80,6 +80,39 @@ test('a refused token returns to sign-in', async ({ app, api }) => {
   await expect(app.getButton('Send me a code')).toBeVisible();
 });
 
+test('a photo from the gallery becomes the avatar', async ({ app, api }) => {
+  const session = await api.createSession();
+  await app.open({ session });
+  await app.pressTab('Me');
+  await app.pressButton('Edit profile');
+  await app.pressButton('Add a photo');
+  await app.pressButton('Choose from gallery');
+  await expect(app.getButton('Change photo')).toBeVisible();
+
+  await app.pressButton('Save');
+
+  await expect
+    .poll(async () => (await getMe({ client: session.client })).data.avatarUrl)
+    .toContain('/photos/');
+});
+
+test('a sign-out while offline revokes the token on reconnect', async ({ app, api }) => {
+  const session = await api.createSession();
+  await app.open({ session });
+  await openSettings(app);
+  await app.setDevice({ isConnected: false });
+  await app.pressButton('Sign out');
+  await expect(app.getText(/^Sign out of/)).toBeVisible();
+  await app.pressButton('Sign out');
+  await expect(app.getText("You're browsing as a guest")).toBeVisible();
+
+  await app.setDevice({ isConnected: true });
+
+  await expect
+    .poll(async () => (await getMe({ client: session.client, throwOnError: false })).error?.code)
+    .toBe('unauthenticated');
+});
+
 test('acceptance 10: "+" explains a denied location and opens settings', async ({ app, api }) => {
   await app.open({ session: await api.createSession(), device: { locationAccess: 'denied' } });
 

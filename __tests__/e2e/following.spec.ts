@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
-import { createCommunity, createFollow, listFollows } from '../../src/services/api/generated';
+import {
+  createCommunity,
+  createFollow,
+  joinCommunity,
+  listFollows,
+} from '../../src/services/api/generated';
 import { expect, test } from '../support/e2e';
 import { moveNorth } from '../support/positions';
 
@@ -102,6 +107,21 @@ test('editing an area saves its centre, name and categories', async ({ app, api 
   ]);
 });
 
+test('a deleted area leaves the Following tab', async ({ app, api }) => {
+  const session = await api.createSession();
+  await followHome(session);
+  await app.open({ session });
+  await app.pressTab('Following');
+  await app.pressButton(/^Home/);
+  await app.pressButton('Edit area');
+
+  await app.pressButton('Stop following');
+  await expect(app.getText('Stop following “Home”?')).toBeVisible();
+  await app.pressButton('Stop following');
+
+  await expect(app.getText('Keep an eye on your streets')).toBeVisible();
+});
+
 test('a created community opens with its founder as a member', async ({ app, api }) => {
   await app.open({ session: await api.createSession() });
   await openCommunities(app);
@@ -129,6 +149,21 @@ test('a user finds a community, reads its feed and joins it', async ({ app, api 
 
   await expect(app.getText('2 members')).toBeVisible();
   await expect(app.getButton('Drop a pin here')).toBeVisible();
+});
+
+test('a member who leaves a community is offered to join it again', async ({ app, api }) => {
+  const body = { id: randomUUID(), name: 'Canh ngập', kind: 'interest' };
+  await createCommunity({ client: (await api.createSession()).client, body });
+  const session = await api.createSession();
+  await joinCommunity({ client: session.client, path: { id: body.id } });
+  await app.open({ session });
+  await openCommunities(app);
+  await app.pressButton(/Canh ngập Interest/);
+
+  await app.pressButton('More');
+  await app.pressButton('Leave community');
+
+  await expect(app.getButton('Join this community')).toBeVisible();
 });
 
 test('the export holds the data that the screen shows', async ({ app, api }) => {

@@ -2,6 +2,7 @@ import { readSignInMail } from '../support/mail';
 import { expect, test } from '../support/screenshots';
 
 const NEW_EMAIL = 'thu.ha@quanh.test';
+const SUSPENDED_EMAIL = 'tickets@quanh.test';
 
 test('onboarding and sign-up', async ({ app, api, captureScreen }) => {
   await app.open({
@@ -54,7 +55,12 @@ test('profile and settings', async ({ app, api, captureScreen }) => {
   await captureScreen('account-me');
   await app.pressButton(app.t('account.editProfile'));
   await captureScreen('account-me-edit-profile');
-  await app.pressButton(app.t('common.close'));
+  await app.pressButton(app.t('account.addPhoto'));
+  await app.pressButton(app.t('photos.chooseFromGallery'));
+  await expect(app.getButton(app.t('account.changePhoto'))).toBeVisible();
+  await captureScreen('account-me-edit-profile-photo');
+  await app.pressButton(app.t('common.save'));
+  await expect(app.page.getByRole('textbox')).toHaveCount(0);
   await app.pressButton(app.t('settings.title'));
   await captureScreen('account-settings');
   await app.getText(app.t('settings.version', { appVersion: '' })).scrollIntoViewIfNeeded();
@@ -68,4 +74,20 @@ test('profile and settings', async ({ app, api, captureScreen }) => {
   await app.pressButton(new RegExp(`^${app.t('common.back')}$`));
   await app.pressButton(app.t('account.deletion.title'));
   await captureScreen('account-settings-delete-account');
+});
+
+test('a suspended account', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSession({ email: SUSPENDED_EMAIL }) });
+  await app.pressTab(app.t('tabs.Me'));
+  await expect(app.getText(app.t('account.suspendedHelp'))).toBeVisible();
+  await captureScreen('account-me-suspended');
+});
+
+test('the crash screen', async ({ app, api, captureScreen, page }) => {
+  // A response without its fields makes the Following tab throw while it renders.
+  await page.route(`${api.url}/follows`, (route) => route.fulfill({ json: { items: [{}] } }));
+  await app.open({ session: await api.createSession() });
+  await app.pressTab(app.t('tabs.Following'));
+  await expect(app.getText(app.t('settings.crash.title'))).toBeVisible();
+  await captureScreen('account-crash');
 });

@@ -19,6 +19,27 @@ test('followed areas', async ({ app, api, captureScreen }) => {
 
   await app.getButton(app.t('follows.editor.delete')).scrollIntoViewIfNeeded();
   await captureScreen('following-area-editor-scrolled');
+
+  await app.pressButton(app.t('common.close'));
+  await app.setDevice({ isConnected: false });
+  await expect(app.getText(app.t('follows.outdated'))).toBeVisible();
+  await captureScreen('following-area-offline');
+
+  await app.pressButton(app.t('common.back'));
+  await app.getText(app.t('follows.outdated')).scrollIntoViewIfNeeded();
+  await captureScreen('following-areas-offline');
+});
+
+test('Following for a guest', async ({ app, captureScreen }) => {
+  await app.open();
+  await app.pressTab(app.t('tabs.Following'));
+  await expect(app.getText(app.t('follows.emptyTitle'))).toBeVisible();
+  await captureScreen('following-areas-guest');
+
+  await app.setDevice({ isConnected: false });
+  await app.pressTab(app.t('communities.title'));
+  await expect(app.getButton(app.t('common.retry'))).toBeVisible();
+  await captureScreen('following-communities-error');
 });
 
 test('communities', async ({ app, api, captureScreen }) => {

@@ -52,6 +52,14 @@ test('search and the Place page', async ({ app, api, captureScreen, locale }) =>
   await app.pressButton(app.t('photos.chooseFromGallery'));
   await expect(app.getButton(app.t('photos.remove'))).toBeVisible();
   await captureScreen('places-composer');
+
+  await app.pressButton(app.t('places.composer.submit'));
+  await expect(app.getButton(app.t('photos.view'))).toBeVisible();
+  await expect(app.getText(app.t('places.composer.shared'))).toBeHidden();
+  await app
+    .getButton(app.t('places.directions'))
+    .evaluate((button) => button.scrollIntoView({ block: 'end' }));
+  await captureScreen('places-page-photo');
 });
 
 test('adding a place', async ({ app, api, captureScreen, page }) => {
