@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+import { createModerationAction } from '../../src/services/api/generated';
 import { findSeededPin } from '../support/pinRequests';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
@@ -64,4 +66,35 @@ test('my own pin', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('pins.end.confirm'));
   await expect(app.getButton(app.t('pins.confirmStates.expired'))).toBeVisible();
   await captureScreen('pin-expired');
+});
+
+test('a hidden pin', async ({ app, api, captureScreen }) => {
+  const session = await api.createSession();
+  const pin = await api.createPin(session, { category: 'deal', title: 'Giảm 90%, chỉ hôm nay' });
+  const { client } = await api.createSeededSession('moderator');
+  await createModerationAction({
+    client,
+    body: { id: randomUUID(), action: 'hide', targetType: 'pin', targetId: pin.id },
+  });
+  await app.open({ session, path: `/p/${pin.id}` });
+  await expect(app.getText(app.t('pins.hiddenMessage'))).toBeVisible();
+  await captureScreen('pin-hidden');
+});
+
+test('a pin that does not exist', async ({ app, captureScreen }) => {
+  await app.open({ path: `/p/${randomUUID()}` });
+  await expect(app.getText(app.t('errors.not_found'))).toBeVisible();
+  await captureScreen('pin-not-found');
+});
+
+test('a pin in Time Machine', async ({ app, api, captureScreen }) => {
+  await api.reset({ isSeeded: false });
+  const pin = await api.createPin(await api.createSession(), { floodDepth: 'seat' });
+  await api.setClockOffset(2.5 * 3_600_000);
+  await app.open();
+  await app.pressButton(app.t('map.tools.timeMachine'));
+  await app.pressButton(app.t('timeMachine.hourBack'));
+  await app.pressMapFeature('pins', pin);
+  await expect(app.getText(app.t('pins.readOnlyMessage'))).toBeVisible();
+  await captureScreen('pin-read-only');
 });

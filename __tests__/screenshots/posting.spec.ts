@@ -1,7 +1,9 @@
 import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
+import { confirmPin } from '../../src/services/api/generated';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
 
+const STALE_DRAFT_AGE_MS = 40 * 60_000;
 const BEN_THANH_GATE = { lat: 10.7732, lng: 106.6976, accuracyM: 12 };
 
 const chooseOption = (app, key) => app.page.getByRole('radio', { name: app.t(key) }).click();
@@ -118,6 +120,44 @@ test('my pins and editing', async ({ app, api, captureScreen }) => {
   await captureScreen('posting-edit');
 });
 
+test('a stale draft', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSession(), device: { isConnected: false } });
+  await openDropPin(app, 'flooding');
+  await chooseOption(app, 'hazards.depths.seat.title');
+  await app.pressButton(app.t('posting.post'));
+  await app.pressMapFeature('drafts', DEFAULT_POSITION);
+  await expect(app.getText(app.t('drafts.pendingHint'))).toBeVisible();
+  await api.setClockOffset(STALE_DRAFT_AGE_MS);
+  await app.page.clock.setSystemTime(Date.now() + STALE_DRAFT_AGE_MS);
+  await app.setDevice({ isConnected: true });
+  await app.getButton(app.t('drafts.decideLater')).click({ trial: true });
+  await captureScreen('drafts-stale-question');
+
+  await app.pressButton(app.t('drafts.decideLater'));
+  await expect(app.getButton(app.t('drafts.decideLater'))).toBeHidden();
+  await expect(app.getText(app.t('drafts.staleHint'))).toBeVisible();
+  await captureScreen('drafts-stale');
+});
+
+test('my pins, empty', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSession() });
+  await app.pressTab(app.t('tabs.Me'));
+  await app.pressButton(app.t('posting.myPinsTitle'));
+  await expect(app.getText(app.t('posting.myPinsEmptyTitle'))).toBeVisible();
+  await captureScreen('posting-my-pins-empty');
+});
+
+test('editing a confirmed pin', async ({ app, api, captureScreen }) => {
+  const session = await api.createSession();
+  const pin = await api.createPin(session, { body: 'Làn phải ngập nặng nhất.' });
+  const { client } = await api.createSession();
+  await confirmPin({ client, path: { id: pin.id }, body: { devicePosition: DEFAULT_POSITION } });
+  await app.open({ session, path: `/p/${pin.id}` });
+  await app.pressButton(app.t('common.edit'));
+  await expect(app.getText(app.t('errors.pin_locked'))).toBeVisible();
+  await captureScreen('posting-edit-locked');
+});
+
 test('private zones', async ({ app, api, captureScreen }) => {
   await app.open({ session: await api.createSeededSession('commuter') });
   await app.pressTab(app.t('tabs.Me'));
@@ -133,4 +173,11 @@ test('private zones', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('privateZones.save'));
   await expect(app.getButton(app.t('privateZones.defaultName'))).toBeVisible();
   await captureScreen('zones-list');
+
+  await app.restart();
+  await openDropPin(app, 'flooding');
+  await chooseOption(app, 'hazards.depths.ankle.title');
+  await app.pressButton(app.t('posting.post'));
+  await app.getButton(app.t('posting.postAnyway')).click({ trial: true });
+  await captureScreen('zones-question');
 });

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { PinDetail } from '../../../src/components/pins/PinDetail';
 import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
 import { locationStore } from '../../../src/stores/locationStore';
+import { pressButton } from '../../support/interactions';
 import { buildPin, NOW } from '../../support/pinFixtures';
 import { moveNorth } from '../../support/positions';
 import {
@@ -18,6 +19,7 @@ async function renderPin({
   routes = {},
   isReadOnly = false,
   access = 'granted',
+  onDeleted = jest.fn(),
 }) {
   jest.setSystemTime(NOW);
   const runtime = createTestRuntime({
@@ -25,13 +27,9 @@ async function renderPin({
     routes: { ...routes, 'GET /config': () => DEFAULT_CONFIG, 'GET .*': () => ({ items: [] }) },
   });
   runtime.stores.get(locationStore).setState({ access, position: moveNorth(100), positionAt: NOW });
-  renderWithApp(<PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={jest.fn()} />, runtime);
+  renderWithApp(<PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={onDeleted} />, runtime);
   await screen.findByText(pin.title);
   return runtime;
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('PinDetail', () => {
@@ -52,7 +50,7 @@ describe('PinDetail', () => {
   it('counts a confirmation before the server answers', async () => {
     await renderPin({ routes: { [CONFIRM_ROUTE]: () => new Promise(jest.fn()) } });
 
-    pressButton('I see it too');
+    await pressButton('I see it too');
 
     expect(await screen.findByText('7')).toBeOnTheScreen();
   });
@@ -61,7 +59,7 @@ describe('PinDetail', () => {
     const refuseRequest = () => Promise.reject(createProblem(422, 'distance_exceeded'));
     await renderPin({ routes: { [CONFIRM_ROUTE]: refuseRequest } });
 
-    pressButton('I see it too');
+    await pressButton('I see it too');
 
     await screen.findByText("You're too far from that spot.");
     expect(await screen.findByRole('button', { name: 'I see it too' })).toBeEnabled();
@@ -88,10 +86,38 @@ describe('PinDetail', () => {
   it("shares the pin's link", async () => {
     const { services } = await renderPin({});
 
-    pressButton('Share');
+    await pressButton('Share');
 
     expect(services.system.calls.getState()).toEqual([
       { method: 'shareLink', argument: 'https://api.quanh.test/p/pin-1' },
     ]);
+  });
+});
+
+describe('deleting a pin', () => {
+  async function deleteOwnPin(handleDeletion) {
+    const onDeleted = jest.fn();
+    const routes = { 'DELETE /pins/pin-1': handleDeletion };
+    await renderPin({ pin: buildPin({ isMine: true }), routes, onDeleted });
+    await pressButton('Take down');
+    await pressButton('Delete');
+    await pressButton('Delete pin');
+    return onDeleted;
+  }
+
+  it('closes Pin detail', async () => {
+    expect(await deleteOwnPin(() => undefined)).toHaveBeenCalledTimes(1);
+  });
+
+  it('closes Pin detail when an earlier attempt has deleted the pin', async () => {
+    const onDeleted = await deleteOwnPin(() => Promise.reject(createProblem(404, 'not_found')));
+
+    expect(onDeleted).toHaveBeenCalledTimes(1);
+  });
+
+  it('leaves Pin detail open when the server refuses', async () => {
+    const onDeleted = await deleteOwnPin(() => Promise.reject(createProblem(403, 'forbidden')));
+
+    expect(onDeleted).not.toHaveBeenCalled();
   });
 });

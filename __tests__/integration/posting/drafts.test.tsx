@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDraft, DRAFT_PHOTO } from '../../support/drafts';
 import { moveNorth } from '../../support/positions';
-import { TEST_USER } from '../../support/renderWithApp';
-import { advanceTime, createPostedPin, renderPosting } from './renderPosting';
+import { createProblem, TEST_USER } from '../../support/renderWithApp';
+import { advanceTime, pressButton } from '../../support/interactions';
+import { createPostedPin, renderPosting } from './renderPosting';
 
 const OFFLINE = { isConnected: false };
 
@@ -82,4 +83,51 @@ it('does not post a draft while the discard dialog is open', async () => {
   await app.setDevice({ isConnected: true });
   await advanceTime(100);
   expect(app.listBodies('POST /pins')).toEqual([]);
+});
+
+it('deletes the pin of a draft that was discarded offline, on reconnecting', async () => {
+  const app = await renderPosting('Drafts', {
+    drafts: [createDraft()],
+    device: OFFLINE,
+    routes: { 'DELETE /pins/draft-1': () => undefined },
+  });
+  await pressButton('Discard');
+  await pressButton('Discard');
+  await app.setDevice({ isConnected: true });
+  await advanceTime(100);
+  expect(app.listBodies('DELETE /pins/draft-1')).toHaveLength(1);
+});
+
+describe('after a failed photo upload', () => {
+  function renderFailedUpload(storedPin) {
+    const postPhoto = jest
+      .fn(() => ({ id: 'photo-1' }))
+      .mockRejectedValueOnce(createProblem(503, 'service_unavailable'));
+    return renderPosting('Drafts', {
+      drafts: [createDraft({ photo: DRAFT_PHOTO })],
+      photos: { createUploadPart: async () => new Blob([]), deletePhoto: jest.fn() },
+      routes: {
+        'POST /photos': postPhoto,
+        'GET /pins/draft-1': () => storedPin,
+        'PATCH /pins/draft-1': ({ body }) => createPostedPin(body),
+      },
+    });
+  }
+
+  it('says that the photo will follow', async () => {
+    await renderFailedUpload(createPostedPin());
+    expect(screen.getByText(/is on the map. The photo will follow./)).toBeOnTheScreen();
+  });
+
+  it('attaches the photo to the posted pin', async () => {
+    const app = await renderFailedUpload(createPostedPin());
+    await advanceTime(2000);
+    expect(app.listBodies('PATCH /pins/draft-1')).toEqual([{ photoId: 'photo-1' }]);
+  });
+
+  it('keeps a photo that the author has attached since', async () => {
+    const app = await renderFailedUpload(createPostedPin({ photoId: 'photo-2' }));
+    await advanceTime(2000);
+    expect(app.listBodies('PATCH /pins/draft-1')).toEqual([]);
+  });
 });

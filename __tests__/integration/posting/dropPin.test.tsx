@@ -4,16 +4,12 @@ import { DEFAULT_POSITION } from '../../../dev/fakes/FakeDevice';
 import { privateZoneStore } from '../../../src/stores/privateZoneStore';
 import { moveNorth } from '../../support/positions';
 import { createProblem, TEST_USER } from '../../support/renderWithApp';
-import { advanceTime, createPostedPin, renderPosting } from './renderPosting';
+import { advanceTime, pressButton } from '../../support/interactions';
+import { createPostedPin, renderPosting } from './renderPosting';
 
 function writePin(category = 'Food', title = 'New bánh mì cart') {
   fireEvent.press(screen.getByText(category));
   fireEvent.changeText(screen.getByLabelText('Title'), title);
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(500);
 }
 
 it('shows the length error at the title and sends nothing', async () => {
@@ -112,4 +108,15 @@ it('asks before closing a form with text', async () => {
   await advanceTime(100);
   await pressButton('Close');
   expect(screen.getByText('Discard what you wrote?')).toBeOnTheScreen();
+});
+
+it('tags the community that the user chooses', async () => {
+  const app = await renderPosting('DropPin', {
+    routes: { 'GET /communities': () => ({ items: [{ id: 'community-2', name: 'Quận 1' }] }) },
+  });
+  writePin();
+  await pressButton('Community');
+  await pressButton('Quận 1');
+  await pressButton('Post pin');
+  expect(app.listBodies('POST /pins')).toMatchObject([{ communityId: 'community-2' }]);
 });

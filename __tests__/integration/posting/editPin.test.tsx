@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, createPostedPin, renderPosting } from './renderPosting';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { advanceTime, pressButton } from '../../support/interactions';
+import { createPostedPin, renderPosting } from './renderPosting';
 
 function renderEditPin(fields, options = {}) {
   const pin = createPostedPin(fields);
@@ -36,6 +37,26 @@ it('saves a new title without a fix and keeps the photo', async () => {
     eventAt: null,
     photoId: 'photo-1',
   });
+});
+
+it('removes the photo on request', async () => {
+  const app = await renderEditPin({
+    photoId: 'photo-1',
+    photoUrl: 'https://api.quanh.test/photos/photo-1',
+  });
+  await pressButton('Remove photo');
+  await saveTitle('Water is going down');
+  expect(app.listBodies('PATCH /pins/pin-1')[0].photoId).toBeNull();
+});
+
+it('keeps a photo that was attached while the form was open', async () => {
+  const getPin = jest.fn(() => createPostedPin());
+  const app = await renderEditPin({}, { routes: { 'GET /pins/pin-1': getPin } });
+  getPin.mockReturnValue(createPostedPin({ photoId: 'photo-1' }));
+  await act(() => app.queryClient.invalidateQueries({ queryKey: [{ _id: 'getPin' }] }));
+  await advanceTime(100);
+  await saveTitle('Water is going down');
+  expect(app.listBodies('PATCH /pins/pin-1')[0].photoId).toBe('photo-1');
 });
 
 it('keeps the text and shows the reason when the save fails', async () => {

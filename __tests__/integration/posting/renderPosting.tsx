@@ -6,9 +6,8 @@ import { useConnectivityTracking } from '../../../src/hooks/useConnectivityTrack
 import { postingScreens } from '../../../src/navigation/groups/postingScreens';
 import { Stack } from '../../../src/navigation/Stack';
 import { draftStore } from '../../../src/stores/draftStore';
+import { advanceTime } from '../../support/interactions';
 import { createTestRuntime, renderWithApp, TEST_USER } from '../../support/renderWithApp';
-
-export const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 export function createPostedPin(fields = {}) {
   return {

@@ -1,36 +1,7 @@
-import { AxiosError } from 'axios';
-import { InMemoryStorage } from '../../../dev/fakes/InMemoryStorage';
-import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
-import { DraftQueue } from '../../../src/services/drafts/DraftQueue';
-import { getDraftStatus } from '../../../src/services/drafts/pinDraft';
 import { PositionUnavailableError } from '../../../src/services/location/requestPosition';
-import { draftActivityStore } from '../../../src/stores/draftActivityStore';
-import { draftStore } from '../../../src/stores/draftStore';
-import { StoreRegistry } from '../../../src/stores/StoreRegistry';
 import { createDraft, DRAFT_PHOTO } from '../../support/drafts';
 import { createProblem } from '../../support/renderWithApp';
-
-const TIMEOUT_ERROR = new AxiosError('timeout', AxiosError.ECONNABORTED);
-
-function createQueue(storedDrafts = [], overrides = {}) {
-  const storage = new InMemoryStorage();
-  const stores = new StoreRegistry(storage);
-  const options = {
-    drafts: stores.get(draftStore, 'user-1'),
-    activity: stores.get(draftActivityStore),
-    canSend: () => true,
-    getStatus: (draft) => getDraftStatus(draft, DEFAULT_CONFIG, Date.now()),
-    uploadPhoto: jest.fn(async () => 'photo-1'),
-    publishDraft: jest.fn(async ({ id }) => ({ id })),
-    onPosted: jest.fn(),
-    onBackgroundOutcome: jest.fn(),
-    ...overrides,
-  };
-  options.drafts.setState({ drafts: storedDrafts });
-  const listDrafts = (userId = 'user-1') =>
-    new StoreRegistry(storage).get(draftStore, userId).getState().drafts;
-  return { ...options, queue: new DraftQueue(options), listDrafts };
-}
+import { createQueue, TIMEOUT_ERROR } from './createQueue';
 
 const resolveAfter = (delayMs) => (draft) =>
   new Promise((resolve) => setTimeout(() => resolve({ id: draft.id }), delayMs));
@@ -52,7 +23,8 @@ describe('submitDraft', () => {
     const { queue, listDrafts } = createQueue();
     expect(await queue.submitDraft(createDraft())).toEqual({
       status: 'posted',
-      pin: { id: 'draft-1' },
+      pin: { id: 'draft-1', photoId: null },
+      isPhotoDeferred: false,
     });
     expect(listDrafts()).toEqual([]);
   });

@@ -25,7 +25,9 @@ export function CommentComposer({ pinId, autoFocus }: CommentComposerProps): Rea
   const { client } = useRuntime();
   const { maxCommentLength } = useConfig().pin;
   const invalidate = useInvalidate();
-  const { control, handleSubmit, reset, setError } = useForm({ defaultValues: { body: '' } });
+  const { control, getValues, handleSubmit, reset, setError } = useForm({
+    defaultValues: { body: '' },
+  });
   const hasText = useWatch({ control, name: 'body' }).trim() !== '';
   useDiscardGuard(hasText);
 
@@ -33,8 +35,10 @@ export function CommentComposer({ pinId, autoFocus }: CommentComposerProps): Rea
     mutationFn: (body: CreateCommentData['body']) =>
       createComment({ client, path: { id: pinId }, body }),
     meta: { isErrorHandled: true },
-    onSuccess() {
-      reset();
+    onSuccess(_response, { body }) {
+      // Text that was typed during the request stays.
+      const text = getValues('body');
+      reset({ body: text.startsWith(body) ? text.slice(body.length).trimStart() : text });
       invalidate('listComments', 'getPin');
     },
     onError: (error) => setError('body', { message: t(`errors.${getFailureCode(error)}`) }),

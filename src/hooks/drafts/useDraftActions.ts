@@ -11,7 +11,7 @@ interface DraftActions {
 }
 
 export function useDraftActions(): DraftActions {
-  const { services, clock } = useRuntime();
+  const { clock } = useRuntime();
   const drafts = useStoreApi(draftStore);
   const activity = useStoreApi(draftActivityStore);
   return {
@@ -19,9 +19,6 @@ export function useDraftActions(): DraftActions {
       drafts.getState().updateDraft(id, { refusal: null, savedAt: clock.now() });
       void activity.getState().queue?.sendPendingDrafts();
     },
-    discardDraft({ id, photo }) {
-      drafts.getState().deleteDraft(id);
-      if (photo) void services.photos.deletePhoto(photo);
-    },
+    discardDraft: (draft) => activity.getState().queue?.discardDraft(draft),
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { DraftQueue, type DraftOutcome } from '../../services/drafts/DraftQueue';
 import { getDraftStatus, type PinDraft } from '../../services/drafts/pinDraft';
+import { sendFollowUp } from '../../services/drafts/pinFollowUp';
 import { publishDraft } from '../../services/drafts/publishDraft';
 import { uploadPhoto } from '../../services/photos/uploadPhoto';
 import { connectivityStore } from '../../stores/connectivityStore';
@@ -17,6 +18,9 @@ import { useIsSignedIn } from '../useCurrentUser';
 import { useIsForeground } from '../useIsForeground';
 import { useIsOffline } from '../useIsOffline';
 import { useStaleDraftPrompt } from './useStaleDraftPrompt';
+
+/** After this long the pin is posted without its photo, which a follow-up attaches. */
+const DRAFT_UPLOAD_TIMEOUT_MS = 5000;
 
 function useCanSend(): boolean {
   const isConnected = useAppStore(connectivityStore, (state) => state.isConnected);
@@ -37,27 +41,34 @@ function useDraftQueue(canSend: boolean): void {
 
   const getCanSend = useEffectEvent(() => canSend);
   const getStatus = useEffectEvent((draft: PinDraft) => getDraftStatus(draft, config, clock.now()));
-  const handlePosted = useEffectEvent(({ photo }: PinDraft) => {
-    if (photo) void services.photos.deletePhoto(photo);
-    invalidatePins();
-  });
-  const announceOutcome = useEffectEvent(({ title }: PinDraft, { status }: DraftOutcome) => {
-    if (status === 'posted') showToast('success', t('drafts.posted', { title }));
-    if (status === 'refused') showToast('error', t('drafts.refused', { title }));
+  const refetchPins = useEffectEvent(invalidatePins);
+  const announceOutcome = useEffectEvent(({ title }: PinDraft, outcome: DraftOutcome) => {
+    if (outcome.status === 'refused') showToast('error', t('drafts.refused', { title }));
+    if (outcome.status !== 'posted') return;
+    showToast(
+      'success',
+      t(outcome.isPhotoDeferred ? 'drafts.postedWithoutPhoto' : 'drafts.posted', { title }),
+    );
   });
 
   useEffect(() => {
     if (!isSignedIn) return;
+    const { photos } = services;
     const queue = new DraftQueue({
       drafts,
       activity,
       canSend: getCanSend,
       getStatus,
-      uploadPhoto: async (photo, onProgress) =>
-        (await uploadPhoto({ client, photos: services.photos, photo, onProgress })).id,
+      uploadPhoto: async (photo, onProgress) => {
+        const upload = { client, photos, photo, onProgress, timeoutMs: DRAFT_UPLOAD_TIMEOUT_MS };
+        return (await uploadPhoto(upload)).id;
+      },
       publishDraft: async (draft, signal) =>
         publishDraft(draft, { client, signal, devicePosition: await getFreshPosition() }),
-      onPosted: handlePosted,
+      sendFollowUp: (followUp, signal) =>
+        sendFollowUp(followUp, { client, photos, signal }).then(refetchPins),
+      deletePhoto: (photo) => void photos.deletePhoto(photo),
+      onPosted: refetchPins,
       onBackgroundOutcome: announceOutcome,
     });
     activity.setState({ queue });

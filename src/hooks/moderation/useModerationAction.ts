@@ -21,10 +21,10 @@ export function useModerationAction(): ModerationAction {
   const { mutate, isPending } = useMutation({
     mutationFn: (body: CreateModerationActionData['body']) =>
       createModerationAction({ client, body }),
-    onSuccess(_response, { action }) {
+    async onSuccess(_response, { action }) {
       showToast('success', t(`moderation.outcomes.${action}`));
-      // An action can change any read path.
-      void queryClient.invalidateQueries();
+      // An action can change any read path. It stays pending until its item has left the screen.
+      await queryClient.invalidateQueries();
     },
   });
   return {

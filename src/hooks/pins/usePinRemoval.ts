@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { getFailureCode } from '../../services/api/errors';
 import { deletePin, endPin } from '../../services/api/generated';
 import { mapStore } from '../../stores/mapStore';
 import { showToast } from '../../utils/toast';
@@ -34,7 +35,14 @@ export function usePinRemoval(pinId: string, onDeleted: () => void): PinRemoval 
     onSuccess: () => finishRemoval(t('pins.end.done')),
   });
   const deletion = useMutation({
-    mutationFn: () => deletePin(request),
+    async mutationFn() {
+      try {
+        await deletePin(request);
+      } catch (error) {
+        // This is also the answer to a retry whose first attempt was committed.
+        if (getFailureCode(error) !== 'not_found') throw error;
+      }
+    },
     onSuccess: () => finishRemoval(t('pins.delete.done')),
   });
 

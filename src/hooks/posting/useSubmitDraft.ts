@@ -55,7 +55,12 @@ export function useSubmitDraft(
     }
     releaseDiscardGuard();
     if (outcome.status === 'pending') return showQueuedDraft();
-    showToast('success', t('posting.posted'));
+    showToast(
+      'success',
+      outcome.isPhotoDeferred
+        ? t('drafts.postedWithoutPhoto', { title: draft.title })
+        : t('posting.posted'),
+    );
     showPostedPin(outcome.pin);
   }
 

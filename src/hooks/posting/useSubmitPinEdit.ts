@@ -13,7 +13,7 @@ import type { PinFormController } from './usePinForm';
 
 /** Returns a function that saves the form over `pin` and closes the screen. */
 export function useSubmitPinEdit(
-  { releaseDiscardGuard, showRefusal, confirmPoint }: PinFormController,
+  { form, releaseDiscardGuard, showRefusal, confirmPoint }: PinFormController,
   pin: Pin,
   uploadPhoto: (photo: LocalPhoto) => Promise<Photo>,
 ): (content: PinContent) => Promise<void> {
@@ -29,7 +29,9 @@ export function useSubmitPinEdit(
     async mutationFn(content: PinContent) {
       const { category, title, body, eventAt, point, photo, photoUrl } = content;
       const move = isMoved(content) && { ...point, devicePosition: await getFreshPosition() };
-      const keptPhotoId = photoUrl === null ? null : pin.photoId;
+      // A deferred photo can be attached while the form is open, so `photoUrl` alone does not tell.
+      const isPhotoRemoved = photoUrl !== form.formState.defaultValues?.photoUrl;
+      const keptPhotoId = isPhotoRemoved ? null : pin.photoId;
       const photoId = photo ? (await uploadPhoto(photo)).id : keptPhotoId;
       return updatePin({
         client,

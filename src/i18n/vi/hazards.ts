@@ -10,6 +10,6 @@ export const hazards: typeof en.hazards = {
   },
   depthAge: '{{age}}',
   depthUnknown: 'Không rõ',
-  history: 'Ngập {{dayCount}} trong {{periodDays}} ngày qua, thường vào {{start}}–{{end}}',
+  history: 'Ngập {{dayCount}} ngày trong {{periodDays}} ngày qua, thường vào {{start}}–{{end}}',
   historyTitle: 'Chỗ này hay ngập',
 };

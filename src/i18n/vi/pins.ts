@@ -52,10 +52,10 @@ export const pins: typeof en.pins = {
     done: 'Đã kết thúc ghim',
   },
   delete: {
-    question: 'Xóa ghim này?',
+    question: 'Xoá ghim này?',
     message: 'Ghim sẽ mất hẳn, cùng với {{xp}} XP đã nhận. Không thể hoàn tác.',
-    confirm: 'Xóa ghim',
-    done: 'Đã xóa ghim',
+    confirm: 'Xoá ghim',
+    done: 'Đã xoá ghim',
   },
   comments: {
     action: 'Bình luận',
@@ -68,8 +68,8 @@ export const pins: typeof en.pins = {
     closed: 'Ghim này đã đóng bình luận.',
     emptyTitle: 'Chưa có bình luận',
     emptyMessage: 'Hỏi thêm, hoặc kể cho mọi người điều bạn thấy.',
-    delete: 'Xóa bình luận',
-    deleteQuestion: 'Xóa bình luận này?',
+    delete: 'Xoá bình luận',
+    deleteQuestion: 'Xoá bình luận này?',
     report: 'Báo cáo bình luận',
   },
 };

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { MapView } from '../../components/map/MapView';
 import { PositionOverlay } from '../../components/map/PositionOverlay';
 import { SelectedPinOverlay } from '../../components/map/SelectedPinOverlay';
+import { StatusBarScrim } from '../../components/map/StatusBarScrim';
 import { buildPinCamera, PinDetailSheet } from '../../components/pins/PinDetailSheet';
 import { usePin } from '../../hooks/pins/usePin';
 import { useCity } from '../../hooks/useConfig';
@@ -25,6 +26,7 @@ export function PinScreen({ route, navigation }: ScreenProps<'Pin'>): ReactEleme
         </>
       }
     >
+      <StatusBarScrim />
       <PinDetailSheet key={pinId} pinId={pinId} onClose={() => navigation.goBack()} />
     </MapView>
   );

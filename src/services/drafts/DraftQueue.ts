@@ -6,6 +6,7 @@ import { getFailureCode, isRetryable } from '../api/errors';
 import type { Pin } from '../api/generated';
 import type { LocalPhoto } from '../photos/PhotoService';
 import { toRefusal, type DraftStatus, type PinDraft, type Refusal } from './pinDraft';
+import type { PinFollowUp } from './pinFollowUp';
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -13,7 +14,9 @@ const MAX_RETRY_DELAY_MS = 30_000;
 const SUBMIT_TIMEOUT_MS = 3000;
 
 export type DraftOutcome =
-  { status: 'posted'; pin: Pin } | { status: 'refused'; refusal: Refusal } | { status: 'pending' };
+  | { status: 'posted'; pin: Pin; isPhotoDeferred: boolean }
+  | { status: 'refused'; refusal: Refusal }
+  | { status: 'pending' };
 
 export interface DraftQueueOptions {
   drafts: StoreApi<DraftState>;
@@ -24,7 +27,9 @@ export interface DraftQueueOptions {
   /** Resolves to the id of the uploaded photo. */
   uploadPhoto: (photo: LocalPhoto, onProgress: (progress: number) => void) => Promise<string>;
   publishDraft: (draft: PinDraft, signal: AbortSignal) => Promise<Pin>;
-  onPosted: (draft: PinDraft) => void;
+  sendFollowUp: (followUp: PinFollowUp, signal: AbortSignal) => Promise<void>;
+  deletePhoto: (photo: LocalPhoto) => void;
+  onPosted: () => void;
   /** Receives the outcome of each attempt that no `submitDraft` caller is waiting for. */
   onBackgroundOutcome: (draft: PinDraft, outcome: DraftOutcome) => void;
 }
@@ -62,7 +67,7 @@ export class DraftQueue {
     return { status: 'pending' };
   }
 
-  /** Sends the pending drafts, oldest first. One that fails does not block the others. */
+  /** Sends the pending drafts, oldest first, then the follow-ups. A failure blocks no other. */
   async sendPendingDrafts(): Promise<void> {
     const { drafts, activity, getStatus, onBackgroundOutcome } = this.options;
     for (const { id } of drafts.getState().drafts) {
@@ -72,6 +77,16 @@ export class DraftQueue {
       if (id === activity.getState().lockedDraftId) continue;
       onBackgroundOutcome(draft, await this.sendDraft(draft));
     }
+    await this.sendFollowUps();
+  }
+
+  /** Deletes `draft`, and the pin too if an attempt whose response was lost has posted it. */
+  discardDraft({ id, photo }: PinDraft): void {
+    const { drafts, deletePhoto } = this.options;
+    drafts.getState().addFollowUp({ type: 'deletePin', pinId: id, photo: null });
+    drafts.getState().deleteDraft(id);
+    if (photo) deletePhoto(photo);
+    void this.sendFollowUps();
   }
 
   /** Aborts the attempts in progress, so that no pin is posted under another account's session. */
@@ -80,20 +95,22 @@ export class DraftQueue {
     clearTimeout(this.retryTimer);
   }
 
+  private canStartAttempt(pinId: string): boolean {
+    const { activity, canSend } = this.options;
+    const isSending = activity.getState().sendingDraftIds.includes(pinId);
+    return !this.abortController.signal.aborted && canSend() && !isSending;
+  }
+
   private async sendDraft(draft: PinDraft): Promise<DraftOutcome> {
-    const { drafts, activity, canSend, publishDraft, onPosted } = this.options;
-    const { signal } = this.abortController;
-    const { sendingDraftIds, setIsSending } = activity.getState();
-    if (signal.aborted || !canSend() || sendingDraftIds.includes(draft.id))
-      return { status: 'pending' };
+    if (!this.canStartAttempt(draft.id)) return { status: 'pending' };
+    const { activity, publishDraft } = this.options;
+    const { setIsSending } = activity.getState();
 
     setIsSending(draft.id, true);
     try {
-      const pin = await publishDraft({ ...draft, photoId: await this.getPhotoId(draft) }, signal);
-      this.retryCount = 0;
-      drafts.getState().deleteDraft(draft.id);
-      onPosted(draft);
-      return { status: 'posted', pin };
+      const photoId = await this.getPhotoId(draft);
+      const pin = await publishDraft({ ...draft, photoId }, this.abortController.signal);
+      return this.recordSuccess(draft, pin);
     } catch (error) {
       return this.recordFailure(draft, error);
     } finally {
@@ -101,15 +118,61 @@ export class DraftQueue {
     }
   }
 
+  /** Resolves to null after a temporary upload failure, so that the text does not wait. */
   private async getPhotoId({ id, photo, photoId }: PinDraft): Promise<string | null> {
     if (!photo || photoId) return photoId;
     const { drafts, activity, uploadPhoto } = this.options;
     const { setUploadProgress } = activity.getState();
-    const uploadedId = await uploadPhoto(photo, (progress) =>
-      setUploadProgress(id, progress),
-    ).finally(() => setUploadProgress(id, null));
-    drafts.getState().updateDraft(id, { photoId: uploadedId });
-    return uploadedId;
+    try {
+      const uploadedId = await uploadPhoto(photo, (progress) => setUploadProgress(id, progress));
+      drafts.getState().updateDraft(id, { photoId: uploadedId });
+      return uploadedId;
+    } catch (error) {
+      if (isRetryable(error)) return null;
+      throw error;
+    } finally {
+      setUploadProgress(id, null);
+    }
+  }
+
+  private async sendFollowUps(): Promise<void> {
+    const { drafts, activity, sendFollowUp, deletePhoto } = this.options;
+    const { setIsSending } = activity.getState();
+    for (const followUp of drafts.getState().followUps) {
+      const { pinId, photo } = followUp;
+      // An overlapping run may have completed it while an earlier one was sent.
+      if (!drafts.getState().followUps.includes(followUp) || !this.canStartAttempt(pinId)) continue;
+
+      setIsSending(pinId, true);
+      try {
+        await sendFollowUp(followUp, this.abortController.signal);
+      } catch (error) {
+        // Any other failure is final: the pin never existed, has expired or was removed.
+        if (isTemporaryFailure(error)) {
+          this.scheduleRetry();
+          continue;
+        }
+      } finally {
+        setIsSending(pinId, false);
+      }
+      drafts.getState().deleteFollowUp(pinId);
+      if (photo) deletePhoto(photo);
+    }
+  }
+
+  private recordSuccess({ id, photo }: PinDraft, pin: Pin): DraftOutcome {
+    const { drafts, deletePhoto, onPosted } = this.options;
+    const isPhotoDeferred = photo !== null && pin.photoId === null;
+    this.retryCount = 0;
+    if (isPhotoDeferred) {
+      drafts.getState().addFollowUp({ type: 'attachPhoto', pinId: id, photo });
+      this.scheduleRetry();
+    } else if (photo) {
+      deletePhoto(photo);
+    }
+    drafts.getState().deleteDraft(id);
+    onPosted();
+    return { status: 'posted', pin, isPhotoDeferred };
   }
 
   private recordFailure(draft: PinDraft, error: unknown): DraftOutcome {

@@ -9,6 +9,8 @@ interface UploadOptions {
   client: Client;
   photos: Pick<PhotoService, 'createUploadPart'>;
   photo: LocalPhoto;
+  timeoutMs?: number;
+  signal?: AbortSignal;
   /** Receives values from 0 to 1. */
   onProgress?: (progress: number) => void;
 }
@@ -17,6 +19,8 @@ export async function uploadPhoto({
   client,
   photos,
   photo,
+  timeoutMs = UPLOAD_TIMEOUT_MS,
+  signal,
   onProgress,
 }: UploadOptions): Promise<Photo> {
   // The OpenAPI types know only the standard `FormData`.
@@ -32,7 +36,8 @@ export async function uploadPhoto({
     },
     // Android refuses a multipart body under axios's default type. The platform adds the boundary.
     headers: { 'Content-Type': 'multipart/form-data' },
-    timeout: UPLOAD_TIMEOUT_MS,
+    timeout: timeoutMs,
+    signal,
     onUploadProgress: ({ progress }) => onProgress?.(Math.min(1, progress ?? 0)),
   });
   return data;
