@@ -19,5 +19,5 @@ export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  content: { gap: 6, paddingHorizontal: SPACING.md },
+  content: { gap: 6, paddingHorizontal: SPACING.lg },
 });

@@ -26,6 +26,10 @@ interface DuplicateCardProps {
   onConfirmed: (pin: Pin) => void;
 }
 
+function isReportedByUser({ isMine, hasConfirmed }: Pin): boolean {
+  return isMine || hasConfirmed;
+}
+
 function DuplicateCard({ pin, floodDepth, onConfirmed }: DuplicateCardProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
@@ -34,7 +38,7 @@ function DuplicateCard({ pin, floodDepth, onConfirmed }: DuplicateCardProps): Re
   const now = useNow();
   const distanceM = useDistanceM(pin);
   const confirmation = useConfirmPin();
-  const isReported = pin.isMine || pin.hasConfirmed;
+  const isReported = isReportedByUser(pin);
   const isInRange = distanceM !== null && distanceM <= confirmRadiusM;
   const canConfirm = !isReported && isInRange && !isScheduled(pin, now);
   return (
@@ -91,6 +95,8 @@ export function DuplicateOffer({
     ...listDuplicatePinsOptions({ client, query: { ...point, category } }),
     gcTime: 0,
   });
-  const pin = data?.items[0];
+  const isHazard = useConfig().hazardCategories.includes(category);
+  // A pin that the user has already posted or confirmed is shown only for a hazard.
+  const pin = data?.items.find((candidate) => isHazard || !isReportedByUser(candidate));
   return pin ? <DuplicateCard {...cardProps} pin={pin} /> : null;
 }

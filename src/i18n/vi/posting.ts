@@ -47,7 +47,7 @@ export const posting: typeof en.posting = {
   staysFor: 'Hiện trên bản đồ trong {{duration}}',
   staysUntil: 'Hiện trên bản đồ đến {{time}}',
   duplicateTitle: 'Có phải chuyện này không?',
-  duplicateOwn: 'Gần đây đã có ghim này',
+  duplicateOwn: 'Đã có ghim tương tự ở gần',
   confirmDuplicate: 'Tôi cũng thấy',
   privateZoneTitle: 'Đăng trong vùng riêng tư?',
   privateZoneMessage: 'Mọi người sẽ thấy chỗ này cùng với tên của bạn.',
