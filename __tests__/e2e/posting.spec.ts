@@ -11,6 +11,12 @@ async function writeFloodReport(app) {
   await chooseOption(app, 'Up to the exhaust');
 }
 
+async function attachPhoto(app) {
+  await app.pressButton('Photo');
+  await app.pressButton('Choose from gallery');
+  await expect(app.getButton('Remove photo')).toBeVisible();
+}
+
 async function listOwnPins({ client }) {
   return (await listMyPins({ client })).data.items;
 }
@@ -44,9 +50,7 @@ test('acceptance 9: an offline pin is pending, survives a restart with its photo
   const session = await api.createSession();
   await app.open({ session, device: { isConnected: false } });
   await writeFloodReport(app);
-  await app.pressButton('Photo');
-  await app.pressButton('Choose from gallery');
-  await expect(app.getButton('Remove photo')).toBeVisible();
+  await attachPhoto(app);
   await app.pressButton('Post pin');
   await expect.poll(() => app.getMapFeatures('drafts')).toMatchObject([{ variant: 'pending' }]);
   await app.restart();
@@ -56,9 +60,27 @@ test('acceptance 9: an offline pin is pending, survives a restart with its photo
   await app.setDevice({ isConnected: true });
 
   await expect(app.getText('Nothing waiting')).toBeVisible();
-  expect(await listOwnPins(session)).toMatchObject([
-    { title: 'Street is flooded', photoId: expect.any(String) },
-  ]);
+  await expect
+    .poll(() => listOwnPins(session))
+    .toMatchObject([{ title: 'Street is flooded', photoId: expect.any(String) }]);
+});
+
+test('a pin whose photo upload stalls is posted first and gets the photo later', async ({
+  app,
+  api,
+  page,
+}) => {
+  const session = await api.createSession();
+  // The first upload gets no response.
+  await page.route(`${api.url}/photos`, () => undefined, { times: 1 });
+  await app.open({ session });
+  await writeFloodReport(app);
+  await attachPhoto(app);
+
+  await app.pressButton('Post pin');
+
+  await expect(app.getText('The photo will follow.')).toBeVisible();
+  await expect.poll(() => listOwnPins(session)).toMatchObject([{ photoId: expect.any(String) }]);
 });
 
 test('a flood with its depth takes four taps from the map', async ({ app, api }) => {

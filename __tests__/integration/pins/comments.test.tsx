@@ -31,7 +31,8 @@ async function renderComments(routes) {
     </Stack.Navigator>,
     runtime,
   );
-  await advanceTime(500);
+  await screen.findByLabelText('Your comment');
+  await advanceTime(100);
 }
 
 const typeComment = (text) => fireEvent.changeText(screen.getByLabelText('Your comment'), text);

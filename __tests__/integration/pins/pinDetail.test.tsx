@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { PinDetail } from '../../../src/components/pins/PinDetail';
+import { errors } from '../../../src/i18n/en/errors';
 import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
 import { locationStore } from '../../../src/stores/locationStore';
 import { pressButton } from '../../support/interactions';
@@ -118,6 +119,7 @@ describe('deleting a pin', () => {
   it('leaves Pin detail open when the server refuses', async () => {
     const onDeleted = await deleteOwnPin(() => Promise.reject(createProblem(403, 'forbidden')));
 
+    expect(screen.getByText(errors.forbidden)).toBeOnTheScreen();
     expect(onDeleted).not.toHaveBeenCalled();
   });
 });

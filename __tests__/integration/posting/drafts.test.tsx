@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDraft, DRAFT_PHOTO } from '../../support/drafts';
+import { advanceTime, pressButton } from '../../support/interactions';
 import { moveNorth } from '../../support/positions';
 import { createProblem, TEST_USER } from '../../support/renderWithApp';
-import { advanceTime, pressButton } from '../../support/interactions';
 import { createPostedPin, renderPosting } from './renderPosting';
 
 const OFFLINE = { isConnected: false };

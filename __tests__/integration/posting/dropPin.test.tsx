@@ -2,9 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeDevice';
 import { privateZoneStore } from '../../../src/stores/privateZoneStore';
+import { advanceTime, pressButton } from '../../support/interactions';
 import { moveNorth } from '../../support/positions';
 import { createProblem, TEST_USER } from '../../support/renderWithApp';
-import { advanceTime, pressButton } from '../../support/interactions';
 import { createPostedPin, renderPosting } from './renderPosting';
 
 function writePin(category = 'Food', title = 'New bánh mì cart') {
@@ -119,4 +119,16 @@ it('tags the community that the user chooses', async () => {
   await pressButton('Quận 1');
   await pressButton('Post pin');
   expect(app.listBodies('POST /pins')).toMatchObject([{ communityId: 'community-2' }]);
+});
+
+it.each([
+  ['Flooding', 1],
+  ['Food', 0],
+])("for %s, shows %i notice of the user's own pin nearby", async (category, expectedCount) => {
+  await renderPosting('DropPin', {
+    routes: { 'GET .*duplicate.*': () => ({ items: [createPostedPin({ isMine: true })] }) },
+  });
+  writePin(category);
+  await advanceTime(100);
+  expect(screen.queryAllByText('Already on the map nearby')).toHaveLength(expectedCount);
 });
