@@ -59,13 +59,15 @@ it('posts a draft after its account signs in again', async () => {
 
 it('applies the edit of a draft that the server had already committed', async () => {
   const app = await renderPosting('Drafts', {
-    drafts: [createDraft({ title: 'Water is rising', isEdited: true })],
+    drafts: [createDraft({ title: 'Water is rising', floodDepth: 'seat', isEdited: true })],
     routes: {
       'POST /pins': () => createPostedPin(),
       'PATCH /pins/draft-1': ({ body }) => createPostedPin(body),
     },
   });
-  expect(app.listBodies('PATCH /pins/draft-1')).toMatchObject([{ title: 'Water is rising' }]);
+  expect(app.listBodies('PATCH /pins/draft-1')).toMatchObject([
+    { title: 'Water is rising', floodDepth: 'seat' },
+  ]);
 });
 
 it('deletes the photo file of a posted draft', async () => {

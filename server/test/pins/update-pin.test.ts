@@ -4,6 +4,7 @@ import { insertTestPin } from '../support/pin-factory.js';
 import { insertTestPhotoId } from '../support/place-factory.js';
 import { BEN_THANH, moveNorth, toDevicePosition } from '../support/points.js';
 import { it, START_TIME } from '../support/test-server.js';
+import { insertCommunity } from './support.js';
 
 /** Inserts a pin with `pinFields`, then sends `changes` as its author. */
 async function patchOwnPin(server, pinFields, changes) {
@@ -36,6 +37,26 @@ describe('PATCH /pins/{id}', () => {
     );
 
     expect(pin.editedAt).toBeNull();
+  });
+
+  it('changes floodDepth and sets floodDepthAt', async ({ server }) => {
+    const pin = await patchOwnPin(server, { floodDepth: 'ankle' }, { floodDepth: 'seat' });
+
+    expect(pin).toMatchObject({ floodDepth: 'seat', floodDepthAt: '2027-01-08T10:00:00.000Z' });
+  });
+
+  it('refuses floodDepth for another category', async ({ server }) => {
+    const problem = await patchOwnPin(server, { category: 'food' }, { floodDepth: 'seat' });
+
+    expect(problem).toMatchObject({ code: 'validation_failed', fields: ['floodDepth'] });
+  });
+
+  it('refuses a community that the author has not joined', async ({ server }) => {
+    const { id: communityId } = await insertCommunity(server);
+
+    const problem = await patchOwnPin(server, {}, { communityId });
+
+    expect(problem.code).toBe('membership_required');
   });
 
   it('removes the photo for photoId=null', async ({ server }) => {

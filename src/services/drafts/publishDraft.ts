@@ -18,11 +18,21 @@ export async function publishDraft(
   { client, devicePosition, signal }: PublishOptions,
 ): Promise<Pin> {
   const { id, category, title, body, point, eventAt, photoId, communityId, floodDepth } = draft;
-  const fields = { category, title, body, ...point, eventAt, photoId, devicePosition };
+  const fields = {
+    category,
+    title,
+    body,
+    ...point,
+    eventAt,
+    photoId,
+    communityId,
+    floodDepth: floodDepth ?? undefined,
+    devicePosition,
+  };
   const response = await createPin({
     client,
     signal,
-    body: { ...fields, id, communityId, floodDepth: floodDepth ?? undefined },
+    body: { ...fields, id },
   });
   // A replay returns the pin as the first request stored it, without the later edits.
   const isReplay = response.status === Number(HttpStatusCode.Ok);

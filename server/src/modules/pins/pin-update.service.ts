@@ -4,12 +4,17 @@ import type { Executor } from '../../db/database.js';
 import type { PinRow } from '../../db/schema/pins.js';
 import { ApiError } from '../../http/api-error.js';
 import { assertWithinRadius, type Point } from '../../utils/geo.js';
+import { assertMembership } from '../communities/communities.service.js';
 import { publishPinChanges } from '../events/events.repository.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
 import { assertPhotoAttachable } from '../photos/photos.service.js';
 import { findNearestPlace } from '../places/places.repository.js';
 import { lockUser } from '../users/users.repository.js';
-import { assertNotExpired, assertTimingValid } from './pin-checks.rules.js';
+import {
+  assertFloodDepthAllowed,
+  assertNotExpired,
+  assertTimingValid,
+} from './pin-checks.rules.js';
 import { lockOwnPin } from './pin-locks.service.js';
 import { getWrittenPin } from './pin-views.service.js';
 import { updatePinRow } from './pins.repository.js';
@@ -74,9 +79,11 @@ async function applyEdit(
   if (isEqual(pin, editedPin)) return;
   assertConfirmedFieldsUnchanged(pin, editedPin);
   assertTextAllowed(settings.BLOCKED_WORDS, { title: fields.title, body: fields.body });
+  assertFloodDepthAllowed(editedPin.category, fields.floodDepth);
 
   await updatePinRow(transaction, pin.id, {
     ...fields,
+    ...(editedPin.floodDepth !== pin.floodDepth && { floodDepthAt: now }),
     ...resolveTimingChanges(pin, editedPin, now),
     ...(await resolvePointChanges(transaction, pin, editedPin, devicePosition)),
     editedAt: now,
@@ -97,6 +104,8 @@ export function updatePin(
     await lockUser(transaction, userId);
     const pin = await lockOwnPin(transaction, pinId, userId);
     await assertPhotoAttachable(transaction, request.photoId, userId);
+    if (request.communityId !== pin.communityId)
+      await assertMembership(transaction, request.communityId, userId);
     await applyEdit(context, transaction, pin, request);
     return getWrittenPin(context, transaction, pinId, userId);
   });

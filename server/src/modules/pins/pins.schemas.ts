@@ -68,14 +68,11 @@ export const pinCreationSchema = pointSchema
   })
   .meta({ id: 'PinCreation' });
 
-export const pinUpdateSchema = pinCreationSchema
-  .omit({ id: true, communityId: true, floodDepth: true })
-  .partial()
-  .meta({
-    id: 'PinUpdate',
-    description:
-      'category, lat, lng and eventAt are fixed after the first confirmation. A change of lat or lng requires devicePosition.',
-  });
+export const pinUpdateSchema = pinCreationSchema.omit({ id: true }).partial().meta({
+  id: 'PinUpdate',
+  description:
+    'category, lat, lng and eventAt are fixed after the first confirmation. A change of lat or lng requires devicePosition.',
+});
 
 const geohashSchema = z
   .string()
