@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { Keyboard } from 'react-native';
 import { dialogStore, type Dialog } from '../stores/dialogStore';
 import { useStoreApi } from './useAppStore';
 
@@ -18,9 +19,13 @@ export function useDialog(): DialogActions {
   const store = useStoreApi(dialogStore);
   return useMemo(() => {
     function chooseOption<Value extends string>(dialog: Dialog<Value>): Promise<Value | null> {
-      store.getState().request?.resolve(null);
+      Keyboard.dismiss();
       return new Promise((resolve) => {
-        store.setState({ request: { dialog, resolve: (value) => resolve(value as Value | null) } });
+        const request = {
+          dialog,
+          resolve: (value: string | null) => resolve(value as Value | null),
+        };
+        store.setState(({ requests }) => ({ requests: [...requests, request] }));
       });
     }
     async function askConfirmation({

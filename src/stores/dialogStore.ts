@@ -18,11 +18,12 @@ export interface Dialog<Value extends string = string> {
 }
 
 interface DialogState {
-  request: { dialog: Dialog; resolve: (value: string | null) => void } | null;
+  /** The first is shown; the others wait for it to close. */
+  requests: { dialog: Dialog; resolve: (value: string | null) => void }[];
 }
 
 export const dialogStore: StoreDefinition<DialogState> = {
   name: 'dialog',
   scope: 'memory',
-  create: () => ({ request: null }),
+  create: () => ({ requests: [] }),
 };

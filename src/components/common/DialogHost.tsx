@@ -24,7 +24,7 @@ export function DialogHost(): ReactElement | null {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const store = useStoreApi(dialogStore);
-  const request = useAppStore(dialogStore, (state) => state.request);
+  const request = useAppStore(dialogStore, ({ requests }) => requests[0]);
   const marginBottom = useBottomMargin();
   const isMotionReduced = useReducedMotion();
   // Set from the tap until the closing animation ends.
@@ -32,9 +32,10 @@ export function DialogHost(): ReactElement | null {
   if (!request) return null;
 
   const { picture, title, message, options, cancelLabel } = request.dialog;
-  const cancelDialog = (): void => setAnswer({ value: null });
+  const answerDialog = (value: string | null): void => setAnswer(answer ?? { value });
+  const cancelDialog = (): void => answerDialog(null);
   const finishDialog = (): void => {
-    store.setState({ request: null });
+    store.setState(({ requests }) => ({ requests: requests.slice(1) }));
     setAnswer(null);
     request.resolve(answer?.value ?? null);
   };
@@ -77,7 +78,7 @@ export function DialogHost(): ReactElement | null {
             label={label}
             icon={icon}
             variant={isDestructive ? 'destructive' : options.length === 1 ? 'primary' : 'secondary'}
-            onPress={() => setAnswer({ value })}
+            onPress={() => answerDialog(value)}
           />
         ))}
         <Button

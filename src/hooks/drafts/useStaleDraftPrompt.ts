@@ -27,7 +27,7 @@ export function useStaleDraftPrompt(): () => Promise<void> {
   return async () => {
     for (const draft of drafts.getState().drafts) {
       const { lockedDraftId, sendingDraftIds } = activity.getState();
-      if (dialog.getState().request || lockedDraftId !== null) return;
+      if (dialog.getState().requests.length > 0 || lockedDraftId !== null) return;
       if (getDraftStatus(draft, config, clock.now()) !== 'stale') continue;
       if (askedDraftIds.current.has(draft.id) || sendingDraftIds.includes(draft.id)) continue;
       askedDraftIds.current.add(draft.id);
