@@ -7,6 +7,7 @@ import { useExplorationTracking } from '../hooks/exploration/useExplorationTrack
 import { useLocationTracking } from '../hooks/location/useLocationTracking';
 import { usePushNotifications } from '../hooks/notifications/usePushNotifications';
 import { usePresenceReporting } from '../hooks/radar/usePresenceReporting';
+import { useWorldSync } from '../hooks/studio/useWorldSync';
 import { useConnectivityTracking } from '../hooks/useConnectivityTracking';
 import { useSessionTracking } from '../hooks/useSessionTracking';
 
@@ -18,6 +19,7 @@ export function BackgroundTasks(): ReactElement {
   useConnectivityTracking();
   useLocationTracking();
   useDraftSync();
+  useWorldSync();
   usePresenceReporting();
   useExplorationTracking();
   usePushNotifications();
