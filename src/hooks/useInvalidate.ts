@@ -1,16 +1,14 @@
 import { useCallback } from 'react';
 import { useRuntime } from '../contexts/RuntimeContext';
-import type * as operations from '../services/api/generated/sdk.gen';
+import { buildOperationKey, type OperationId } from '../services/api/operationKey';
 
-type OperationId = keyof typeof operations;
-
-/** Returns a function that refetches every query of the named API operations, whatever their parameters. */
+/** Returns a function that refetches every query of the named API operations. */
 export function useInvalidate(): (...operationIds: OperationId[]) => void {
   const { queryClient } = useRuntime();
   return useCallback(
     (...operationIds) => {
-      // A generated query key starts with an object that names its operation in `_id`.
-      for (const _id of operationIds) void queryClient.invalidateQueries({ queryKey: [{ _id }] });
+      for (const operationId of operationIds)
+        void queryClient.invalidateQueries({ queryKey: buildOperationKey(operationId) });
     },
     [queryClient],
   );

@@ -4,6 +4,8 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../contexts/RuntimeContext';
 import { getMeOptions } from '../services/api/generated/@tanstack/react-query.gen';
+import { isAccountQuery } from '../services/api/operationKey';
+import { mapStore } from '../stores/mapStore';
 import { showToast } from '../utils/toast';
 import { useIsSignedIn } from './useCurrentUser';
 
@@ -11,7 +13,7 @@ import { useIsSignedIn } from './useCurrentUser';
 export function useSessionTracking(): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { client, queryClient, sessionStore } = useRuntime();
+  const { client, queryClient, sessionStore, stores } = useRuntime();
   const { data: user } = useQuery({ ...getMeOptions({ client }), enabled: useIsSignedIn() });
 
   useEffect(() => {
@@ -21,12 +23,15 @@ export function useSessionTracking(): void {
   useEffect(
     () =>
       sessionStore.subscribe(({ session, isExpired }, previous) => {
-        if (session?.token !== previous.session?.token) void queryClient.resetQueries();
+        if (session?.token !== previous.session?.token) {
+          void queryClient.resetQueries({ predicate: isAccountQuery });
+          stores.get(mapStore).setState({ postedPin: null });
+        }
         if (isExpired && !previous.isExpired) {
           showToast('info', t('errors.unauthenticated'));
           navigation.navigate('SignIn');
         }
       }),
-    [sessionStore, queryClient, navigation, t],
+    [sessionStore, stores, queryClient, navigation, t],
   );
 }

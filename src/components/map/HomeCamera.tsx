@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useMoveCamera } from '../../contexts/MapCameraContext';
+import { useAppStore, useStoreApi } from '../../hooks/useAppStore';
 import { useCity } from '../../hooks/useConfig';
 import type { Point } from '../../models/geo';
 import type { CameraTarget } from '../../services/map/MapRenderer';
@@ -17,7 +18,9 @@ export function buildHomeCamera({ lat, lng }: Point, zoom = HOME_ZOOM): CameraTa
 }
 
 /** Centres the map on the device once, or else on the chosen city, and later on each posted pin. */
-export function HomeCamera(): ReactElement {
+export function HomeCamera(): ReactElement | null {
+  const store = useStoreApi(mapStore);
+  const moveCamera = useMoveCamera();
   const city = useCity();
   const postedPin = useAppStore(mapStore, (state) => state.postedPin);
   const [firstFix, setFirstFix] = useState<Point | null>(null);
@@ -26,12 +29,11 @@ export function HomeCamera(): ReactElement {
   const hasAccess = useAppStore(locationStore, ({ access }) => access === 'granted');
   if (fix && !firstFix) setFirstFix(fix);
 
-  return (
-    <>
-      <MapCamera
-        target={buildHomeCamera((hasAccess ? firstFix : null) ?? lastKnownPoint ?? city)}
-      />
-      {postedPin && <MapCamera target={buildHomeCamera(postedPin, POSTED_PIN_ZOOM)} />}
-    </>
-  );
+  const { lat, lng } = (hasAccess ? firstFix : null) ?? lastKnownPoint ?? city;
+  useEffect(() => {
+    // A slow first fix must not pull the map away from an open sheet's subject.
+    if (store.getState().sheets.length === 0) moveCamera(buildHomeCamera({ lat, lng }));
+  }, [lat, lng, store, moveCamera]);
+
+  return postedPin && <MapCamera target={buildHomeCamera(postedPin, POSTED_PIN_ZOOM)} />;
 }

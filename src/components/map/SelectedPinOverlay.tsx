@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useNow } from '../../hooks/useNow';
+import { getFailureCode } from '../../services/api/errors';
 import { getPinOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { toPinMarker, type Marker } from '../../services/map/markers';
 import { MarkerOverlay } from './MarkerOverlay';
@@ -21,10 +22,11 @@ export function SelectedPinOverlay({
 }: SelectedPinOverlayProps): ReactElement {
   const { client } = useRuntime();
   const now = useNow();
-  const { data: pin } = useQuery({
+  const { data, error } = useQuery({
     ...getPinOptions({ client, path: { id: pinId ?? '' } }),
     enabled: pinId !== undefined,
   });
+  const pin = getFailureCode(error) === 'not_found' ? undefined : data;
   const markers = useMemo(() => {
     const marker = tileMarker ?? (pin && toPinMarker(pin, now));
     return marker ? [{ ...marker, isSelected: true }] : [];

@@ -3,6 +3,8 @@ import { useStore } from 'zustand';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { ServerEvent } from '../../services/api/generated';
 import { getTileQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
+import { buildOperationKey, type OperationId } from '../../services/api/operationKey';
+import { refetchLatest } from '../../services/api/refetchLatest';
 import { connectEventStream } from '../../services/events/connectEventStream';
 import { parseTileKey } from '../../services/map/tileGrid';
 import { notificationEventStore } from '../../stores/notificationEventStore';
@@ -26,18 +28,24 @@ export function useLiveEvents(): void {
   const isForeground = useIsForeground();
   const isOffline = useIsOffline();
 
+  function refetchOperations(...operationIds: OperationId[]): void {
+    for (const operationId of operationIds)
+      void refetchLatest(queryClient, buildOperationKey(operationId));
+  }
+
   const handleEvent = useEffectEvent((event: ServerEvent) => {
     switch (event.type) {
       case 'notification':
         return stores.get(notificationEventStore).setState({ event });
       case 'tile':
-        void queryClient.invalidateQueries({
-          queryKey: getTileQueryKey({ client, path: parseTileKey(event.tile) }),
-        });
-        return invalidate('getPin', 'listPins', 'listPulse');
+        void refetchLatest(
+          queryClient,
+          getTileQueryKey({ client, path: parseTileKey(event.tile) }),
+        );
+        return refetchOperations('getPin', 'listPins', 'listPulse');
       default:
         // The stream does not replay what happened before it opened. Unchanged tiles answer 304.
-        return invalidate('getTile', 'listNotifications');
+        return refetchOperations('getTile', 'listNotifications');
     }
   });
 

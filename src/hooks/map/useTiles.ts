@@ -6,7 +6,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import type { Tile } from '../../services/api/generated';
 import { getTileOptions } from '../../services/api/generated/@tanstack/react-query.gen';
-import { buildPersistedQuery } from '../../services/api/queryClient';
 import { listTileKeys, parseTileKey } from '../../services/map/tileGrid';
 import { mapStore } from '../../stores/mapStore';
 import { useAppStore } from '../useAppStore';
@@ -14,7 +13,9 @@ import { useConfig } from '../useConfig';
 
 // The event stream says when a live tile has changed, so age alone rarely causes a refetch.
 const LIVE_TILE_OPTIONS = {
-  ...buildPersistedQuery(hoursToMilliseconds(24)),
+  meta: { persistedAgeMs: hoursToMilliseconds(24) },
+  // Bounds the stored cache to the tiles in view and those of the last half hour.
+  gcTime: minutesToMilliseconds(30),
   staleTime: minutesToMilliseconds(5),
 };
 

@@ -1,5 +1,4 @@
 import { hoursToMilliseconds } from 'date-fns/hoursToMilliseconds';
-import { millisecondsToHours } from 'date-fns/millisecondsToHours';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { useEffect, useState } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -29,7 +28,7 @@ export function useTimeMachine(): TimeMachine {
   );
   // The sheet mounts again after a pin was opened from it, and continues where it was.
   const [offsetHours, setOffsetHours] = useState(() =>
-    millisecondsToHours((store.getState().timestamp ?? origin) - origin),
+    Math.round(((store.getState().timestamp ?? origin) - origin) / hoursToMilliseconds(1)),
   );
   const appliedOffsetHours = useDebouncedValue(offsetHours, REQUEST_DELAY_MS);
 

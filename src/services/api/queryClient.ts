@@ -17,15 +17,11 @@ const STALE_TIME_MS = 15_000;
 const MAX_RETRY_COUNT = 2;
 const PERSISTED_AGE_MS = hoursToMilliseconds(21 * 24);
 
-/** The query options that keep data across restarts for `persistedAgeMs`, for use offline. */
-export function buildPersistedQuery(persistedAgeMs: number): {
-  meta: { persistedAgeMs: number };
-  gcTime: number;
-} {
-  return { meta: { persistedAgeMs }, gcTime: persistedAgeMs };
-}
-
-export const PERSISTED_QUERY = buildPersistedQuery(PERSISTED_AGE_MS);
+/** Spread into a query's options to keep its data across restarts, for use offline. */
+export const PERSISTED_QUERY = {
+  meta: { persistedAgeMs: PERSISTED_AGE_MS },
+  gcTime: PERSISTED_AGE_MS,
+};
 
 interface QueryClientOptions {
   isConnected: () => boolean;
