@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { DraftOverlay } from '../../components/drafts/DraftOverlay';
-import { buildHomeCamera, HomeCamera } from '../../components/map/HomeCamera';
 import { HeatmapOverlay } from '../../components/heatmap/HeatmapOverlay';
+import { buildHomeCamera, HomeCamera } from '../../components/map/HomeCamera';
 import { MapStatus } from '../../components/map/MapStatus';
-import { StatusBarScrim } from '../../components/map/StatusBarScrim';
-import { TimeMachineTint } from '../../components/timeMachine/TimeMachinePill';
 import { MapView } from '../../components/map/MapView';
 import { PinsOverlay } from '../../components/map/PinsOverlay';
 import { PositionOverlay } from '../../components/map/PositionOverlay';
+import { StatusBarScrim } from '../../components/map/StatusBarScrim';
 import { PlaceOverlay } from '../../components/places/PlaceOverlay';
 import { RadarOverlay } from '../../components/radar/RadarOverlay';
+import { TimeMachineTint } from '../../components/timeMachine/TimeMachinePill';
 import { useLiveEvents } from '../../hooks/map/useLiveEvents';
 import { useStoreApi } from '../../hooks/useAppStore';
 import { useCity } from '../../hooks/useConfig';

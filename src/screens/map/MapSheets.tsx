@@ -6,10 +6,10 @@ import { PinAreaList } from '../../components/map/PinAreaList';
 import { PinGroupSheet } from '../../components/map/PinGroupSheet';
 import { PinDetailSheet } from '../../components/pins/PinDetailSheet';
 import { PulseSheet } from '../../components/pulse/PulseSheet';
-import { TimeMachineSheet } from '../../components/timeMachine/TimeMachineSheet';
 import { RadarSheet } from '../../components/radar/RadarSheet';
 import { SearchSheet } from '../../components/search/SearchSheet';
 import { SurpriseSheet } from '../../components/surprise/SurpriseSheet';
+import { TimeMachineSheet } from '../../components/timeMachine/TimeMachineSheet';
 import { useAppStore } from '../../hooks/useAppStore';
 import { mapStore, selectTopSheet } from '../../stores/mapStore';
 
