@@ -448,8 +448,8 @@ CREATE INDEX "pins_history_index" ON "pins" USING gist (point("lng", "lat"),tstz
 CREATE INDEX "pins_last_activity_at_index" ON "pins" USING btree ("last_activity_at") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "pins_active_coordinates_index" ON "pins" USING btree ("lat","lng") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "pins_active_created_at_index" ON "pins" USING btree ("created_at") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "pins_active_event_at_index" ON "pins" USING btree ("event_at") WHERE status = 'active';--> statement-breakpoint
-CREATE INDEX "pins_active_community_index" ON "pins" USING btree ("community_id","created_at") WHERE status = 'active';--> statement-breakpoint
+CREATE INDEX "pins_active_event_at_index" ON "pins" USING btree ("event_at") WHERE status = 'active' and "pins"."event_at" is not null;--> statement-breakpoint
+CREATE INDEX "pins_active_community_index" ON "pins" USING btree ("community_id","created_at") WHERE status = 'active' and "pins"."community_id" is not null;--> statement-breakpoint
 CREATE INDEX "pins_active_search_text_index" ON "pins" USING gin ("search_text" gin_trgm_ops) WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "pins_removed_point_index" ON "pins" USING gist (point("lng", "lat")) WHERE "pins"."status" in ('hidden', 'deleted');--> statement-breakpoint
 CREATE INDEX "pins_flooding_index" ON "pins" USING btree ("lat","lng","created_at","status") WHERE "pins"."category" = 'flooding';--> statement-breakpoint
@@ -465,6 +465,7 @@ CREATE INDEX "memories_author_id_index" ON "memories" USING btree ("author_id");
 CREATE INDEX "memories_photo_id_index" ON "memories" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "places_point_index" ON "places" USING gist (point("lng", "lat"));--> statement-breakpoint
 CREATE INDEX "places_lat_lng_index" ON "places" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "places_activity_7d_index" ON "places" USING btree ("activity_7d");--> statement-breakpoint
 CREATE INDEX "places_search_text_index" ON "places" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "places_creator_id_index" ON "places" USING btree ("creator_id");--> statement-breakpoint
 CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint

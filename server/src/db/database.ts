@@ -44,8 +44,9 @@ export function createDatabase(connectionString: string, logger: Logger): Databa
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    // Compiling a query takes longer than running any of ours.
-    options: '-c jit=off',
+    // Compiling a query takes longer than running any of ours. The default page cost assumes a
+    // spinning disk, and makes search scan every live pin instead of using its trigram index.
+    options: '-c jit=off -c random_page_cost=1.1',
   });
   // Without these listeners, a dropped connection is an uncaught exception.
   const logConnectionError = (error: Error): void =>

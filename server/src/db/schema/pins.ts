@@ -61,8 +61,12 @@ export const pins = pgTable(
     index().on(table.lastActivityAt).where(IS_ACTIVE),
     index('pins_active_coordinates_index').on(table.lat, table.lng).where(IS_ACTIVE),
     index('pins_active_created_at_index').on(table.createdAt).where(IS_ACTIVE),
-    index('pins_active_event_at_index').on(table.eventAt).where(IS_ACTIVE),
-    index('pins_active_community_index').on(table.communityId, table.createdAt).where(IS_ACTIVE),
+    index('pins_active_event_at_index')
+      .on(table.eventAt)
+      .where(sql`${IS_ACTIVE} and ${table.eventAt} is not null`),
+    index('pins_active_community_index')
+      .on(table.communityId, table.createdAt)
+      .where(sql`${IS_ACTIVE} and ${table.communityId} is not null`),
     index('pins_active_search_text_index')
       .using('gin', table.searchText.op('gin_trgm_ops'))
       .where(IS_ACTIVE),

@@ -30,6 +30,7 @@ export const places = pgTable(
   (table) => [
     index('places_point_index').using('gist', toSqlPoint(table)),
     index().on(table.lat, table.lng),
+    index().on(table.activity7d),
     index('places_search_text_index').using('gin', table.searchText.op('gin_trgm_ops')),
     index().on(table.creatorId),
   ],

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, gt, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, ne, sql, type SQL } from 'drizzle-orm';
 import type { Executor } from '../../db/database.js';
 import { isAfterCursor, orderByNewest } from '../../db/keyset.js';
 import { comments, confirmations, goneVotes, pins, type PinRow } from '../../db/schema/pins.js';
@@ -30,7 +30,9 @@ export interface PinFilter {
 /** Compares `expiresAt` with the clock, so that a read does not wait for the expiry job. */
 export function isLivePin(now: Date): SQL {
   // The literal status lets PostgreSQL use the partial indexes in a prepared statement.
-  return sql`(${pins.status} = 'active' and ${gt(pins.expiresAt, now)})`;
+  // `greatest` stands for `expiresAt > now`. PostgreSQL takes the plain comparison as independent
+  // of the status, expects 20 times too few live pins, and then reads them all by their expiry.
+  return sql`(${pins.status} = 'active' and greatest(${pins.expiresAt}, ${now}) <> ${now})`;
 }
 
 /** Live or expired, but neither hidden nor deleted. */

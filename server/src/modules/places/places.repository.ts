@@ -2,7 +2,7 @@ import { and, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
 import type { Executor } from '../../db/database.js';
 import { places, type PlaceRow } from '../../db/schema/places.js';
-import { isInBounds, isWithinRadius, selectDistanceM } from '../../db/spatial.js';
+import { isInCoordinateRanges, isWithinRadius, selectDistanceM } from '../../db/spatial.js';
 import type { Bounds, Point } from '../../utils/geo.js';
 import { PLACE_RULES, PLACE_TYPES } from './places.rules.js';
 import type { NearbyPlace, PlaceSummary } from './places.schemas.js';
@@ -90,7 +90,7 @@ export function selectPlaceMarkers(executor: Executor, bounds: Bounds): Promise<
   return executor
     .select(placeSummaryColumns)
     .from(places)
-    .where(and(isVisiblePlace(), isInBounds(places, bounds)))
+    .where(and(isVisiblePlace(), isInCoordinateRanges(places, bounds)))
     .orderBy(
       desc(places.activity7d),
       sql`array_position(${sql.param(PLACE_TYPES)}::text[], ${places.type})`,

@@ -3,7 +3,7 @@ import type { UserRow } from '../../db/schema/users.js';
 import { toPin } from '../pins/pins.mappers.js';
 import { selectMatchingPins, selectMatchingPlaces } from './search.repository.js';
 import type { SearchQuery, SearchResults } from './search.schemas.js';
-import { setSimilarityThreshold, type MatchMode } from './text-match.repository.js';
+import { configureSimilarMatching, type MatchMode } from './text-match.repository.js';
 
 /** Similar text is slower to find and is noise beside any exact match, so it is the fallback. */
 export function searchMap(
@@ -21,7 +21,7 @@ export function searchMap(
 
     const results = await findMatches('substring');
     if (results.places.length + results.pins.length > 0) return results;
-    await setSimilarityThreshold(transaction);
+    await configureSimilarMatching(transaction);
     return findMatches('similar');
   });
 }

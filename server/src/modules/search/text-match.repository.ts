@@ -27,10 +27,14 @@ const DISTANCE_OFFSET_M = 500;
 // A common word matches thousands of rows, so only the nearest ones are ranked.
 const MAX_CANDIDATE_COUNT = 200;
 
-/** Sets the threshold of the `<%` operator until `transaction` ends. */
-export async function setSimilarityThreshold(transaction: Executor): Promise<void> {
+/**
+ * Sets the threshold of the `<%` operator until `transaction` ends. PostgreSQL prices that
+ * operator like `=` and would apply it to every live pin, so only bitmap scans are left to it.
+ */
+export async function configureSimilarMatching(transaction: Executor): Promise<void> {
   await transaction.execute(
-    sql`select set_config('pg_trgm.word_similarity_threshold', ${MIN_WORD_SIMILARITY}, true)`,
+    sql`select set_config('pg_trgm.word_similarity_threshold', ${MIN_WORD_SIMILARITY}, true),
+      set_config('enable_indexscan', 'off', true)`,
   );
 }
 
