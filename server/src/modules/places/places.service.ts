@@ -135,6 +135,9 @@ export async function createPlace(
   return { resource: await getPlace(context, user, place.id), isReplay };
 }
 
-export function refreshPlaceActivity({ database, clock }: Context): Promise<void> {
+export function refreshPlaceActivity({
+  database,
+  clock,
+}: Pick<Context, 'database' | 'clock'>): Promise<void> {
   return updatePlaceActivity(database, calculateActivityStart(clock.now()));
 }
