@@ -5,9 +5,7 @@ import { createWorld, renderWorld } from './renderWorld';
 it('does not let a hidden World be played', async () => {
   renderWorld({ routes: { 'GET /worlds/world-1': () => createWorld({ status: 'hidden' }) } });
 
-  expect(
-    await screen.findByRole('button', { name: "This World isn't open right now." }),
-  ).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Not open right now' })).toBeDisabled();
 });
 
 it('says that a deleted World is gone', async () => {

@@ -14,9 +14,9 @@ export function WorldStats({ world }: { world: EditorWorld }): ReactElement | nu
     <>
       {world.status === 'hidden' && (
         <Notice
-          tone="warning"
-          icon="eye-off"
-          title={t('studio.hiddenTitle')}
+          tone="danger"
+          icon="eye-off-outline"
+          title={t('worlds.hiddenTitle')}
           message={t('studio.hiddenMessage')}
         />
       )}

@@ -73,7 +73,7 @@ export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProp
     : isPublic || (world.status === 'draft' && world.progress !== null);
 
   function getPlayLabel(): string {
-    if (!isPlayable) return t(isPreview ? 'worlds.preview.empty' : 'errors.world_unavailable');
+    if (!isPlayable) return t(isPreview ? 'worlds.preview.empty' : 'worlds.unavailable');
     if (!nextCheckpoint) return t('worlds.readEnding');
     if (!world.progress) return t(isPreview ? 'worlds.preview.start' : 'worlds.start');
     return t('worlds.continue', { order: nextCheckpoint.order, total: world.checkpointCount });
@@ -104,7 +104,7 @@ export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProp
     >
       <WorldHeading world={world} />
       <AvailabilityNotice world={world} isPreview={isPreview} />
-      {nextCheckpoint && !isPreview && <HazardWarning checkpoint={nextCheckpoint} />}
+      {nextCheckpoint && isPlayable && !isPreview && <HazardWarning checkpoint={nextCheckpoint} />}
       {/* A newcomer wants the story first, and a player the next checkpoint. */}
       {!world.progress && <WorldIntro world={world} />}
       {world.checkpoints.length > 0 && (

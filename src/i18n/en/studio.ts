@@ -9,7 +9,6 @@ export const studio = {
   playerCount_other: '{{count}} players',
   statuses: { draft: 'Draft', published: 'Published', hidden: 'Hidden' },
   editorTitles: { draft: 'Draft World', published: 'Published World', hidden: 'Hidden World' },
-  hiddenTitle: 'Hidden after reports',
   hiddenMessage: 'Nobody can play it until a moderator restores it. You can still edit it.',
   preview: 'Preview',
   publish: 'Publish',

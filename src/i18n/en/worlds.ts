@@ -35,6 +35,7 @@ export const worlds = {
   rewardInside: 'Reward inside',
   start: 'Start this World',
   continue: 'Continue · checkpoint {{order}} of {{total}}',
+  unavailable: 'Not open right now',
   readEnding: 'Read the ending',
   createdBy: 'By {{name}}',
   report: 'Report this World',

@@ -16,7 +16,6 @@ export const studio: typeof en.studio = {
     published: 'Hành trình đã đăng',
     hidden: 'Hành trình bị ẩn',
   },
-  hiddenTitle: 'Bị ẩn vì có báo cáo',
   hiddenMessage: 'Không ai chơi được cho tới khi kiểm duyệt viên mở lại. Bạn vẫn sửa được.',
   preview: 'Chơi thử',
   publish: 'Đăng',

@@ -38,6 +38,7 @@ export const worlds: typeof en.worlds = {
   rewardInside: 'Có quà',
   start: 'Bắt đầu hành trình',
   continue: 'Đi tiếp · trạm {{order}}/{{total}}',
+  unavailable: 'Hiện chưa chơi được',
   readEnding: 'Đọc đoạn kết',
   createdBy: 'Do {{name}} tạo',
   report: 'Báo cáo hành trình này',

@@ -97,7 +97,10 @@ export function WorldsScreen(): ReactElement {
         query={query}
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={320} />
+            <SkeletonBlock height={16} width="25%" />
+            <SkeletonBlock height={190} />
+            <SkeletonBlock height={24} width="70%" />
+            <SkeletonBlock height={16} width="90%" />
             <SkeletonBlock height={96} />
             <SkeletonBlock height={96} />
           </Skeleton>
