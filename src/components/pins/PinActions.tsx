@@ -9,6 +9,7 @@ import { useSignInGate } from '../../hooks/useSignInGate';
 import type { Pin } from '../../services/api/generated';
 import { isOpenPhase, type PinPhase } from '../../services/pins/pinState';
 import { ActionRow, type Action } from '../common/ActionRow';
+import { Button } from '../common/Button';
 
 interface PinActionsProps {
   pin: Pin;
@@ -93,7 +94,8 @@ export function AuthorActions({
       icon: 'delete-outline',
       onPress: () => void askAndDelete(),
     };
-    return <ActionRow actions={phase === 'hidden' ? [deletion] : [share, deletion]} />;
+    if (phase === 'hidden') return <Button {...deletion} variant="destructive" />;
+    return <ActionRow actions={[share, deletion]} />;
   }
   return (
     <ActionRow
