@@ -94,7 +94,7 @@ test('stored data', async ({ app, api, captureScreen }) => {
   await app.open({ session: await api.createSeededSession('commuter') });
   await app.page.getByRole('tab').last().click();
   await app.pressButton(app.t('settings.title'));
-  await app.pressButton(app.t('myData.title'));
+  await app.pressButton(app.t('settings.destinations.MyData'));
   await app.pressButton(app.t('myData.sections.follows.title'));
   await captureScreen('following-my-data');
 

@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { usePlaceFollow } from '../../hooks/follows/usePlaceFollow';
-import { useSignInGate } from '../../hooks/useSignInGate';
 import type { Place } from '../../services/api/generated';
 import { showToast } from '../../utils/toast';
 import { ActionRow, type Action } from '../common/ActionRow';
@@ -15,17 +13,11 @@ interface PlaceActionsProps {
 
 export function PlaceActions({ place, onAddMemory }: PlaceActionsProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { system } = useRuntime().services;
-  const requireSignIn = useSignInGate();
   const { isFollowed, toggleFollow } = usePlaceFollow(place);
 
   function openDirections(): void {
     system.openDirections(place).catch(() => showToast('error', t('places.directionsFailed')));
-  }
-
-  function reportPlace(): void {
-    requireSignIn(() => navigation.navigate('Report', { targetType: 'place', targetId: place.id }));
   }
 
   const actions: Action[] = [
@@ -37,7 +29,5 @@ export function PlaceActions({ place, onAddMemory }: PlaceActionsProps): ReactEl
     },
     { label: t('places.addMemory'), icon: 'image-plus', onPress: onAddMemory },
   ];
-  if (!place.isMine)
-    actions.push({ label: t('common.report'), icon: 'flag-outline', onPress: reportPlace });
   return <ActionRow actions={actions} />;
 }

@@ -1,5 +1,5 @@
 export const myData = {
-  title: 'What Quanh stores about me',
+  title: 'What Quanh stores',
   heading: 'This is all of it, {{name}}',
   summary: "Straight from our server. Tap a row to see what's in it, or take a full copy with you.",
   guestTitle: "You're browsing as a guest",

@@ -41,7 +41,7 @@ export const places = {
   add: {
     title: 'Add a place',
     pointTitle: 'Where is it?',
-    pointMessage: 'Drag the map under the marker, up to {{radius}} from you.',
+    pointMessage: 'Drag the map, up to {{radius}} from you.',
     tooFar: 'Stay within {{radius}} of you',
     confirmPoint: "It's here",
     name: 'Name',

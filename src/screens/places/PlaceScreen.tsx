@@ -11,6 +11,7 @@ import { PlaceHeading, PlaceStats } from '../../components/places/PlaceHeading';
 import { PlaceHero } from '../../components/places/PlaceHero';
 import { PlaceMemories } from '../../components/places/PlaceMemories';
 import { PlacePins } from '../../components/places/PlacePins';
+import { ReportPlaceButton } from '../../components/places/ReportPlaceButton';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useMemories } from '../../hooks/places/useMemories';
 import { usePlacePins } from '../../hooks/places/usePlacePins';
@@ -73,6 +74,9 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
       header="floating"
       title={getPlaceName(place, locale)}
       hero={<PlaceHero place={place} />}
+      trailing={
+        place.status === 'visible' && !place.isMine && <ReportPlaceButton placeId={place.id} />
+      }
       onRefresh={refreshPage}
     >
       <PlaceHeading place={place} />
