@@ -15,10 +15,11 @@ export function useDeleteAccount(): UseMutationResult<
     meta: { isErrorHandled: true },
     mutationFn: ({ deleteContent }) => deleteMe({ client, query: { deleteContent } }),
     onSuccess(_response, { userId }) {
-      const { drafts } = stores.get(draftStore, userId).getState();
+      const { drafts, followUps } = stores.get(draftStore, userId).getState();
       sessionStore.getState().endSession({ isExpired: false });
       stores.deleteAccountData(userId);
-      for (const { photo } of drafts) if (photo) void services.photos.deletePhoto(photo);
+      for (const { photo } of [...drafts, ...followUps])
+        if (photo) void services.photos.deletePhoto(photo);
     },
   });
 }
