@@ -1,4 +1,4 @@
-export type Variants<Variant> = [Variant, ...Variant[]];
+import type { Variants } from '../utils/variants';
 
 export interface CoverPalette {
   skyTop: string;

@@ -2,10 +2,11 @@ import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HUES, RADII, type HueName } from '../../constants/theme';
+import { selectVariant, type Variants } from '../../utils/variants';
 import { IconDisc } from './IconDisc';
 import { Text } from './Text';
 
-const AVATAR_HUES: HueName[] = ['pink', 'indigo', 'purple', 'blue', 'red', 'brown'];
+const AVATAR_HUES: Variants<HueName> = ['pink', 'indigo', 'purple', 'blue', 'red', 'brown'];
 
 interface AvatarProps {
   /** Null for a former explorer; a null `displayName` for an anonymous author. */
@@ -19,9 +20,8 @@ export function Avatar({ person, size = 36 }: AvatarProps): ReactElement {
     return <Image aria-hidden alt="" source={person.avatarUrl} style={shape} />;
   if (!person?.displayName) return <IconDisc icon="account" hue="gray" size={size} />;
 
-  const characters = Array.from(person.displayName);
-  const hash = characters.reduce((sum, character) => sum + character.charCodeAt(0), 0);
-  const { solid } = HUES[AVATAR_HUES[hash % AVATAR_HUES.length] ?? 'blue'];
+  const [initial] = Array.from(person.displayName);
+  const { solid } = HUES[selectVariant(AVATAR_HUES, person.displayName)];
   return (
     <View
       aria-hidden
@@ -33,7 +33,7 @@ export function Avatar({ person, size = 36 }: AvatarProps): ReactElement {
         allowFontScaling={false}
         style={{ fontSize: size * 0.42, lineHeight: size * 0.6 }}
       >
-        {characters[0]?.toUpperCase()}
+        {initial?.toUpperCase()}
       </Text>
     </View>
   );

@@ -41,6 +41,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
+          icon && styles.withIcon,
           isFloating && styles.floating,
           { backgroundColor: isSelected ? colors.accent : restingFill },
         ]}
@@ -60,9 +61,10 @@ const styles = StyleSheet.create({
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
+    gap: 5,
     paddingHorizontal: 14,
     borderRadius: RADII.round,
   },
+  withIcon: { paddingLeft: 10, paddingRight: 12 },
   floating: { boxShadow: SHADOWS.floating },
 });

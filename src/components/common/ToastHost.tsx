@@ -19,7 +19,9 @@ function ToastCard({ type, message }: { type: ToastType; message?: string }): Re
   const { colors } = useTheme();
   if (!message) return null;
   return (
-    <View style={[styles.toast, { backgroundColor: colors.surface }]}>
+    <View
+      style={[styles.toast, { backgroundColor: colors.surface, borderColor: colors.separator }]}
+    >
       <Icon {...TOAST_ICONS[type]} />
       <Text variant="control">{message}</Text>
     </View>
@@ -51,6 +53,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,
+    borderWidth: 1,
     borderRadius: RADII.panel,
     boxShadow: SHADOWS.raised,
   },

@@ -4,10 +4,10 @@ import { useFollows } from '../../hooks/follows/useFollows';
 import { useOpenNewArea } from '../../hooks/follows/useOpenNewArea';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
 import { EmptyState, GuestState } from '../common/EmptyState';
+import { OfflineNotice } from '../common/OfflineNotice';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { AreaCard } from './AreaCard';
-import { OutdatedNotice } from './OutdatedNotice';
 
 const SKELETON = (
   <Skeleton>
@@ -35,7 +35,7 @@ export function AreaList(): ReactElement {
           <EmptyState {...invitation} action={{ label: t('follows.add'), onPress: openNewArea }} />
         ) : (
           <>
-            <OutdatedNotice />
+            <OfflineNotice message={t('follows.outdated')} />
             {follows.map((follow, index) => (
               <AreaCard key={follow.id} follow={follow} hasMap={index === 0} />
             ))}

@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, LinearGradient, Path, Stop } from 'react-native-svg';
 import { BADGE_RIM_COLORS, COVER_PALETTES } from '../../constants/worldArtwork';
-import { selectVariant } from '../../services/worlds/artwork';
+import { selectVariant } from '../../utils/variants';
 import { CoverArtwork } from '../worlds/CoverArtwork';
 
 const WIDTH = 120;

@@ -7,7 +7,7 @@ import { TICKET_GRADIENTS } from '../../constants/worldArtwork';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RewardOffer } from '../../services/wallet/walletItems';
-import { selectVariant } from '../../services/worlds/artwork';
+import { selectVariant } from '../../utils/variants';
 import { Icon } from '../common/Icon';
 import { Card, Column } from '../common/Layout';
 import { Text } from '../common/Text';

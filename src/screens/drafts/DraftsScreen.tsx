@@ -2,18 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { Screen } from '../../components/common/Screen';
 import { DraftList } from '../../components/drafts/DraftList';
 import { useDraftCount } from '../../hooks/drafts/useDraftCount';
 import { useLocationGate } from '../../hooks/location/useLocationGate';
 import { useLocationAccess } from '../../hooks/location/usePosition';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElement {
   const { t } = useTranslation();
   const draftCount = useDraftCount();
-  const isOffline = useIsOffline();
   const hasLocation = useLocationAccess() === 'granted';
   const requireLocation = useLocationGate();
 
@@ -35,14 +34,7 @@ export function DraftsScreen({ navigation }: ScreenProps<'Drafts'>): ReactElemen
   }
   return (
     <Screen title={t('drafts.title')}>
-      {isOffline && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('drafts.offlineMessage')}
-        />
-      )}
+      <OfflineNotice message={t('drafts.offlineMessage')} />
       {!hasLocation && (
         <Notice
           icon="crosshairs-off"

@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/Layout';
 import { ListGroup, SectionTitle } from '../../components/common/ListGroup';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { PagedGroup } from '../../components/common/PagedGroup';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
@@ -14,7 +15,6 @@ import { AreaCaption } from '../../components/follows/AreaCaption';
 import { AreaMap } from '../../components/follows/AreaMap';
 import { AreaNotifyRow } from '../../components/follows/AreaNotifyRow';
 import { AreaStatus } from '../../components/follows/AreaStatus';
-import { OutdatedNotice } from '../../components/follows/OutdatedNotice';
 import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
 import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
 import { PinRow } from '../../components/pins/PinRow';
@@ -73,7 +73,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
               </Column>
               <AreaStatus follow={follow} />
             </Column>
-            <OutdatedNotice />
+            <OfflineNotice message={t('follows.outdated')} />
             <FloodHistoryCard center={follow} radiusM={follow.radiusM} />
             <ListGroup>
               <AreaNotifyRow follow={follow} title={t('follows.notify')} />

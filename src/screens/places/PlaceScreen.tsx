@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../../components/common/EmptyState';
 import { Notice } from '../../components/common/Notice';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
@@ -16,7 +17,6 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { useMemories } from '../../hooks/places/useMemories';
 import { usePlacePins } from '../../hooks/places/usePlacePins';
 import { useLocale } from '../../hooks/useFormatter';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFailureCode } from '../../services/api/errors';
@@ -41,7 +41,6 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
   const { client } = useRuntime();
   const locale = useLocale();
   const requireSignIn = useSignInGate();
-  const isOffline = useIsOffline();
   const {
     data: place,
     error,
@@ -88,14 +87,7 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
           message={t('places.hiddenMessage')}
         />
       )}
-      {isOffline && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('places.offlineMessage')}
-        />
-      )}
+      <OfflineNotice message={t('places.offlineMessage')} />
       {place.status === 'visible' && <PlaceActions place={place} onAddMemory={addMemory} />}
       <PlaceStats place={place} />
       <FloodHistoryCard center={place} />

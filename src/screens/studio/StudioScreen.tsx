@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { GuestState } from '../../components/common/EmptyState';
-import { Notice } from '../../components/common/Notice';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
@@ -10,28 +10,19 @@ import { StudioCard } from '../../components/studio/StudioCard';
 import { StudioIntroduction } from '../../components/studio/StudioIntroduction';
 import { useStudio } from '../../hooks/studio/useStudio';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
-import { useIsOffline } from '../../hooks/useIsOffline';
 
 const CARD_HEIGHT = 238;
 
 function CreatorStudio(): ReactElement {
   const { t } = useTranslation();
   const { query, items, openWorld, startWorld } = useStudio();
-  const isOffline = useIsOffline();
   return (
     <Screen
       title={t('studio.title')}
       onRefresh={query.refetch}
       footer={<Button icon="plus" label={t('studio.newWorld')} onPress={startWorld} />}
     >
-      {isOffline && query.data !== undefined && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('studio.offlineMessage')}
-        />
-      )}
+      {query.data !== undefined && <OfflineNotice message={t('studio.offlineMessage')} />}
       {items.map((item) => (
         <StudioCard key={item.id} item={item} onPress={() => openWorld(item.id)} />
       ))}

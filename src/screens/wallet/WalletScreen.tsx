@@ -2,7 +2,7 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, GuestState } from '../../components/common/EmptyState';
-import { Notice } from '../../components/common/Notice';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
@@ -11,7 +11,6 @@ import { BadgeGrid } from '../../components/wallet/BadgeGrid';
 import { HeldReward } from '../../components/wallet/HeldReward';
 import { PastRewards } from '../../components/wallet/PastRewards';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
-import { useIsOffline } from '../../hooks/useIsOffline';
 import { useNow } from '../../hooks/useNow';
 import { useWalletItems } from '../../hooks/wallet/useWallet';
 import type { WalletItem, WalletItemKind } from '../../services/api/generated';
@@ -60,7 +59,6 @@ function WalletItems({ items, kind }: { items: WalletItem[]; kind: WalletItemKin
 
 function OwnWallet(): ReactElement {
   const { t } = useTranslation();
-  const isOffline = useIsOffline();
   const query = useWalletItems();
   const { refetch } = query;
   const [selectedKind, setSelectedKind] = useState<WalletItemKind | null>(null);
@@ -78,14 +76,7 @@ function OwnWallet(): ReactElement {
         value={kind}
         onChange={setSelectedKind}
       />
-      {isOffline && query.data && (
-        <Notice
-          tone="warning"
-          icon="cloud-off-outline"
-          title={t('common.offlineTitle')}
-          message={t('wallet.offlineMessage')}
-        />
-      )}
+      {query.data && <OfflineNotice message={t('wallet.offlineMessage')} />}
       <QueryView
         query={query}
         skeleton={

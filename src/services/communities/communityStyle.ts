@@ -1,8 +1,17 @@
 import type { HueName } from '../../constants/theme';
 import type { IconName } from '../../models/icon';
+import { selectVariant, type Variants } from '../../utils/variants';
 import type { CommunityKind } from '../api/generated';
 
-const COMMUNITY_HUES: HueName[] = ['indigo', 'teal', 'pink', 'orange', 'purple', 'cyan', 'green'];
+const COMMUNITY_HUES: Variants<HueName> = [
+  'indigo',
+  'teal',
+  'pink',
+  'orange',
+  'purple',
+  'cyan',
+  'green',
+];
 const INITIAL_COUNT = 2;
 
 export const COMMUNITY_ICONS: Record<CommunityKind, IconName> = {
@@ -14,8 +23,7 @@ export const COMMUNITY_KINDS = Object.keys(COMMUNITY_ICONS) as CommunityKind[];
 
 /** The same colour for a community on every phone. */
 export function getCommunityHue(communityId: string): HueName {
-  const hash = Array.from(communityId).reduce((sum, digit) => sum + digit.charCodeAt(0), 0);
-  return COMMUNITY_HUES[hash % COMMUNITY_HUES.length] ?? 'indigo';
+  return selectVariant(COMMUNITY_HUES, communityId);
 }
 
 export function getInitials(name: string): string {

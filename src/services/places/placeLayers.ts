@@ -45,7 +45,8 @@ export function buildPlaceLayers(scheme: ColorScheme): LayerSpecification[] {
       'text-justify': 'auto',
       'text-radial-offset': 1.15,
       'text-max-width': 10,
-      'text-padding': 2,
+      // The margin thins out the names, so that pins stay the subject of the map.
+      'text-padding': 9,
     }),
   ];
 }

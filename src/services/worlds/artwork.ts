@@ -1,12 +1,10 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { utf8ToBytes } from '@noble/hashes/utils.js';
 import {
   COVER_PALETTES,
   LANDMARKS,
   type CoverPalette,
   type Landmark,
-  type Variants,
 } from '../../constants/worldArtwork';
+import { createSampler, selectVariant } from '../../utils/variants';
 
 export const SCENE_WIDTH = 400;
 export const SCENE_HEIGHT = 240;
@@ -25,17 +23,6 @@ export interface CoverScene {
   towers: string;
   houses: string;
   windows: string;
-}
-
-/** Returns a function that gives, for each `index`, a repeatable integer from 0 to `count` - 1. */
-function createSampler(seed: string): (index: number, count: number) => number {
-  const bytes = sha256(utf8ToBytes(seed));
-  return (index, count) => (bytes[index % bytes.length] ?? 0) % count;
-}
-
-/** Returns the same one of `variants` for the same `seed`. */
-export function selectVariant<Variant>(variants: Variants<Variant>, seed: string): Variant {
-  return variants[createSampler(seed)(0, variants.length)] ?? variants[0];
 }
 
 /** A riverside street at some time of day, the same on every phone for one `worldId`. */

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { Notice } from '../common/Notice';
+import { Notice } from './Notice';
 
-/** Appears while offline, so that a cached "No hazards reported" is not taken as current. */
-export function OutdatedNotice(): ReactElement | null {
+/** Appears while offline, so that cached content is not taken as current. */
+export function OfflineNotice({ message }: { message: string }): ReactElement | null {
   const { t } = useTranslation();
   if (!useIsOffline()) return null;
   return (
@@ -12,7 +12,7 @@ export function OutdatedNotice(): ReactElement | null {
       tone="warning"
       icon="cloud-off-outline"
       title={t('common.offlineTitle')}
-      message={t('follows.outdated')}
+      message={message}
     />
   );
 }
