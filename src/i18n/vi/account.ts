@@ -29,8 +29,8 @@ export const account: typeof en.account = {
     footer: 'Bạn có thể đổi lại trong Cài đặt bất cứ lúc nào.',
   },
   deletion: {
-    title: 'Xoá tài khoản',
-    warning: 'Xoá rồi sẽ không lấy lại được',
+    title: 'Xóa tài khoản',
+    warning: 'Xóa rồi sẽ không lấy lại được',
     erased: {
       title: 'Mất vĩnh viễn',
       message:
@@ -41,13 +41,13 @@ export const account: typeof en.account = {
       message: 'Ghim, bình luận, kỷ niệm và hành trình sẽ ghi là “$t(common.formerExplorer)”.',
     },
     postsErased: {
-      title: 'Bài đăng cũng bị xoá',
+      title: 'Bài đăng cũng bị xóa',
       message: 'Ghim, bình luận, kỷ niệm và hành trình. Địa điểm và cộng đồng bạn tạo vẫn còn.',
     },
-    deleteContent: 'Xoá luôn mọi thứ tôi đã đăng',
+    deleteContent: 'Xóa luôn mọi thứ tôi đã đăng',
     word: 'XOÁ',
     typeWord: 'Nhập {{word}} để xác nhận',
-    submit: 'Xoá tài khoản của tôi',
-    done: 'Tài khoản của bạn đã được xoá',
+    submit: 'Xóa tài khoản của tôi',
+    done: 'Tài khoản của bạn đã được xóa',
   },
 };

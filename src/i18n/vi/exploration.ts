@@ -35,12 +35,12 @@ export const exploration: typeof en.exploration = {
     },
   },
   erase: {
-    action: 'Xoá lịch sử khám phá',
+    action: 'Xóa lịch sử khám phá',
     title: 'Phủ sương lại bản đồ?',
     message:
-      'Mọi nơi bạn đã khám phá sẽ bị xoá hẳn. XP và thành tích vẫn còn; bạn nhận tiếp XP khám phá khi bản đồ mới rộng hơn bản đồ hôm nay.',
-    confirm: 'Xoá lịch sử',
-    done: 'Đã xoá lịch sử khám phá',
+      'Mọi nơi bạn đã khám phá sẽ bị xóa hẳn. XP và thành tích vẫn còn; bạn nhận tiếp XP khám phá khi bản đồ mới rộng hơn bản đồ hôm nay.',
+    confirm: 'Xóa lịch sử',
+    done: 'Đã xóa lịch sử khám phá',
   },
   levelUp: { title: 'Lên cấp {{level}}!', message: 'Bạn rành phố hơn rồi đó.' },
   achievements: {

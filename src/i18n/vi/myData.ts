@@ -30,7 +30,7 @@ export const myData: typeof en.myData = {
     presence: {
       title: 'Ô trên Ra-đa',
       detail:
-        'Ô vuông 200 m bạn ở gần đây nhất, kèm tâm trạng nếu bạn có chọn. Không lưu vị trí chính xác. Tự xoá sau một giờ.',
+        'Ô vuông 200 m bạn ở gần đây nhất, kèm tâm trạng nếu bạn có chọn. Không lưu vị trí chính xác. Tự xóa sau một giờ.',
     },
     exploredCells: {
       title: 'Ô đã khám phá',
@@ -43,11 +43,11 @@ export const myData: typeof en.myData = {
     },
     confirmations: {
       title: '“Tôi cũng thấy”',
-      detail: 'Những ghim bạn đã xác nhận. Vị trí của bạn lúc đó được xoá sau một giờ.',
+      detail: 'Những ghim bạn đã xác nhận. Vị trí của bạn lúc đó được xóa sau một giờ.',
     },
     pins: {
       title: 'Ghim',
-      detail: 'Nội dung và vị trí ghim. Được xoá 30 ngày sau khi ghim hết hạn.',
+      detail: 'Nội dung và vị trí ghim. Được xóa 30 ngày sau khi ghim hết hạn.',
     },
     goneVotes: { title: 'Báo đã hết', detail: 'Những ghim bạn báo là không còn nữa.' },
     comments: { title: 'Bình luận', detail: 'Những gì bạn viết dưới các ghim.' },

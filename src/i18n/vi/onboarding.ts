@@ -33,7 +33,7 @@ export const onboarding: typeof en.onboarding = {
     stored: {
       title: 'Những gì được lưu',
       message:
-        'Ô Ra-đa và nơi bạn xác nhận ghim, trong một giờ. Các ô phố đã khám phá, chỉ mình bạn thấy, đến khi bạn xoá.',
+        'Ô Ra-đa và nơi bạn xác nhận ghim, trong một giờ. Các ô phố đã khám phá, chỉ mình bạn thấy, đến khi bạn xóa.',
     },
     chooseCity: 'Tự chọn thành phố',
   },

@@ -52,10 +52,10 @@ export const pins: typeof en.pins = {
     done: 'Đã kết thúc ghim',
   },
   delete: {
-    question: 'Xoá ghim này?',
+    question: 'Xóa ghim này?',
     message: 'Ghim sẽ mất hẳn, cùng với {{xp}} XP đã nhận. Không thể hoàn tác.',
-    confirm: 'Xoá ghim',
-    done: 'Đã xoá ghim',
+    confirm: 'Xóa ghim',
+    done: 'Đã xóa ghim',
   },
   comments: {
     action: 'Bình luận',
@@ -68,8 +68,8 @@ export const pins: typeof en.pins = {
     closed: 'Ghim này đã đóng bình luận.',
     emptyTitle: 'Chưa có bình luận',
     emptyMessage: 'Hỏi thêm, hoặc kể cho mọi người điều bạn thấy.',
-    delete: 'Xoá bình luận',
-    deleteQuestion: 'Xoá bình luận này?',
+    delete: 'Xóa bình luận',
+    deleteQuestion: 'Xóa bình luận này?',
     report: 'Báo cáo bình luận',
   },
 };

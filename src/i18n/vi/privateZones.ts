@@ -7,7 +7,7 @@ export const privateZones: typeof en.privateZones = {
     'Trong vùng riêng tư, bạn không được tính trên Ra-đa, Thế giới của tôi không ghi lại gì, và Quanh sẽ hỏi trước khi bạn đăng.',
   storedLocally: 'Chỉ lưu trên máy bạn, không gửi đi đâu.',
   add: 'Thêm vùng riêng tư',
-  limitReached: 'Bạn có tối đa {{count}} vùng. Xoá bớt một vùng để thêm nhé.',
+  limitReached: 'Bạn có tối đa {{count}} vùng. Xóa bớt một vùng để thêm nhé.',
   newTitle: 'Vùng riêng tư mới',
   editTitle: 'Sửa vùng riêng tư',
   name: 'Tên',
@@ -17,7 +17,7 @@ export const privateZones: typeof en.privateZones = {
   radiusValue: 'Trong vòng {{distance}}',
   dragHint: 'Kéo bản đồ để đặt vùng.',
   save: 'Lưu vùng',
-  delete: 'Xoá vùng',
-  deleteTitle: 'Xoá “{{name}}”?',
+  delete: 'Xóa vùng',
+  deleteTitle: 'Xóa “{{name}}”?',
   deleteMessage: 'Quanh sẽ coi khu vực này như mọi nơi khác.',
 };

@@ -15,7 +15,7 @@ export const reports: typeof en.reports = {
   reasons: {
     false_information: { title: 'Sai sự thật', detail: 'Bịa đặt hoặc gây hiểu lầm' },
     spam: { title: 'Tin rác, lừa đảo', detail: 'Quảng cáo, lừa tiền, đăng lặp lại' },
-    harassment: { title: 'Quấy rối', detail: 'Xúc phạm, đe doạ, thù ghét' },
+    harassment: { title: 'Quấy rối', detail: 'Xúc phạm, đe dọa, thù ghét' },
     private_information: {
       title: 'Lộ thông tin riêng tư',
       detail: 'Khuôn mặt, địa chỉ, số điện thoại',

@@ -1,7 +1,7 @@
 import type * as en from '../en/search';
 
 export const search: typeof en.search = {
-  clear: 'Xoá nội dung tìm kiếm',
+  clear: 'Xóa nội dung tìm kiếm',
   nearYou: 'Địa điểm gần bạn',
   aroundTown: 'Địa điểm trong thành phố',
   places: 'Địa điểm',

@@ -48,7 +48,7 @@ export const studio: typeof en.studio = {
     publish: 'Hành trình của bạn đã được đăng',
     save: 'Đã lưu thay đổi',
     unpublish: 'Hành trình đã trở về bản nháp',
-    delete: 'Đã xoá hành trình',
+    delete: 'Đã xóa hành trình',
   },
   actions: {
     unpublish: {
@@ -62,8 +62,8 @@ export const studio: typeof en.studio = {
       message: 'Hành trình sẽ trở về như lần lưu gần nhất.',
     },
     delete: {
-      label: 'Xoá hành trình',
-      title: 'Xoá hành trình này?',
+      label: 'Xóa hành trình',
+      title: 'Xóa hành trình này?',
       message: 'Câu chuyện và các trạm sẽ mất hẳn. Huy hiệu và quà trong Ví người chơi vẫn còn.',
     },
   },
@@ -107,9 +107,9 @@ export const studio: typeof en.studio = {
     titlePlaceholder: 'Đồng hồ ở cửa Nam',
     story: 'Câu chuyện',
     storyPlaceholder: 'Ở đây có chuyện gì? Người chơi nên để ý điều gì?',
-    delete: 'Xoá trạm',
-    deleteTitle: 'Xoá trạm này?',
-    deleteMessage: 'Câu chuyện và câu đố của trạm cũng bị xoá. Quà đã phát vẫn dùng được.',
+    delete: 'Xóa trạm',
+    deleteTitle: 'Xóa trạm này?',
+    deleteMessage: 'Câu chuyện và câu đố của trạm cũng bị xóa. Quà đã phát vẫn dùng được.',
   },
   puzzle: {
     title: 'Câu đố',
@@ -129,7 +129,7 @@ export const studio: typeof en.studio = {
     answers: 'Đáp án được chấp nhận',
     answer: 'Đáp án {{order}}',
     answersHint:
-      'Không phân biệt chữ hoa, dấu, khoảng trắng hay dấu câu. Đáp án được mã hoá khi lưu, nên chỉ đọc lại được trên máy bạn đã gõ.',
+      'Không phân biệt chữ hoa, dấu, khoảng trắng hay dấu câu. Đáp án được mã hóa khi lưu, nên chỉ đọc lại được trên máy bạn đã gõ.',
     hiddenAnswer: 'Vẫn tính đúng, nhưng không xem lại được',
     addAnswer: 'Thêm đáp án khác',
     remove: 'Bỏ {{label}}',

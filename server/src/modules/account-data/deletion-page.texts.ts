@@ -27,7 +27,7 @@ export const DELETION_TEXTS = {
       'Hồ sơ, Ví, tiến độ, vùng đã khám phá và các khu vực theo dõi sẽ bị xóa vĩnh viễn. Nội dung bạn đã đăng vẫn còn nhưng không mang tên bạn, trừ khi bạn chọn xóa luôn.',
     appHint:
       'Bạn cũng có thể xóa trong phần Cài đặt của ứng dụng. Nếu bạn dùng Ẩn địa chỉ email của Apple, hãy nhập địa chỉ chuyển tiếp đó.',
-    emailLabel: 'Địa chỉ e-mail của bạn',
+    emailLabel: 'Địa chỉ email của bạn',
     sendCode: 'Gửi mã cho tôi',
     codeSent: 'Mã đã được gửi tới',
     codeLabel: 'Mã trong e-mail',
@@ -43,7 +43,7 @@ export const DELETION_TEXTS = {
       email_invalid: 'Hãy nhập địa chỉ dạng ten@example.com.',
       code_invalid: 'Mã sai hoặc đã hết hạn. Bạn xem lại hoặc lấy mã mới nhé.',
       rate_limited: 'Bạn đã thử nhiều lần quá. Một giờ nữa quay lại nhé.',
-      service_unavailable: 'Hiện chưa gửi được e-mail. Lát nữa bạn thử lại nhé.',
+      service_unavailable: 'Hiện chưa gửi được email. Lát nữa bạn thử lại nhé.',
     },
   },
 };

@@ -30,7 +30,7 @@ const TEXTS = {
       instruction: 'Nhập mã này ở trang xóa tài khoản. Tài khoản đã xóa sẽ không khôi phục được.',
     },
     linkLabel: 'Đăng nhập Quanh',
-    validity: `Mã chỉ dùng được một lần, trong ${codeLifetimeMinutes} phút. Đừng đưa mã cho bất kỳ ai. Nếu bạn không yêu cầu mã, cứ bỏ qua e-mail này.`,
+    validity: `Mã chỉ dùng được một lần, trong ${codeLifetimeMinutes} phút. Đừng đưa mã cho bất kỳ ai. Nếu bạn không yêu cầu mã, cứ bỏ qua email này.`,
   },
 };
 

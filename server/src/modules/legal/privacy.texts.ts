@@ -66,16 +66,16 @@ export const PRIVACY_NOTICE: Record<Locale, LegalDocument> = {
       {
         heading: 'Tài khoản của bạn',
         paragraphs: [
-          'Bạn có thể xem mà không cần tài khoản. Khi có tài khoản, chúng tôi lưu địa chỉ e-mail, tên hiển thị, ảnh đại diện, ngôn ngữ và cài đặt, cùng với XP, thành tích, tiến độ hành trình, Ví, cộng đồng, thông báo, danh sách chặn và các báo cáo của bạn.',
+          'Bạn có thể xem mà không cần tài khoản. Khi có tài khoản, chúng tôi lưu địa chỉ email, tên hiển thị, ảnh đại diện, ngôn ngữ và cài đặt, cùng với XP, thành tích, tiến độ hành trình, Ví, cộng đồng, thông báo, danh sách chặn và các báo cáo của bạn.',
           'Nếu bạn đăng nhập bằng Apple, chúng tôi lưu thêm mã định danh Apple cấp và một mã dùng để ngắt Quanh khỏi Tài khoản Apple khi bạn rời đi. Nếu bạn bật thông báo, chúng tôi lưu một mã của điện thoại.',
-          'Người khác thấy tên hiển thị, ảnh đại diện và cấp của bạn bên cạnh nội dung bạn đăng. Họ không bao giờ thấy e-mail của bạn.',
+          'Người khác thấy tên hiển thị, ảnh đại diện và cấp của bạn bên cạnh nội dung bạn đăng. Họ không bao giờ thấy email của bạn.',
         ],
       },
       {
         heading: 'Vị trí của bạn',
         paragraphs: [
           'Khi bạn thả ghim hoặc mở khóa một trạm, vị trí chỉ được kiểm tra chứ không lưu. Khi bạn xác nhận một ghim, vị trí được xóa sau 1 giờ; lượt xác nhận vẫn đi cùng ghim, và người khác không bao giờ biết ai đã xác nhận.',
-          'Nếu bạn chọn hiện trên Radar, chúng tôi giữ đúng một ô 200 m nơi bạn vừa ở và tâm trạng bạn chọn, không giữ điểm chính xác, rồi xóa sau 1 giờ. Một ô chỉ hiện khi có từ 3 người trở lên và không kèm tên. Chế độ ẩn xóa ô của bạn ngay lập tức.',
+          'Nếu bạn chọn hiện trên Ra-đa, chúng tôi giữ đúng một ô 200 m nơi bạn vừa ở và tâm trạng bạn chọn, không giữ điểm chính xác, rồi xóa sau 1 giờ. Một ô chỉ hiện khi có từ 3 người trở lên và không kèm tên. Chế độ ẩn xóa ô của bạn ngay lập tức.',
           'Thế giới của tôi giữ các ô rộng khoảng 150 m bạn đã đi qua, có ngày nhưng không có giờ. Chỉ bạn thấy và bạn có thể xóa. Khu vực bạn theo dõi được lưu đến khi bạn bỏ. Vùng riêng tư chỉ nằm trên điện thoại của bạn.',
         ],
       },
@@ -90,20 +90,20 @@ export const PRIVACY_NOTICE: Record<Locale, LegalDocument> = {
         heading: 'Chẩn đoán và bảo mật',
         paragraphs: [
           'Khi gặp lỗi, ứng dụng gửi về máy chủ của chúng tôi loại lỗi, chỗ xảy ra lỗi trong ứng dụng, phiên bản ứng dụng và hệ điều hành, gắn với tài khoản nếu bạn đã đăng nhập. Báo cáo không chứa vị trí hay nội dung bạn viết, và được xóa sau 30 ngày. Bạn có thể tắt trong Cài đặt.',
-          'Để chống lạm dụng, chúng tôi đếm số yêu cầu theo mã băm của địa chỉ IP hoặc e-mail trong khoảng một giờ. Nhật ký máy chủ không chứa vị trí, mã hay địa chỉ e-mail.',
+          'Để chống lạm dụng, chúng tôi đếm số yêu cầu theo mã băm của địa chỉ IP hoặc email trong khoảng một giờ. Nhật ký máy chủ không chứa vị trí, mã hay địa chỉ email.',
         ],
       },
       {
         heading: 'Những bên liên quan',
         paragraphs: [
-          'Bản đồ do Mapbox cung cấp; họ nhận địa chỉ IP và vùng bản đồ bạn xem. Nhà cung cấp e-mail của chúng tôi chuyển mã tới bạn. Apple tham gia nếu bạn đăng nhập bằng Apple. Cửa hàng kiểm tra mã quà không biết bạn là ai. Người kiểm duyệt thấy nội dung bị báo cáo và tuổi của các tài khoản báo cáo.',
+          'Bản đồ do Mapbox cung cấp; họ nhận địa chỉ IP và vùng bản đồ bạn xem. Nhà cung cấp email của chúng tôi chuyển mã tới bạn. Apple tham gia nếu bạn đăng nhập bằng Apple. Cửa hàng kiểm tra mã quà không biết bạn là ai. Người kiểm duyệt thấy nội dung bị báo cáo và tuổi của các tài khoản báo cáo.',
         ],
       },
       {
         heading: 'Xem, tải về và xóa',
         paragraphs: [
           'Trong Cài đặt, bạn xem được những gì Quanh lưu về mình và xuất ra thành tệp.',
-          'Bạn có thể xóa tài khoản trong Cài đặt hoặc trên trang web. Khi đó hồ sơ, ảnh đại diện, phiên đăng nhập, ô Radar, các ô đã khám phá, khu vực theo dõi, tư cách thành viên, tiến độ, ảnh giải đố, Ví, thành tích, thông báo, danh sách chặn và dữ liệu chẩn đoán đều bị xóa, và quà bạn tặng sẽ ngừng phát.',
+          'Bạn có thể xóa tài khoản trong Cài đặt hoặc trên trang web. Khi đó hồ sơ, ảnh đại diện, phiên đăng nhập, ô Ra-đa, các ô đã khám phá, khu vực theo dõi, tư cách thành viên, tiến độ, ảnh giải đố, Ví, thành tích, thông báo, danh sách chặn và dữ liệu chẩn đoán đều bị xóa, và quà bạn tặng sẽ ngừng phát.',
           'Ghim, bình luận, kỷ niệm và hành trình vẫn còn nhưng không mang tên bạn, trừ khi bạn chọn xóa luôn mọi thứ đã đăng. Địa điểm, cộng đồng bạn tạo cùng các lượt xác nhận và báo cáo được giữ lại mà không còn gắn với bạn.',
         ],
       },
