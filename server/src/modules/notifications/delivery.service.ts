@@ -2,6 +2,7 @@ import { chunk } from 'es-toolkit';
 import type { PushMessage } from '../../adapters/push-sender.js';
 import type { Context } from '../../context.js';
 import type { Executor } from '../../db/database.js';
+import type { PinRow } from '../../db/schema/pins.js';
 import { HAZARD_CATEGORIES } from '../pins/pins.rules.js';
 import {
   clearDueHolds,
@@ -48,10 +49,22 @@ function runAreaDelivery<Result>(
   });
 }
 
-export async function sendPinNotifications(context: Context, pinId: string): Promise<void> {
-  const notificationIds = await runAreaDelivery(context, async (transaction, now) => {
-    const pin = await findLivePin(transaction, pinId, now);
-    if (!pin) return [];
+/** The pin is read and the pushes are sent outside the lock, for which every other pin waits. */
+async function deliverLivePin(
+  context: Context,
+  pinId: string,
+  insertNotifications: (transaction: Executor, pin: PinRow, now: Date) => Promise<string[]>,
+): Promise<void> {
+  const pin = await findLivePin(context.database, pinId, context.clock.now());
+  if (!pin) return;
+  const notificationIds = await runAreaDelivery(context, (transaction, now) =>
+    insertNotifications(transaction, pin, now),
+  );
+  await pushNotifications(context, notificationIds);
+}
+
+export function sendPinNotifications(context: Context, pinId: string): Promise<void> {
+  return deliverLivePin(context, pinId, async (transaction, pin, now) => {
     if (!HAZARD_CATEGORIES.includes(pin.category)) {
       // A held hazard has the first claim on its area's next notification.
       return insertAreaNotifications(transaction, pin, 'holding_nothing', now);
@@ -60,7 +73,6 @@ export async function sendPinNotifications(context: Context, pinId: string): Pro
     await holdPin(transaction, pin, now);
     return ids;
   });
-  await pushNotifications(context, notificationIds);
 }
 
 /** Sends each area whose limit has ended its newest held hazard. Older ones wait another interval. */
@@ -70,11 +82,9 @@ export async function sendHeldNotifications(context: Context): Promise<void> {
     selectHeldPinIds(transaction, startedAt),
   );
   for (const pinId of pinIds) {
-    const notificationIds = await runAreaDelivery(context, async (transaction, now) => {
-      const pin = await findLivePin(transaction, pinId, now);
-      return pin ? insertAreaNotifications(transaction, pin, 'holding_pin', now) : [];
-    });
-    await pushNotifications(context, notificationIds);
+    await deliverLivePin(context, pinId, (transaction, pin, now) =>
+      insertAreaNotifications(transaction, pin, 'holding_pin', now),
+    );
   }
   await runAreaDelivery(context, (transaction) => clearDueHolds(transaction, startedAt));
 }
