@@ -2,5 +2,5 @@ module.exports = {
   name: 'Quanh',
   slug: 'quanh',
   platforms: ['web'],
-  web: { favicon: '../../assets/brand/favicon.png' },
+  web: { favicon: require.resolve('../../assets/brand/favicon.png') },
 };
