@@ -9,6 +9,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-secure-store', () => ({ getItem: () => null }));
 jest.mock('expo-linking');
 jest.mock('expo-background-task');
 jest.mock('expo-notifications', () => ({

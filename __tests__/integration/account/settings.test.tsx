@@ -105,7 +105,9 @@ describe('Settings', () => {
     await toggleSwitch('Invisible mode');
 
     // `toBeChecked` does not recognize the host component of Android's Switch.
-    expect(screen.UNSAFE_getByProps({ 'aria-label': 'Invisible mode' }).props.value).toBe(false);
+    expect(screen.UNSAFE_getByProps({ accessibilityLabel: 'Invisible mode' }).props.value).toBe(
+      false,
+    );
   });
 
   it("sends the app's language to the account once", async () => {

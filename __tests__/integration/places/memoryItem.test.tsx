@@ -27,7 +27,7 @@ describe('MemoryItem', () => {
     const { stores, requests } = await renderMemory();
 
     fireEvent.press(screen.getByRole('button', { name: 'Delete this memory' }));
-    await act(async () => stores.get(dialogStore).getState().request.resolve('confirm'));
+    await act(async () => stores.get(dialogStore).getState().requests.at(-1).resolve('confirm'));
 
     await waitFor(() =>
       expect(requests.map(({ route }) => route)).toContain('DELETE /memories/memory-1'),

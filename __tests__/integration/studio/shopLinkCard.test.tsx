@@ -15,7 +15,7 @@ function renderCard({ hasShopLink }) {
   renderWithApp(<ShopLinkCard reward={reward} />, runtime);
   return {
     answerDialog: (value) =>
-      runAction(() => runtime.stores.get(dialogStore).getState().request.resolve(value)),
+      runAction(() => runtime.stores.get(dialogStore).getState().requests.at(-1).resolve(value)),
     getSharedUrls: () => runtime.services.system.calls.getState().map(({ argument }) => argument),
     getLinkRoutes: () =>
       runtime.requests.map(({ route }) => route).filter((route) => route.endsWith(LINK_PATH)),
