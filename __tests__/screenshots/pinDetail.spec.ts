@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createModerationAction } from '../../src/services/api/generated';
+import { createModerationAction, votePinGone } from '../../src/services/api/generated';
 import { findSeededPin } from '../support/pinRequests';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
@@ -97,4 +97,14 @@ test('a pin in Time Machine', async ({ app, api, captureScreen }) => {
   await app.pressMapFeature('pins', pin);
   await expect(app.getText(app.t('pins.readOnlyMessage'))).toBeVisible();
   await captureScreen('pin-read-only');
+});
+
+test('a probably cleared pin', async ({ app, api, captureScreen }) => {
+  const { id } = await api.createPin(await api.createSession());
+  for (const { client } of [await api.createSession(), await api.createSession()]) {
+    await votePinGone({ client, path: { id }, body: { devicePosition: moveNorth(50) } });
+  }
+  await app.open({ device: { position: moveNorth(-110) }, path: `/p/${id}` });
+  await expect(app.getText(app.t('map.probablyCleared'))).toBeVisible();
+  await captureScreen('pin-cleared');
 });
