@@ -32,7 +32,7 @@ const DAY_MINUTES = 24 * HOUR_MINUTES;
 
 const DATE_FORMATS = {
   en: { locale: enGB, date: 'd MMMM yyyy', day: 'EEE d MMM' },
-  vi: { locale: vi, date: 'd/M/yyyy', day: 'EEE d/M' },
+  vi: { locale: vi, date: 'd/M/yyyy', day: 'EEE, d/M' },
 };
 
 export function createFormatter({

@@ -17,7 +17,7 @@ export const map: typeof en.map = {
   emptyMessage: 'Có chuyện gì hàng xóm nên biết không?',
   live: 'Trực tiếp',
   loadingPins: 'Đang xem quanh đây…',
-  pinsFrom: 'Ghim đã lưu {{age}}',
+  pinsFrom: 'Lần tải ghim cuối: {{age}}',
   noSavedPins: 'Khu này chưa có ghim nào được lưu',
   draftsWaiting_one: '{{count}} ghim chờ đăng',
   draftsWaiting_other: '{{count}} ghim chờ đăng',
