@@ -8,7 +8,12 @@ export class AppDriver {
 
   constructor(
     readonly page: Page,
-    private readonly options: { apiUrl: string; hasBasemap: boolean; locale: 'en' | 'vi' },
+    private readonly options: {
+      apiUrl: string;
+      hasBasemap: boolean;
+      textScale?: number;
+      locale: 'en' | 'vi';
+    },
   ) {
     this.t = createI18n(options.locale).t;
   }

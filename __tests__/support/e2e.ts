@@ -25,6 +25,7 @@ export const test = base.extend({
       new AppDriver(page, {
         apiUrl: api.url,
         hasBasemap: project.metadata.hasBasemap === true,
+        textScale: project.metadata.textScale,
         locale,
       }),
     );

@@ -1,9 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from './e2e';
 
-/** The status bar and home bar of a current iPhone and of a small Android phone. */
-const INSETS_BY_WIDTH = { 390: { top: 47, bottom: 34 }, 360: { top: 24, bottom: 0 } };
-
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa'] })
@@ -23,10 +20,10 @@ export const test = base.extend({
     await api.reset({ isSeeded: true });
     await use(api);
   },
-  captureScreen: async ({ page, viewport }, use, { project }) => {
+  captureScreen: async ({ page }, use, { project }) => {
     const devTools = await page.context().newCDPSession(page);
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {
-      insets: INSETS_BY_WIDTH[viewport.width],
+      insets: project.metadata.insets,
     });
     await use(async (name) => {
       await page.waitForFunction(

@@ -8,6 +8,8 @@ import type { FakeSystemService } from '../fakes/FakeSystemService';
 export interface PreviewOptions {
   apiUrl?: string;
   hasBasemap?: boolean;
+  /** The system's text size, where 1 is the default. */
+  textScale?: number;
   device?: Partial<DeviceState>;
   /** Stored on the first load only, as are `preferences`, so that a reload acts as a restart. */
   session?: Session;

@@ -7,6 +7,7 @@ import { FakePushService } from '../fakes/FakePushService';
 import { FakeSystemService } from '../fakes/FakeSystemService';
 import { browserStorages } from './browserStorage';
 import { createBrowserServices } from './createBrowserServices';
+import { simulateTextScale } from './simulateTextScale';
 import './preview.css';
 
 const DEVICE_KEY = 'preview.device';
@@ -35,6 +36,7 @@ function storeInitialState(): void {
 
 export function startPreview(): void {
   if (sessionStorage.getItem(DEVICE_KEY) === null) storeInitialState();
+  if (window.quanhOptions?.textScale) simulateTextScale(window.quanhOptions.textScale);
   window.quanhControls = {
     device: createDevice(),
     system: new FakeSystemService(),
