@@ -71,8 +71,8 @@ export function createFormatter({
     formatDistance(distanceM) {
       const roundedM = Math.round(distanceM / 10) * 10;
       return roundedM < 1000
-        ? `${roundedM} m`
-        : `${formatNumber(distanceM / 1000, distanceM < 10_000 ? 1 : 0)} km`;
+        ? `${roundedM}\u00a0m`
+        : `${formatNumber(distanceM / 1000, distanceM < 10_000 ? 1 : 0)}\u00a0km`;
     },
     formatDuration(durationMs) {
       const minuteCount = Math.max(0, Math.ceil(durationMs / MINUTE_MS));

@@ -10,5 +10,6 @@ export function truncateCharacters(text: string, maxLength: number): string {
 
 /** Joins the parts of a secondary line, such as "Flooding · 180 m", skipping absent ones. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  // The no-break space keeps a wrapped line from starting with the dot.
+  return parts.filter(Boolean).join('\u00a0· ');
 }

@@ -6,23 +6,23 @@ const createSaigonFormatter = (locale) =>
 const english = createSaigonFormatter('en');
 
 it.each([
-  [184, '180 m'],
-  [996, '1 km'],
-  [1440, '1.4 km'],
-  [12_400, '12 km'],
+  [184, '180\u00a0m'],
+  [996, '1\u00a0km'],
+  [1440, '1.4\u00a0km'],
+  [12_400, '12\u00a0km'],
 ])('formats distanceM=%d as %s', (distanceM, expected) => {
   expect(english.formatDistance(distanceM)).toBe(expected);
 });
 
 it('uses a decimal comma in Vietnamese', () => {
-  expect(createSaigonFormatter('vi').formatDistance(1440)).toBe('1,4 km');
+  expect(createSaigonFormatter('vi').formatDistance(1440)).toBe('1,4\u00a0km');
 });
 
 it.each([
-  [0.2, '1 min'],
-  [120, '2 h'],
-  [336, '5 h 36 min'],
-  [43_199, '30 days'],
+  [0.2, '1\u00a0min'],
+  [120, '2\u00a0h'],
+  [336, '5\u00a0h 36\u00a0min'],
+  [43_199, '30\u00a0days'],
 ])('formats minuteCount=%d as %s', (minuteCount, expected) => {
   expect(english.formatDuration(minuteCount * 60_000)).toBe(expected);
 });

@@ -36,14 +36,15 @@ export const tabs = {
   Me: 'Me',
 };
 
+// No-break spaces keep a number on one line with its unit.
 export const units = {
-  minutes_one: '{{count}} min',
-  minutes_other: '{{count}} min',
-  hours_one: '{{count}} h',
-  hours_other: '{{count}} h',
-  days_one: '{{count}} day',
-  days_other: '{{count}} days',
-  ago: '{{age}} ago',
+  minutes_one: '{{count}}\u00a0min',
+  minutes_other: '{{count}}\u00a0min',
+  hours_one: '{{count}}\u00a0h',
+  hours_other: '{{count}}\u00a0h',
+  days_one: '{{count}}\u00a0day',
+  days_other: '{{count}}\u00a0days',
+  ago: '{{age}}\u00a0ago',
   now: 'now',
   justNow: 'just now',
   today: 'Today',

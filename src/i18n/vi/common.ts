@@ -39,13 +39,13 @@ export const tabs: typeof en.tabs = {
 };
 
 export const units: typeof en.units = {
-  minutes_one: '{{count}} phút',
-  minutes_other: '{{count}} phút',
-  hours_one: '{{count}} giờ',
-  hours_other: '{{count}} giờ',
-  days_one: '{{count}} ngày',
-  days_other: '{{count}} ngày',
-  ago: '{{age}} trước',
+  minutes_one: '{{count}}\u00a0phút',
+  minutes_other: '{{count}}\u00a0phút',
+  hours_one: '{{count}}\u00a0giờ',
+  hours_other: '{{count}}\u00a0giờ',
+  days_one: '{{count}}\u00a0ngày',
+  days_other: '{{count}}\u00a0ngày',
+  ago: '{{age}}\u00a0trước',
   now: 'vừa xong',
   justNow: 'vừa xong',
   today: 'Hôm nay',
