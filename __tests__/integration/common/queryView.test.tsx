@@ -25,6 +25,12 @@ it('shows the translated message of a 4xx without retrying', async () => {
   expect(handleRequest).toHaveBeenCalledTimes(1);
 });
 
+it('shows a general message for a code that this release does not know', async () => {
+  renderHealth(jest.fn().mockRejectedValue(createProblem(422, 'added_in_a_later_release')));
+
+  expect(await screen.findByText(/^Something went wrong on our side/)).toBeOnTheScreen();
+});
+
 it('retries a 5xx by itself', async () => {
   renderHealth(
     jest

@@ -1,4 +1,5 @@
 import { isAxiosError, isCancel } from 'axios';
+import { errors as errorMessages } from '../../i18n/en/errors';
 import { PositionUnavailableError } from '../location/requestPosition';
 import type { ErrorCode, Problem } from './generated';
 
@@ -24,5 +25,7 @@ export function isRetryable(error: unknown): boolean {
 export function getFailureCode(error: unknown): FailureCode {
   if (error instanceof PositionUnavailableError) return 'position_unavailable';
   if (isNetworkError(error)) return 'network_unavailable';
-  return getProblem(error)?.code ?? 'internal_error';
+  const code = getProblem(error)?.code;
+  // A newer server can send a code that this release has no message for.
+  return code && code in errorMessages ? code : 'internal_error';
 }
