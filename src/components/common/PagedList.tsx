@@ -70,6 +70,8 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
+        // Lets an empty or error state centre itself.
+        flexGrow: 1,
         paddingHorizontal: SPACING.lg,
         paddingTop: SPACING.xs,
         paddingBottom: useBottomInset() + SPACING.lg,
