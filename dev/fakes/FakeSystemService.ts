@@ -10,6 +10,7 @@ interface SystemCall {
 /** Records what the app hands to the operating system. */
 export class FakeSystemService implements SystemService {
   readonly calls = createStore<SystemCall[]>(() => []);
+  appearance = 'system';
 
   shareLink = ({ url }: { url: string }): Promise<void> => this.recordCall('shareLink', url);
   shareJsonFile = (_fileName: string, content: string): Promise<void> =>
@@ -18,6 +19,10 @@ export class FakeSystemService implements SystemService {
   openUrl = (url: string): Promise<void> => this.recordCall('openUrl', url);
   openDirections = ({ lat, lng }: Point): Promise<void> =>
     this.recordCall('openDirections', `${lat},${lng}`);
+
+  setAppearance(appearance: string): void {
+    this.appearance = appearance;
+  }
 
   private recordCall(method: SystemCall['method'], argument: string): Promise<void> {
     this.calls.setState((calls) => [...calls, { method, argument }], true);

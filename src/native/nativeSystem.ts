@@ -1,7 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { openSettings, openURL } from 'expo-linking';
 import { shareAsync } from 'expo-sharing';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 import type { SystemService } from '../services/device/SystemService';
 
 export const nativeSystem: SystemService = {
@@ -26,5 +26,8 @@ export const nativeSystem: SystemService = {
         ? `maps://?daddr=${lat},${lng}&dirflg=w`
         : `geo:${lat},${lng}?q=${lat},${lng}`,
     );
+  },
+  setAppearance(appearance) {
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
   },
 };

@@ -1,5 +1,5 @@
 import { openURL } from 'expo-linking';
-import { Platform, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 import { nativeSystem } from '../../../src/native/nativeSystem';
 
 jest.mock('expo-linking');
@@ -25,4 +25,15 @@ it("opens directions in the platform's maps app", async () => {
   await nativeSystem.openDirections({ lat: 10.77, lng: 106.7 });
 
   expect(openURL).toHaveBeenCalledWith(expected[Platform.OS]);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('sets appearance=%s as colorScheme=%s', (appearance, expected) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  nativeSystem.setAppearance(appearance);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expected);
 });

@@ -1,3 +1,4 @@
+import type { ColorScheme } from '../../constants/theme';
 import type { Point } from '../../models/geo';
 
 /** Hands something over to the operating system or to another app. */
@@ -7,4 +8,6 @@ export interface SystemService {
   openSettings(): Promise<void>;
   openUrl(url: string): Promise<void>;
   openDirections(destination: Point): Promise<void>;
+  /** Sets the scheme of the pickers, menus and sheets that the system draws inside the app. */
+  setAppearance(appearance: ColorScheme | 'system'): void;
 }
