@@ -1,4 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { getOnlyRow, type Executor } from '../../db/database.js';
 import { orderByNewest } from '../../db/keyset.js';
 import { follows, type FollowRow } from '../../db/schema/follows.js';
@@ -70,6 +70,8 @@ export async function countFollowPins(
           categories && inArray(pins.category, categories),
         ),
       )
+      // Hazards are short-lived, so a newest-first scan reaches the limit soonest.
+      .orderBy(desc(pins.createdAt))
       .limit(FOLLOW_RULES.maxPinCount);
     return executor.$count(matchingPins.as('matching_pins'));
   };

@@ -8,7 +8,7 @@ import { buildSinglePage, type Page, type PageRequest } from '../../utils/pagina
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
 import { listLivePins } from '../pins/pin-views.service.js';
 import type { Pin } from '../pins/pins.schemas.js';
-import { findTarget } from '../reports/targets.repository.js';
+import { findPlace } from '../places/places.repository.js';
 import { lockUser } from '../users/users.repository.js';
 import {
   countFollowPins,
@@ -50,8 +50,8 @@ async function assertCanFollow(
     );
   }
   if (!placeId) return;
-  const place = await findTarget(executor, { targetType: 'place', targetId: placeId });
-  assertFound(place?.isPublic ? place : undefined, `placeId=${placeId}`);
+  const place = await findPlace(executor, placeId);
+  assertFound(place?.status === 'visible' ? place : undefined, `placeId=${placeId}`);
 }
 
 export async function createFollow(
