@@ -39,5 +39,6 @@ it("returns 422 for the caller's own id", async ({ server }) => {
 });
 
 it('returns 404 for an unknown id', async ({ server }) => {
-  await (await server.createUser()).api.put(`/blocks/${randomUUID()}`).expect(404);
+  const user = await server.createUser();
+  await user.api.put(`/blocks/${randomUUID()}`).expect(404);
 });

@@ -35,7 +35,8 @@ async function getInbox(user) {
 it("pushes a posted pin with the recipient's language and tokens", async ({ server }) => {
   const user = await createFollower(server, { label: 'Nhà' }, { locale: 'vi' });
   await user.api.post('/me/push-tokens').send({ token: 'device-1', platform: 'ios' }).expect(204);
-  await (await server.createUser()).api.post('/pins').send(buildPinRequest()).expect(201);
+  const author = await server.createUser();
+  await author.api.post('/pins').send(buildPinRequest()).expect(201);
   await server.runQueuedJobs();
   expect(server.pushSender.messages).toMatchObject([
     { title: 'Ngập nước · Nhà', tokens: ['device-1'] },
@@ -59,24 +60,22 @@ it('skips the author', async ({ server }) => {
 
 it('skips a user who blocked the author', async ({ server }) => {
   const author = await server.createUser();
-  await (await createFollower(server)).api.put(`/blocks/${author.id}`).expect(204);
+  const user = await createFollower(server);
+  await user.api.put(`/blocks/${author.id}`).expect(204);
   await deliverPin(server, { authorId: author.id });
   expect(server.pushSender.messages).toEqual([]);
 });
 
 it('skips a user who turned area notifications off', async ({ server }) => {
-  await (
-    await createFollower(server)
-  ).api
-    .patch('/me/notification-settings')
-    .send({ areas: false })
-    .expect(200);
+  const user = await createFollower(server);
+  await user.api.patch('/me/notification-settings').send({ areas: false }).expect(200);
   await deliverPin(server);
   expect(server.pushSender.messages).toEqual([]);
 });
 
 it('sends one notification for overlapping areas', async ({ server }) => {
-  await (await createFollower(server)).api.post('/follows').send(buildFollowRequest()).expect(201);
+  const user = await createFollower(server);
+  await user.api.post('/follows').send(buildFollowRequest()).expect(201);
   await deliverPin(server);
   expect(server.pushSender.messages).toHaveLength(1);
 });

@@ -22,10 +22,8 @@ export async function hasOpenReport(
   key: TargetKey,
   reporterId: string,
 ): Promise<boolean> {
-  return (
-    (await executor.$count(reports, and(isOpenReportOf(key), eq(reports.reporterId, reporterId)))) >
-    0
-  );
+  const isOwnOpenReport = and(isOpenReportOf(key), eq(reports.reporterId, reporterId));
+  return (await executor.$count(reports, isOwnOpenReport)) > 0;
 }
 
 /** Leaves out deleted accounts, so that one person cannot add reports by signing up again. */
