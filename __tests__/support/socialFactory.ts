@@ -29,6 +29,21 @@ export function buildFollow(fields = {}) {
   };
 }
 
+export function buildCommunity(fields = {}) {
+  return {
+    id: 'community-1',
+    name: 'Sunday cyclists',
+    kind: 'interest',
+    description: '',
+    memberCount: 1,
+    pinCount: 0,
+    status: 'visible',
+    isMember: false,
+    isMine: false,
+    ...fields,
+  };
+}
+
 export function buildPage(items = []) {
   return { items, nextCursor: null };
 }

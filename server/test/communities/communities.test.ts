@@ -5,9 +5,8 @@ import { buildPinRequest, insertTestPin } from '../support/pin-factory.js';
 import { it } from '../support/test-server.js';
 
 async function postCommunity(server, name = 'Đa Kao') {
-  return (await server.createUser()).api
-    .post('/communities')
-    .send({ id: randomUUID(), name, kind: 'neighborhood' });
+  const { api } = await server.createUser();
+  return api.post('/communities').send({ id: randomUUID(), name, kind: 'neighborhood' });
 }
 
 async function insertMemberships({ database, clock }, user, membershipCount) {
@@ -23,7 +22,8 @@ async function insertMemberships({ database, clock }, user, membershipCount) {
 
 it('counts the creator and a member who joins', async ({ server }) => {
   const { id } = (await postCommunity(server)).body;
-  const { body } = await (await server.createUser()).api.put(`/communities/${id}/membership`);
+  const { api } = await server.createUser();
+  const { body } = await api.put(`/communities/${id}/membership`);
   expect(body).toMatchObject({ memberCount: 2, isMember: true, isMine: false });
 });
 
@@ -34,11 +34,39 @@ it('finds a community without diacritics', async ({ server }) => {
   expect(body.items).toMatchObject([{ name: 'Đa Kao', isMember: false }]);
 });
 
+it('pages through communities by size, then newest first', async ({ server }) => {
+  const { id } = (await postCommunity(server, 'Largest')).body;
+  const member = await server.createUser();
+  await member.api.put(`/communities/${id}/membership`).expect(200);
+  for (const name of ['Oldest', 'Middle', 'Newest']) {
+    server.clock.advance(1000);
+    await postCommunity(server, name);
+  }
+
+  const { body: firstPage } = await server.guest.get('/communities').query({ limit: 2 });
+  const { body: secondPage } = await server.guest
+    .get('/communities')
+    .query({ limit: 2, cursor: firstPage.nextCursor });
+
+  expect([firstPage, secondPage]).toMatchObject([
+    { items: [{ name: 'Largest' }, { name: 'Newest' }] },
+    { items: [{ name: 'Middle' }, { name: 'Oldest' }], nextCursor: null },
+  ]);
+});
+
+it("lists a user's 100 communities in one page", async ({ server }) => {
+  const user = await server.createUser();
+  await insertMemberships(server, user, 100);
+  const { body } = await user.api.get('/communities').query({ scope: 'mine' });
+  expect(body).toMatchObject({ items: { length: 100 }, nextCursor: null });
+});
+
 it('lists only tagged pins in the feed', async ({ server }) => {
   const { id } = (await postCommunity(server)).body;
   await insertTestPin(server);
-  await insertTestPin(server, { communityId: id });
-  expect((await server.guest.get(`/communities/${id}/pins`)).body.items).toHaveLength(1);
+  const taggedPin = await insertTestPin(server, { communityId: id });
+  const { body } = await server.guest.get(`/communities/${id}/pins`);
+  expect(body.items).toMatchObject([{ id: taggedPin.id }]);
 });
 
 it.for([

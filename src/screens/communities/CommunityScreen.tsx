@@ -4,12 +4,14 @@ import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/common/Button';
+import { EmptyState } from '../../components/common/EmptyState';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { CommunityCover } from '../../components/communities/CommunityCover';
-import { CommunityFeed } from '../../components/communities/CommunityFeed';
 import { CommunityHeading } from '../../components/communities/CommunityHeading';
 import { CommunityMenu } from '../../components/communities/CommunityMenu';
+import { PinFeed } from '../../components/follows/PinFeed';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useMembership } from '../../hooks/communities/useMembership';
 import { useOpenDropPin } from '../../hooks/map/useOpenDropPin';
@@ -63,7 +65,19 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactEleme
         {(loadedCommunity) => (
           <>
             <CommunityHeading community={loadedCommunity} />
-            <CommunityFeed pins={pins} />
+            <OfflineNotice message={t('follows.outdated')} />
+            <PinFeed
+              title={t('communities.feed')}
+              pins={pins}
+              empty={
+                <EmptyState
+                  isCompact
+                  icon="map-marker-plus"
+                  title={t('communities.emptyFeedTitle')}
+                  message={t('communities.emptyFeedMessage')}
+                />
+              }
+            />
           </>
         )}
       </QueryView>

@@ -5,9 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/Layout';
-import { ListGroup, SectionTitle } from '../../components/common/ListGroup';
+import { ListGroup } from '../../components/common/ListGroup';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
-import { PagedGroup } from '../../components/common/PagedGroup';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
@@ -15,13 +14,12 @@ import { AreaCaption } from '../../components/follows/AreaCaption';
 import { AreaMap } from '../../components/follows/AreaMap';
 import { AreaNotifyRow } from '../../components/follows/AreaNotifyRow';
 import { AreaStatus } from '../../components/follows/AreaStatus';
+import { PinFeed } from '../../components/follows/PinFeed';
 import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
 import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
-import { PinRow } from '../../components/pins/PinRow';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useFollowPins } from '../../hooks/follows/useFollowPins';
 import { useFollows } from '../../hooks/follows/useFollows';
-import { useMapNavigation } from '../../hooks/map/useMapNavigation';
 import type { ScreenProps } from '../../navigation/routes';
 import { getFollowOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 
@@ -31,7 +29,6 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
   const { t } = useTranslation();
   const { followId } = route.params;
   const { client } = useRuntime();
-  const { openPinScreen } = useMapNavigation();
   const topInset = useSafeAreaInsets().top;
   const listedFollow = useFollows().data?.find(({ id }) => id === followId);
   const query = useQuery({
@@ -79,22 +76,19 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
               <AreaNotifyRow follow={follow} title={t('follows.notify')} />
             </ListGroup>
             {follow.notify && <PushPermissionNotice />}
-            <Column gap="sm">
-              <SectionTitle>{t('follows.currentPins')}</SectionTitle>
-              <PagedGroup
-                list={pins}
-                renderItem={(pin) => <PinRow pin={pin} onPress={() => openPinScreen(pin)} />}
-                empty={
-                  <EmptyState
-                    isCompact
-                    icon="weather-sunny"
-                    hue="green"
-                    title={t('follows.quietTitle')}
-                    message={t('follows.quietMessage')}
-                  />
-                }
-              />
-            </Column>
+            <PinFeed
+              title={t('follows.currentPins')}
+              pins={pins}
+              empty={
+                <EmptyState
+                  isCompact
+                  icon="weather-sunny"
+                  hue="green"
+                  title={t('follows.quietTitle')}
+                  message={t('follows.quietMessage')}
+                />
+              }
+            />
           </>
         )}
       </QueryView>

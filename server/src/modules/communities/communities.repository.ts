@@ -1,10 +1,12 @@
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/database.js';
+import { orderByNewest } from '../../db/keyset.js';
 import { communities, memberships, type CommunityRow } from '../../db/schema/communities.js';
 import { pins } from '../../db/schema/pins.js';
+import type { Cursor } from '../../utils/pagination.js';
 import { isAuthorNotBlocked } from '../blocks/blocks.repository.js';
 import { isLivePin } from '../pins/pin-views.repository.js';
-import { COMMUNITY_RULES } from './communities.rules.js';
 import type { Community, CommunityQuery } from './communities.schemas.js';
 
 interface ViewRequest {
@@ -25,10 +27,23 @@ function containsText(text: string): SQL {
   return sql`strpos(lower(unaccent(${communities.name} || ' ' || ${communities.description})), lower(unaccent(${text}))) > 0`;
 }
 
+function selectMemberCount(communityId: PgColumn | string): SQL<number> {
+  return sql`(select count(*) from ${memberships} where ${eq(memberships.communityId, communityId)})`.mapWith(
+    Number,
+  );
+}
+
+/** Selects the communities that follow `cursor` by size, and among equal sizes by age. */
+function isAfterCommunity(cursor: Cursor): SQL {
+  const sortKey = sql`(${selectMemberCount(communities.id)}, ${communities.createdAt}, ${communities.id})`;
+  return sql`${sortKey} < (${selectMemberCount(cursor.id)}, ${cursor.createdAt}, ${cursor.id})`;
+}
+
 function selectViews(
   executor: Executor,
   { viewerId, now }: ViewRequest,
   where: SQL | undefined,
+  limit: number,
 ): Promise<Community[]> {
   const isTaggedPin = and(
     eq(pins.communityId, communities.id),
@@ -38,31 +53,30 @@ function selectViews(
   return executor
     .select({
       ...getTableColumns(communities),
-      memberCount: executor
-        .$count(memberships, eq(memberships.communityId, communities.id))
-        .as('member_count'),
+      memberCount: selectMemberCount(communities.id).as('member_count'),
       pinCount: executor.$count(pins, isTaggedPin),
       isMember: isJoinedBy(viewerId),
       isMine: sql<boolean>`coalesce(${communities.creatorId} = ${viewerId ?? null}, false)`,
     })
     .from(communities)
     .where(where)
-    .orderBy((fields) => [desc(fields.memberCount), fields.name])
-    .limit(COMMUNITY_RULES.maxListLength);
+    .orderBy((fields) => [desc(fields.memberCount), orderByNewest(communities)])
+    .limit(limit);
 }
 
 export function selectCommunities(
   executor: Executor,
   request: ViewRequest & CommunityQuery,
 ): Promise<Community[]> {
-  const { viewerId, kind, query, scope } = request;
+  const { viewerId, kind, query, scope, cursor, limit } = request;
   const where = and(
     eq(communities.status, 'visible'),
     scope === 'mine' ? isJoinedBy(viewerId) : isAuthorNotBlocked(communities.creatorId, viewerId),
     kind && eq(communities.kind, kind),
     query ? containsText(query) : undefined,
+    cursor && isAfterCommunity(cursor),
   );
-  return selectViews(executor, request, where);
+  return selectViews(executor, request, where, limit + 1);
 }
 
 /** Returns the community in any status; the caller decides who may see it. */
@@ -71,7 +85,7 @@ export async function findCommunityView(
   communityId: string,
   request: ViewRequest,
 ): Promise<Community | undefined> {
-  const [community] = await selectViews(executor, request, eq(communities.id, communityId));
+  const [community] = await selectViews(executor, request, eq(communities.id, communityId), 1);
   return community;
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../../http/schemas.js';
+import { createTextSchema, idSchema, pageQuerySchema } from '../../http/schemas.js';
 import { COMMUNITY_KINDS, COMMUNITY_RULES } from './communities.rules.js';
 
 const communityKindSchema = z.enum(COMMUNITY_KINDS).meta({ id: 'CommunityKind' });
@@ -11,7 +11,8 @@ export const createCommunitySchema = z.object({
   description: createTextSchema(0, COMMUNITY_RULES.maxDescriptionLength).default(''),
 });
 
-export const communityQuerySchema = z.object({
+export const communityQuerySchema = pageQuerySchema.extend({
+  limit: pageQuerySchema.shape.limit.unwrap().default(COMMUNITY_RULES.maxListLength),
   kind: communityKindSchema.optional(),
   query: createTextSchema(0, COMMUNITY_RULES.maxNameLength).optional(),
   scope: z.enum(['all', 'mine']).default('all'),

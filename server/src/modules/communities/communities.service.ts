@@ -3,7 +3,7 @@ import type { Executor } from '../../db/database.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
 import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
-import { buildSinglePage, type Page, type PageRequest } from '../../utils/pagination.js';
+import { buildPage, type Page, type PageRequest } from '../../utils/pagination.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
 import { listLivePins } from '../pins/pin-views.service.js';
 import type { Pin } from '../pins/pins.schemas.js';
@@ -62,9 +62,8 @@ export async function listCommunities(
   viewer: UserRow | null,
   query: CommunityQuery,
 ): Promise<Page<Community>> {
-  return buildSinglePage(
-    await selectCommunities(database, { ...query, viewerId: viewer?.id, now: clock.now() }),
-  );
+  const request = { ...query, viewerId: viewer?.id, now: clock.now() };
+  return buildPage(await selectCommunities(database, request), query.limit);
 }
 
 export async function getCommunity(

@@ -14,7 +14,7 @@ export const moderationRoutes = [
   defineRoute(
     {
       operationId: 'listModerationQueue',
-      summary: 'List the items with open reports, newest first report first',
+      summary: 'List the items with open reports, most recently queued first',
       method: 'get',
       path: '/moderation/queue',
       access: 'moderator',

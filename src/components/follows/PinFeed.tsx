@@ -1,31 +1,28 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useMapNavigation } from '../../hooks/map/useMapNavigation';
 import type { PagedQuery } from '../../hooks/usePagedQuery';
 import type { Pin } from '../../services/api/generated';
-import { EmptyState } from '../common/EmptyState';
 import { Column } from '../common/Layout';
 import { SectionTitle } from '../common/ListGroup';
 import { PagedGroup } from '../common/PagedGroup';
 import { PinRow } from '../pins/PinRow';
 
-export function CommunityFeed({ pins }: { pins: PagedQuery<Pin> }): ReactElement {
-  const { t } = useTranslation();
+interface PinFeedProps {
+  title: string;
+  pins: PagedQuery<Pin>;
+  empty: ReactElement;
+}
+
+/** The live pins of an area or a community. */
+export function PinFeed({ title, pins, empty }: PinFeedProps): ReactElement {
   const { openPinScreen } = useMapNavigation();
   return (
     <Column gap="sm">
-      <SectionTitle>{t('communities.feed')}</SectionTitle>
+      <SectionTitle>{title}</SectionTitle>
       <PagedGroup
         list={pins}
         renderItem={(pin) => <PinRow pin={pin} onPress={() => openPinScreen(pin)} />}
-        empty={
-          <EmptyState
-            isCompact
-            icon="map-marker-plus"
-            title={t('communities.emptyFeedTitle')}
-            message={t('communities.emptyFeedMessage')}
-          />
-        }
+        empty={empty}
       />
     </Column>
   );
