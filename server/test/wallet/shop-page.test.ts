@@ -32,7 +32,7 @@ describe('shop link', () => {
     },
   );
 
-  it('is kept from referrers, caches and search engines', async ({ server }) => {
+  it('opts out of referrers, caching and indexing', async ({ server }) => {
     const { path } = await createShop(server);
 
     const { headers, text } = await server.guest.get(path);
@@ -69,7 +69,22 @@ describe('checking a code', () => {
     expect((await submit('check')).text).toContain('Already used');
   });
 
-  it("does not know another reward's code", async ({ server }) => {
+  it.for([
+    { locale: 'en', expectedText: 'Used at 17:00 on 8 January 2027' },
+    { locale: 'vi', expectedText: 'Đã dùng lúc 17:00 ngày 8/1/2027' },
+  ])(
+    "shows a used code's redemption time in the city's time zone for locale=$locale",
+    async ({ locale, expectedText }, { server }) => {
+      const { submit } = await createShop(server);
+      await submit('redeem');
+
+      const { text } = await submit('check').query({ lang: locale });
+
+      expect(text).toContain(expectedText);
+    },
+  );
+
+  it("treats another reward's code as unknown", async ({ server }) => {
     const { submit } = await createShop(server);
     const { item } = await createHeldReward(server);
 

@@ -18,7 +18,7 @@ const TEXT_PUZZLE = {
 };
 const PHOTO_PUZZLE = { type: 'photo', prompt: 'Photograph the gate.' };
 
-async function startGame(server, firstCheckpointFields = {}) {
+async function createStartedWorld(server, firstCheckpointFields = {}) {
   const world = await createPublishedWorld(server, [firstCheckpointFields, {}]);
   const [first, second] = world.checkpoints;
   return { world, first, second, player: await createPlayer(server, world) };
@@ -40,7 +40,7 @@ describe('checks before the answer', () => {
   });
 
   it('checks the order first', async ({ server }) => {
-    const { player, second } = await startGame(server);
+    const { player, second } = await createStartedWorld(server);
 
     const { body } = await unlockCheckpoint(player, second, {
       devicePosition: toDevicePosition(BEN_THANH, 80),
@@ -58,7 +58,7 @@ describe('checks before the answer', () => {
   ])(
     'returns $expectedCode for a wrong answer at distanceM=$distanceM, accuracyM=$accuracyM',
     async ({ distanceM, accuracyM, expectedCode }, { server }) => {
-      const { player, first } = await startGame(server);
+      const { player, first } = await createStartedWorld(server);
       const devicePosition = toDevicePosition(moveNorth(first, distanceM), accuracyM);
 
       const { body } = await unlockCheckpoint(player, first, {
@@ -73,7 +73,7 @@ describe('checks before the answer', () => {
 
 describe('answers', () => {
   it('accepts any hash that the creator listed', async ({ server }) => {
-    const { player, first } = await startGame(server, { puzzle: TEXT_PUZZLE });
+    const { player, first } = await createStartedWorld(server, { puzzle: TEXT_PUZZLE });
 
     const response = await unlockCheckpoint(player, first, {
       answer: { answerHash: hashSecret('notredame') },
@@ -85,7 +85,7 @@ describe('answers', () => {
   it.for([{ answerHash: hashSecret('benthanh') }, { optionIndex: 0 }])(
     'refuses %o for a text puzzle',
     async (answer, { server }) => {
-      const { player, first } = await startGame(server, { puzzle: TEXT_PUZZLE });
+      const { player, first } = await createStartedWorld(server, { puzzle: TEXT_PUZZLE });
 
       const { body } = await unlockCheckpoint(player, first, { answer });
 
@@ -94,7 +94,7 @@ describe('answers', () => {
   );
 
   it("accepts the player's photo", async ({ server }) => {
-    const { player, first } = await startGame(server, { puzzle: PHOTO_PUZZLE });
+    const { player, first } = await createStartedWorld(server, { puzzle: PHOTO_PUZZLE });
     const photoId = await insertTestPhotoId(server, player.id);
 
     const response = await unlockCheckpoint(player, first, { answer: { photoId } });
@@ -103,7 +103,7 @@ describe('answers', () => {
   });
 
   it("refuses another user's photo", async ({ server }) => {
-    const { world, player, first } = await startGame(server, { puzzle: PHOTO_PUZZLE });
+    const { world, player, first } = await createStartedWorld(server, { puzzle: PHOTO_PUZZLE });
     const photoId = await insertTestPhotoId(server, world.creator.id);
 
     const { body } = await unlockCheckpoint(player, first, { answer: { photoId } });
@@ -112,7 +112,7 @@ describe('answers', () => {
   });
 
   it('refuses the correct answer after 5 wrong ones', async ({ server }) => {
-    const { player, first } = await startGame(server);
+    const { player, first } = await createStartedWorld(server);
     await sendWrongAnswers(player, first, 5);
 
     const response = await unlockCheckpoint(player, first);
@@ -121,7 +121,7 @@ describe('answers', () => {
   });
 
   it('accepts answers again after the cooldown', async ({ server }) => {
-    const { player, first } = await startGame(server);
+    const { player, first } = await createStartedWorld(server);
     await sendWrongAnswers(player, first, 5);
     server.clock.advance(300_000);
 
@@ -133,7 +133,7 @@ describe('answers', () => {
 
 describe('completion', () => {
   it('gives the badge of a World without rewards at its last checkpoint', async ({ server }) => {
-    const { player, first, second } = await startGame(server);
+    const { player, first, second } = await createStartedWorld(server);
     await unlockCheckpoint(player, first);
 
     const { body } = await unlockCheckpoint(player, second);
@@ -147,7 +147,7 @@ describe('completion', () => {
   });
 
   it('awards 20 XP a checkpoint and 100 XP for the World once', async ({ server }) => {
-    const { player, first, second } = await startGame(server);
+    const { player, first, second } = await createStartedWorld(server);
 
     for (const checkpoint of [first, first, second, second])
       await unlockCheckpoint(player, checkpoint);
@@ -158,7 +158,7 @@ describe('completion', () => {
 
 describe('availability', () => {
   it('stops new starts of an unpublished World', async ({ server }) => {
-    const { world } = await startGame(server);
+    const { world } = await createStartedWorld(server);
     await world.creator.api.post(`/worlds/${world.id}/unpublish`);
     const user = await server.createUser();
 
@@ -168,7 +168,7 @@ describe('availability', () => {
   });
 
   it('lets a player continue an unpublished World', async ({ server }) => {
-    const { world, player, first } = await startGame(server);
+    const { world, player, first } = await createStartedWorld(server);
     await world.creator.api.post(`/worlds/${world.id}/unpublish`);
 
     const response = await unlockCheckpoint(player, first);
@@ -177,7 +177,7 @@ describe('availability', () => {
   });
 
   it('stops the players of a hidden World', async ({ server }) => {
-    const { world, player, first } = await startGame(server);
+    const { world, player, first } = await createStartedWorld(server);
     await updateWorldRow(server, world, { status: 'hidden' });
 
     const { body } = await unlockCheckpoint(player, first);

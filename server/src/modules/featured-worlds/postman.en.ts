@@ -19,7 +19,7 @@ export const POSTMAN_WORLD_EN: WorldContent = {
       title: 'The clock above the market',
       story:
         'The first page smells of star anise.\n\n“Miss, you do not know me. Every morning at ten past six I lean my bicycle under this clock, and every morning you buy one bunch of tuberoses and argue about the price. You always win. Today you dropped a stem, and I have carried it all round the district among the electricity bills.\n\nTomorrow I shall return it. I will look for you where the boulevard begins, by the cream-coloured hall with the tower.”',
-      hint: 'Each of the four main gates is named for the way it faces. Ask a stallholder, or see which side of the market you are on in the map.',
+      hint: 'Each of the four main gates is named for the way it faces. Ask a stallholder, or check on the map which side of the market you are on.',
       puzzle: {
         type: 'choice',
         prompt: 'Which gate of the market is under the clock tower?',
@@ -60,7 +60,7 @@ export const POSTMAN_WORLD_EN: WorldContent = {
       hint: 'Look near the big clock over the entrance. Type the later of the two years.',
       puzzle: {
         type: 'text',
-        prompt: 'Two years are written above the Post Office door. In which was it finished?',
+        prompt: 'Two years are written above the Post Office door. When was the building finished?',
         answerHashes: YEAR_ANSWER_HASHES,
       },
     },

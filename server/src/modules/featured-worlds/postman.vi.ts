@@ -57,7 +57,7 @@ export const POSTMAN_WORLD_VI: WorldContent = {
       title: 'Con tem chưa mua',
       story:
         'Trang thứ tư chừa một ô trống, vừa đúng chỗ con tem.\n\n“Ngày nghỉ, tôi đứng xếp hàng ngay trong bưu điện của mình, dưới mái vòm sắt. Tới quầy tôi mới thấy tính sai một nước. Nhà hát nằm trên tuyến của tôi. Thư sẽ được chia vô túi tôi, và đúng chín giờ rưỡi, chính tôi phải đưa tận tay cô.\n\nTôi hỏi mua một cái bao thư, nói là quên đem tiền, rồi băng qua đường ngồi nghĩ.”',
-      hint: 'Nhìn quanh chiếc đồng hồ lớn trên lối vào. Nhập năm sau trong hai năm đó.',
+      hint: 'Nhìn quanh chiếc đồng hồ lớn trên lối vào. Trong hai năm đó, nhập năm muộn hơn.',
       puzzle: {
         type: 'text',
         prompt: 'Trên cửa Bưu điện có ghi hai năm. Tòa nhà xây xong năm nào?',

@@ -1,15 +1,9 @@
 import { addSeconds, differenceInSeconds } from 'date-fns';
+import type { CheckpointRow } from '../../db/schema/worlds.js';
 import { ApiError } from '../../http/api-error.js';
 import { assertWithinRadius, type Point } from '../../utils/geo.js';
 import { WORLD_RULES } from '../worlds/worlds.rules.js';
-
-type Answer = { optionIndex: number } | { answerHash: string } | { photoId: string };
-
-interface Solution {
-  puzzleType: string;
-  correctIndex: number;
-  answerHashes: string[];
-}
+import type { UnlockInput } from './progress.schemas.js';
 
 interface WrongAnswers {
   wrongAnswerCount: number;
@@ -38,14 +32,14 @@ export function assertAtCheckpoint(
 }
 
 export function isAnswerCorrect(
-  { puzzleType, correctIndex, answerHashes }: Solution,
-  answer: Answer,
+  { puzzleType, correctIndex, answerHashes }: CheckpointRow,
+  answer: UnlockInput['answer'],
 ): boolean {
   if ('optionIndex' in answer)
     return puzzleType === 'choice' && answer.optionIndex === correctIndex;
   if ('answerHash' in answer)
     return puzzleType === 'text' && answerHashes.includes(answer.answerHash);
-  // Nobody judges a photo.
+  // A photo's content is not validated.
   return puzzleType === 'photo';
 }
 

@@ -1,34 +1,53 @@
+import { tz } from '@date-fns/tz';
+import { format, parseISO } from 'date-fns';
 import type { VNode } from 'preact';
 import type { Locale } from '../../utils/locales.js';
 import { CITIES } from '../config/cities.rules.js';
+import type { RewardView } from '../rewards/rewards.repository.js';
 import { countIssuedRewards, getRewardStatus } from '../rewards/rewards.rules.js';
+import type { WalletItem } from '../wallet/wallet.schemas.js';
+import { SHOP_STYLES } from './shop-page.styles.js';
 import { SHOP_TEXTS } from './shop-page.texts.js';
-import type { CodeCheck, ShopReward } from './shops.service.js';
+import type { CodeCheck } from './shops.service.js';
 
 interface ShopPageProps {
   locale: Locale;
-  reward: ShopReward;
+  reward: RewardView;
   check: CodeCheck | undefined;
   typedCode: string | undefined;
   now: Date;
 }
 
-const DATE_LOCALES = { en: 'en-GB', vi: 'vi-VN' };
+const ICON_PATHS = { success: 'M14 25l7 7 13-15', danger: 'M16 16l16 16M32 16L16 32' };
 
-function formatDay(day: string, locale: Locale): string {
-  return new Date(day).toLocaleDateString(DATE_LOCALES[locale], {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
+function describeValidity(validUntil: string, locale: Locale): string {
+  const texts = SHOP_TEXTS[locale];
+  return texts.describeValidity(format(parseISO(validUntil), texts.datePattern));
 }
 
-/** Every city shares one time zone. */
-function formatTime(time: Date, locale: Locale): string {
-  return time.toLocaleString(DATE_LOCALES[locale], {
-    dateStyle: 'long',
-    timeStyle: 'short',
-    timeZone: CITIES[0].timeZone,
-  });
+function describeItemDate({ redeemedAt, validUntil }: WalletItem, locale: Locale): string | null {
+  if (!redeemedAt) return validUntil && describeValidity(validUntil, locale);
+  const texts = SHOP_TEXTS[locale];
+  // Every city shares one time zone.
+  const options = { in: tz(CITIES[0].timeZone) };
+  return texts.describeRedemption(
+    format(redeemedAt, 'HH:mm', options),
+    format(redeemedAt, texts.datePattern, options),
+  );
+}
+
+function OfferCard({ locale, reward }: Pick<ShopPageProps, 'locale' | 'reward'>): VNode {
+  return (
+    <section class="card offer">
+      <h1>{reward.shopName}</h1>
+      <strong>{reward.offer}</strong>
+      <p class="caption">
+        {SHOP_TEXTS[locale].describeCreator(reward.creator?.displayName)}
+        <br />
+        {describeValidity(reward.validUntil, locale)}
+      </p>
+    </section>
+  );
 }
 
 function CodeForm({
@@ -46,15 +65,16 @@ function CodeForm({
       <label class="field">
         {texts.codeLabel}
         <input
+          class="code-input"
           name="code"
           value={typedCode}
           required
+          autofocus
           autocomplete="off"
           autocapitalize="characters"
           spellcheck={false}
           aria-invalid={error !== undefined}
           aria-describedby="code-help"
-          style="font-size: 1.5rem; font-weight: 700; letter-spacing: 0.12em; text-transform: uppercase"
         />
       </label>
       <p id="code-help" class={error ? 'field-error' : 'caption'}>
@@ -79,16 +99,28 @@ function CodeResult({
   const tone = result === 'held' || result === 'accepted' ? 'success' : 'danger';
   return (
     <form class="card" method="post">
-      <h2 class={`notice ${tone}`}>{texts.results[result]}</h2>
+      <div class={`result ${tone}`}>
+        <svg width="48" height="48" viewBox="0 0 48 48" aria-hidden="true">
+          <circle cx="24" cy="24" r="24" fill="currentColor" />
+          <path
+            d={ICON_PATHS[tone]}
+            fill="none"
+            stroke="var(--surface)"
+            stroke-width="4"
+            stroke-linecap="round"
+            stroke-linejoin="round"
+          />
+        </svg>
+        <div>
+          <h2>{texts.results[result].title}</h2>
+          <p>{texts.results[result].advice}</p>
+        </div>
+      </div>
       <p class="code">{item.code?.replace(/^.{4}/, '$& ')}</p>
-      <strong>{item.offer}</strong>
-      {item.redeemedAt ? (
-        <p class="secondary">{`${texts.redeemedAt} ${formatTime(item.redeemedAt, locale)}`}</p>
-      ) : (
-        item.validUntil && (
-          <p class="secondary">{`${texts.validUntil}: ${formatDay(item.validUntil, locale)}`}</p>
-        )
-      )}
+      <div>
+        <strong>{item.offer}</strong>
+        <p class="caption">{describeItemDate(item, locale)}</p>
+      </div>
       <input type="hidden" name="code" value={item.code ?? ''} />
       {result === 'held' && (
         <button class="button" name="action" value="redeem">
@@ -104,9 +136,9 @@ function CodeResult({
 
 function Total({ label, count }: { label: string; count: number }): VNode {
   return (
-    <div style="flex: 1; text-align: center">
+    <div class="total">
       <dt class="caption">{label}</dt>
-      <dd style="font-size: 1.75rem; font-weight: 700">{count}</dd>
+      <dd>{count}</dd>
     </div>
   );
 }
@@ -151,19 +183,14 @@ export function ShopPage({ locale, reward, check, typedCode, now }: ShopPageProp
   const texts = SHOP_TEXTS[locale];
   return (
     <>
-      <div>
-        <h1>{reward.shopName}</h1>
-        <p>{reward.offer}</p>
-        <p class="caption">
-          {texts.describeOffer(reward.creator?.displayName, formatDay(reward.validUntil, locale))}
-        </p>
-      </div>
+      <style dangerouslySetInnerHTML={{ __html: SHOP_STYLES }} />
+      <OfferCard locale={locale} reward={reward} />
       {check && 'item' in check ? (
         <CodeResult locale={locale} check={check} />
       ) : (
         <CodeForm
           locale={locale}
-          error={check && texts.results[check.result]}
+          error={check && texts.errors[check.result]}
           typedCode={typedCode}
         />
       )}

@@ -11,16 +11,14 @@ import {
 import { toWalletItem } from '../wallet/wallet.mappers.js';
 import { findWalletItemByCode } from '../wallet/wallet.repository.js';
 import type { WalletItem } from '../wallet/wallet.schemas.js';
-import { redeemOnce } from '../wallet/wallet.service.js';
+import { recordRedemption } from '../wallet/wallet.service.js';
 
 /** `accepted` is a redemption by this request; `redeemed` is an earlier one. */
 export type CodeCheck =
   | { result: WalletItem['state'] | 'accepted'; item: WalletItem }
   | { result: 'unknown' | 'throttled' };
 
-export type ShopReward = RewardView;
-
-// Counts valid codes too: a limit on misses alone would still answer a lucky guess.
+// Counts valid codes too: a limit on unknown codes alone would still confirm a correct guess.
 const CODE_CHECK_LIMIT: RateLimit = { name: 'shop_code_check', maxCount: 20, windowSeconds: 60 };
 
 async function setShopToken(
@@ -52,7 +50,7 @@ export function revokeShopLink(context: Context, userId: string, rewardId: strin
 export function findShopReward(
   { database }: Context,
   token: string,
-): Promise<ShopReward | undefined> {
+): Promise<RewardView | undefined> {
   return findRewardByShopTokenHash(database, hashSecret(token));
 }
 
@@ -89,7 +87,7 @@ export async function redeemCode(
 ): Promise<CodeCheck> {
   const check = await checkCode(context, rewardId, typedCode);
   if (check.result !== 'held') return check;
-  const isFirstRedemption = await redeemOnce(context, check.item);
+  const isFirstRedemption = await recordRedemption(context, check.item);
   return {
     result: isFirstRedemption ? 'accepted' : 'redeemed',
     item: { ...check.item, state: 'redeemed', redeemedAt: context.clock.now() },

@@ -49,7 +49,7 @@ export function awardBadge(
 }
 
 /** Redeems a held reward for its owner or its shop. Returns false when it was redeemed before. */
-export function redeemOnce({ database, clock }: Context, item: WalletItem): Promise<boolean> {
+export function recordRedemption({ database, clock }: Context, item: WalletItem): Promise<boolean> {
   return database.transaction(async (transaction) => {
     const isFirstRedemption = await markWalletItemRedeemed(transaction, item.id, clock.now());
     if (isFirstRedemption) await incrementRedeemedCount(transaction, item.refId);
@@ -67,7 +67,7 @@ export async function redeemWalletItem(
     throw new ApiError('not_found', `walletItemId=${itemId} is not a reward`);
   if (item.state === 'expired')
     throw new ApiError('reward_expired', `validUntil=${item.validUntil} has passed`);
-  if (!(await redeemOnce(context, item)))
+  if (!(await recordRedemption(context, item)))
     throw new ApiError('already_redeemed', `walletItemId=${itemId} was redeemed before`);
   return getWalletItem(context, userId, itemId);
 }
