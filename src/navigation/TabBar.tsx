@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { EdgeFade } from '../components/common/EdgeFade';
 import { Glass } from '../components/common/Glass';
 import { Icon } from '../components/common/Icon';
 import { Text } from '../components/common/Text';
@@ -31,26 +32,29 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
   if (selectedName === 'Map' && hasSheet) return null;
 
   return (
-    <Glass role="tablist" radius={RADII.round} style={[styles.capsule, { bottom }]}>
-      {TABS.map(({ name, icon, selectedIcon }) => {
-        const isSelected = name === selectedName;
-        const color = isSelected ? 'accent' : 'textSecondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={isSelected}
-            onPress={() => navigation.navigate(name)}
-            style={[styles.tab, isSelected && { backgroundColor: colors.accentFill }]}
-          >
-            <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
-            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
-              {t(`tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
-    </Glass>
+    <>
+      {selectedName !== 'Map' && <EdgeFade height={bottom + SPACING.md} />}
+      <Glass role="tablist" radius={RADII.round} style={[styles.capsule, { bottom }]}>
+        {TABS.map(({ name, icon, selectedIcon }) => {
+          const isSelected = name === selectedName;
+          const color = isSelected ? 'accent' : 'textSecondary';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(name)}
+              style={[styles.tab, isSelected && { backgroundColor: colors.accentFill }]}
+            >
+              <Icon name={isSelected ? selectedIcon : icon} size={24} color={color} />
+              <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.1}>
+                {t(`tabs.${name}`)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Glass>
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { usePullToRefresh } from '../../hooks/usePullToRefresh';
+import { EdgeFade } from './EdgeFade';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** Past this offset, content is about to run under a floating header. */
@@ -68,7 +69,10 @@ export function Screen({
         </ScrollView>
       )}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset }]}>{footer}</View>
+        <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+          {!hasOwnScroll && <EdgeFade height="100%" />}
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );

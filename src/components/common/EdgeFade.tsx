@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../contexts/ThemeContext';
+
+/** Covers the bottom `height` of its parent, and fades the content that scrolls toward it. */
+export function EdgeFade({ height }: { height: number | '100%' }): ReactElement {
+  const { background } = useTheme().colors;
+  const fill = { backgroundColor: background, boxShadow: `0 0 10px 8px ${background}` };
+  return <View style={[styles.edge, fill, { height }]} />;
+}
+
+const styles = StyleSheet.create({
+  edge: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
+});
