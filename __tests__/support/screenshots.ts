@@ -1,6 +1,21 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from './e2e';
 
+/** Runs in the page. True once pictures and maps have loaded and no dialog is fading in. */
+function isScreenSettled() {
+  const dialogTitles = [...document.querySelectorAll('[aria-modal] [role=heading]')];
+  const isTranslucent = (element) =>
+    element !== null &&
+    (getComputedStyle(element).opacity !== '1' || isTranslucent(element.parentElement));
+  return (
+    !dialogTitles.some(isTranslucent) &&
+    [...document.images].every((image) => image.complete) &&
+    (window.quanhMaps ?? []).every(
+      (map) => !map.getContainer().offsetParent || (map.loaded() && !map.isMoving()),
+    )
+  );
+}
+
 async function findSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .options({ resultTypes: ['violations'], runOnly: ['wcag2a', 'wcag2aa'] })
@@ -26,13 +41,7 @@ export const test = base.extend({
       insets: project.metadata.insets,
     });
     await use(async (name) => {
-      await page.waitForFunction(
-        () =>
-          [...document.images].every((image) => image.complete) &&
-          (window.quanhMaps ?? []).every(
-            (map) => !map.getContainer().offsetParent || (map.loaded() && !map.isMoving()),
-          ),
-      );
+      await page.waitForFunction(isScreenSettled);
       expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
       await page.screenshot({ path: `artifacts/screenshots/${project.name}/${name}.png` });
     });
