@@ -18,6 +18,7 @@ interface ScreenProps extends Omit<ScreenHeaderProps, 'hasBackdrop'> {
   onRefresh?: () => Promise<unknown>;
   /** For children that fill the screen and scroll by themselves, such as `PagedList` or a map. */
   hasOwnScroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -27,6 +28,7 @@ export function Screen({
   footer,
   onRefresh,
   hasOwnScroll,
+  scrollRef,
   children,
   ...header
 }: ScreenProps): ReactElement {
@@ -44,6 +46,7 @@ export function Screen({
         <View style={styles.fill}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           refreshControl={
             onRefresh && <RefreshControl {...refresh} tintColor={colors.textSecondary} />
