@@ -16,10 +16,10 @@ export function StatRow({ stats }: { stats: { value: string; label: string }[] }
           key={label}
           style={[styles.stat, index > 0 && { borderLeftWidth: 1, borderColor: colors.separator }]}
         >
-          <Text variant="headline" isCentered>
+          <Text variant="headline" isCentered maxFontSizeMultiplier={1.2}>
             {value}
           </Text>
-          <Text variant="caption" color="textSecondary" isCentered>
+          <Text variant="caption" color="textSecondary" isCentered maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </View>
@@ -30,5 +30,5 @@ export function StatRow({ stats }: { stats: { value: string; label: string }[] }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', paddingVertical: SPACING.md },
-  stat: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: SPACING.sm },
+  stat: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: SPACING.xs },
 });
