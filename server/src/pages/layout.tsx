@@ -48,13 +48,16 @@ export function OpenAppButton({ locale, path }: { locale: Locale; path: string }
   );
 }
 
+/** The mark of the app's assets/brand/mark.svg, beside its name. */
 function Wordmark(): VNode {
   return (
     <span class="wordmark">
-      <svg width="30" height="30" viewBox="0 0 30 30" fill="none" aria-hidden="true">
-        <circle cx="15" cy="15" r="11" stroke="currentColor" stroke-width="4" />
-        <circle cx="15" cy="15" r="4" fill="currentColor" />
-        <path d="M23 23l4 4" stroke="currentColor" stroke-width="4" stroke-linecap="round" />
+      <svg width="30" height="30" viewBox="-50 -50 100 100" aria-hidden="true">
+        <g fill="none" stroke="currentColor" stroke-width="14" stroke-linecap="round">
+          <circle r="38" transform="rotate(84)" stroke-dasharray="187 239" />
+          <path d="M22 22L39 39" />
+        </g>
+        <circle r="14" fill="var(--warning)" />
       </svg>
       Quanh
     </span>

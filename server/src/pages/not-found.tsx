@@ -8,7 +8,7 @@ const TEXTS = {
   },
   vi: {
     title: 'Ở đây không còn gì',
-    body: 'Liên kết này bị thiếu, hoặc nội dung đã được gỡ. Bạn xem quanh đây đang có gì nhé.',
+    body: 'Liên kết này không đầy đủ, hoặc nội dung đã được gỡ. Bạn xem quanh đây đang có gì nhé.',
   },
 };
 

@@ -30,7 +30,7 @@ export const DELETION_TEXTS = {
     emailLabel: 'Địa chỉ email của bạn',
     sendCode: 'Gửi mã cho tôi',
     codeSent: 'Mã đã được gửi tới',
-    codeLabel: 'Mã trong e-mail',
+    codeLabel: 'Mã trong email',
     deleteContent: 'Xóa luôn mọi thứ tôi đã đăng',
     confirm: 'Xóa tài khoản của tôi',
     restart: 'Lấy mã mới',

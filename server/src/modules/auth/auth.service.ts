@@ -51,11 +51,11 @@ export function signInWithEmail(
 ): Promise<Session> {
   const credential = { email, code, purpose: 'sign_in' } as const;
   return redeemEmailCode(context, credential, async (transaction, { locale }) => {
-    const account = { email, signUp, defaultLocale: locale };
-    return startSession(
-      context,
-      transaction,
-      await findOrSignUpUser(context, transaction, account),
-    );
+    const user = await findOrSignUpUser(context, transaction, {
+      email,
+      signUp,
+      defaultLocale: locale,
+    });
+    return startSession(context, transaction, user);
   });
 }

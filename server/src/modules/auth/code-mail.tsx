@@ -56,6 +56,10 @@ function MailBody({ locale, purpose, code, link }: CodeMail & { link?: string })
   const texts = TEXTS[locale];
   return (
     <html lang={locale}>
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+      </head>
       <body style={STYLES.body}>
         <div style={STYLES.card}>
           <p style={STYLES.wordmark}>Quanh</p>

@@ -22,7 +22,7 @@ const TEXTS = {
   vi: {
     title: 'Đăng nhập Quanh',
     account: 'Bạn đang đăng nhập bằng',
-    otherDevice: 'Quanh ở trên điện thoại khác? Nhập mã này vào đó nhé.',
+    otherDevice: 'Bạn dùng Quanh trên điện thoại khác? Nhập mã này ở máy đó nhé.',
     validity: `Mã chỉ dùng được một lần, trong ${AUTH_RULES.codeLifetimeMinutes} phút kể từ lúc bạn yêu cầu.`,
   },
 };

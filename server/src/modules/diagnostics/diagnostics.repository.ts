@@ -9,7 +9,7 @@ export async function insertDiagnostic(
   await executor.insert(diagnostics).values(diagnostic);
 }
 
-/** Deletes the rows created until `until`, and all but the newest `maxCount`. */
+/** Deletes the rows created at or before `until`, and all but the newest `maxCount`. */
 export async function deleteOldDiagnostics(
   executor: Executor,
   until: Date,

@@ -8,7 +8,7 @@ const DOCUMENTS = { privacy: PRIVACY_NOTICE, terms: TERMS };
 
 const CONTACT_TEXTS = {
   en: { heading: 'Contact', lead: 'For a question, a complaint or a request, write to' },
-  vi: { heading: 'Liên hệ', lead: 'Nếu có câu hỏi, khiếu nại hay yêu cầu, bạn hãy viết cho' },
+  vi: { heading: 'Liên hệ', lead: 'Nếu có câu hỏi, khiếu nại hay yêu cầu, bạn hãy gửi thư tới' },
 };
 
 export function getLegalDocument(

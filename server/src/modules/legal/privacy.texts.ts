@@ -82,7 +82,7 @@ export const PRIVACY_NOTICE: Record<Locale, LegalDocument> = {
       {
         heading: 'Nội dung bạn đăng',
         paragraphs: [
-          'Ghim, bình luận, kỷ niệm, địa điểm, cộng đồng và hành trình đã xuất bản đều công khai, kể cả điểm bạn thả ghim. Ghim hết hạn không còn hiện tên bạn. Ghim được xóa cùng ảnh và bình luận sau khi hết hạn 30 ngày; XP của bạn vẫn còn.',
+          'Ghim, bình luận, kỷ niệm, địa điểm, cộng đồng và hành trình đã đăng đều công khai, kể cả điểm bạn thả ghim. Ghim hết hạn không còn hiện tên bạn. Ghim được xóa cùng ảnh và bình luận sau khi hết hạn 30 ngày; XP của bạn vẫn còn.',
           'Chúng tôi gỡ thẻ vị trí và mọi siêu dữ liệu khác khỏi từng tấm ảnh. Ảnh chụp để giải đố chỉ mình bạn xem được.',
         ],
       },
@@ -96,7 +96,7 @@ export const PRIVACY_NOTICE: Record<Locale, LegalDocument> = {
       {
         heading: 'Những bên liên quan',
         paragraphs: [
-          'Bản đồ do Mapbox cung cấp; họ nhận địa chỉ IP và vùng bản đồ bạn xem. Nhà cung cấp email của chúng tôi chuyển mã tới bạn. Apple tham gia nếu bạn đăng nhập bằng Apple. Cửa hàng kiểm tra mã quà không biết bạn là ai. Người kiểm duyệt thấy nội dung bị báo cáo và tuổi của các tài khoản báo cáo.',
+          'Bản đồ do Mapbox cung cấp; họ nhận địa chỉ IP và vùng bản đồ bạn xem. Nhà cung cấp email của chúng tôi chuyển mã tới bạn. Apple tham gia nếu bạn đăng nhập bằng Apple. Cửa hàng kiểm tra mã quà không biết bạn là ai. Kiểm duyệt viên thấy nội dung bị báo cáo và biết các tài khoản báo cáo đã được tạo bao lâu.',
         ],
       },
       {

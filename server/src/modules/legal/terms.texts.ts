@@ -67,7 +67,7 @@ export const TERMS: Record<Locale, LegalDocument> = {
       {
         heading: 'Báo cáo và kiểm duyệt',
         paragraphs: [
-          'Bạn có thể báo cáo nội dung và chặn người khác. Nội dung bị năm người báo cáo sẽ được ẩn đến khi người kiểm duyệt xem xét. Người kiểm duyệt có thể ẩn nội dung và tạm khóa tài khoản vi phạm. Nếu thấy quyết định chưa đúng, hãy viết cho chúng tôi.',
+          'Bạn có thể báo cáo nội dung và chặn người khác. Nội dung bị năm người báo cáo sẽ được ẩn đến khi kiểm duyệt viên xem xét. Kiểm duyệt viên có thể ẩn nội dung và tạm khóa tài khoản vi phạm. Nếu thấy quyết định chưa đúng, hãy viết thư cho chúng tôi.',
         ],
       },
       {
