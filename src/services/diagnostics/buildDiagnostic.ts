@@ -1,7 +1,7 @@
+import { Platform } from 'react-native';
 import type { Diagnostic } from '../api/generated';
 
 type Frame = NonNullable<Diagnostic['frames']>[number];
-type Environment = Pick<Diagnostic, 'appVersion' | 'platform' | 'osVersion'>;
 
 const MAX_FRAME_COUNT = 30;
 const IDENTIFIER_PATTERN = /^[A-Za-z_$<][\w$.<>]{0,79}$/;
@@ -28,7 +28,8 @@ function parseFrames({ stack = '', message }: Error): Frame[] {
 }
 
 /** Keeps identifiers and offsets only, because a message could quote a position or a user's text. */
-export function buildDiagnostic(error: unknown, environment: Environment): Diagnostic {
+export function buildDiagnostic(error: unknown, appVersion: string): Diagnostic {
+  const environment = { appVersion, platform: Platform.OS, osVersion: String(Platform.Version) };
   if (!(error instanceof Error)) return { ...environment, errorName: 'UnknownError' };
   return {
     ...environment,
