@@ -9,6 +9,7 @@ import { WelcomeScreen } from '../../screens/onboarding/WelcomeScreen';
 import { CityScreen } from '../../screens/settings/CityScreen';
 import { LegalScreen } from '../../screens/settings/LegalScreen';
 import { LicensesScreen } from '../../screens/settings/LicensesScreen';
+import { LicenseTextScreen } from '../../screens/settings/LicenseTextScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { FORM_OPTIONS, Stack } from '../Stack';
 
@@ -25,6 +26,7 @@ export type AccountRoutes = {
   City: undefined;
   Legal: { document: 'privacy' | 'terms' };
   Licenses: undefined;
+  LicenseText: { name: string; license: string; textIndex: number };
 };
 
 export const accountScreens = (
@@ -41,5 +43,6 @@ export const accountScreens = (
     <Stack.Screen name="City" component={CityScreen} />
     <Stack.Screen name="Legal" component={LegalScreen} />
     <Stack.Screen name="Licenses" component={LicensesScreen} />
+    <Stack.Screen name="LicenseText" component={LicenseTextScreen} />
   </Stack.Group>
 );
