@@ -1,7 +1,9 @@
+import { updateMe } from '../../src/services/api/generated';
 import { readSignInMail } from '../support/mail';
 import { expect, test } from '../support/screenshots';
 
 const NEW_EMAIL = 'thu.ha@quanh.test';
+const LONG_NAME = 'Công Tằng Tôn Nữ Hoàng Phương';
 const SUSPENDED_EMAIL = 'tickets@quanh.test';
 
 test('onboarding and sign-up', async ({ app, api, captureScreen }) => {
@@ -20,9 +22,16 @@ test('onboarding and sign-up', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('common.continue'));
   await expect(app.getButton('Apple')).toBeVisible();
   await captureScreen('account-sign-in-1-method');
-
   await app.fillField(app.t('auth.email'), NEW_EMAIL);
+  await app.setDevice({ isConnected: false });
   await app.pressButton(app.t('auth.sendCode'));
+  await expect(app.getText(app.t('errors.network_unavailable'))).toBeVisible();
+  await captureScreen('account-sign-in-1-method-offline');
+  await app.setDevice({ isConnected: true });
+
+  await app.pressButton(app.t('auth.sendCode'));
+  await expect(app.getButton(app.t('auth.enterCode'))).toBeVisible();
+  await captureScreen('account-sign-in-2-code');
   await app.fillField(app.t('auth.code'), 'K7MQ2XWD');
   await app.pressButton(app.t('common.continue'));
   await expect(app.getText(app.t('errors.code_invalid'))).toBeVisible();
@@ -36,7 +45,7 @@ test('onboarding and sign-up', async ({ app, api, captureScreen }) => {
   await captureScreen('account-sign-in-4-visibility');
 });
 
-test('location help and the Me tab of a guest', async ({ app, captureScreen }) => {
+test('location help, the Me tab and the settings of a guest', async ({ app, captureScreen }) => {
   await app.open({ device: { locationAccess: 'denied' } });
   await app.pressButton(app.t('map.dropPin'));
   for (const locationAccess of ['denied', 'approximate', 'disabled', 'undetermined']) {
@@ -47,6 +56,12 @@ test('location help and the Me tab of a guest', async ({ app, captureScreen }) =
   await app.pressButton(app.t('common.back'));
   await app.pressTab(app.t('tabs.Me'));
   await captureScreen('account-me-guest');
+  await app.pressButton(app.t('settings.title'));
+  await captureScreen('account-settings-guest');
+  await app.setDevice({ isConnected: false });
+  await app.pressButton(app.t('settings.legal.terms'));
+  await expect(app.getButton(app.t('common.retry'))).toBeVisible();
+  await captureScreen('account-settings-terms-offline');
 });
 
 test('profile and settings', async ({ app, api, captureScreen }) => {
@@ -71,15 +86,58 @@ test('profile and settings', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('common.back'));
   await app.pressButton(app.t('settings.licenses.title'));
   await captureScreen('account-settings-licenses');
-  await app.pressButton(new RegExp(`^${app.t('common.back')}$`));
+  await app.pressButton('Be Vietnam Pro');
+  await captureScreen('account-settings-license-text');
+  // Without the anchors, "Back" would match the row of expo-background-task.
+  const backName = new RegExp(`^${app.t('common.back')}$`);
+  await app.pressButton(backName);
+  await app.pressButton(backName);
+  await app.pressButton(app.t('settings.signOut'));
+  await app.getButton(app.t('common.cancel')).click({ trial: true });
+  await captureScreen('account-settings-sign-out');
+  await app.pressButton(app.t('common.cancel'));
   await app.pressButton(app.t('account.deletion.title'));
   await captureScreen('account-settings-delete-account');
+  const word = app.t('account.deletion.word');
+  await app.page.getByRole('switch', { name: app.t('account.deletion.deleteContent') }).click();
+  await app.fillField(app.t('account.deletion.typeWord', { word }), word);
+  await app.setDevice({ isConnected: false });
+  await app.pressButton(app.t('account.deletion.submit'));
+  await expect(app.getText(app.t('errors.network_unavailable'))).toBeVisible();
+  await captureScreen('account-settings-delete-account-offline');
+});
+
+test('stored data', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSeededSession('commuter') });
+  await app.pressTab(app.t('tabs.Me'));
+  await app.pressButton(app.t('settings.title'));
+  await app.setDevice({ isConnected: false });
+  await app.pressButton(app.t('settings.destinations.MyData'));
+  await expect(app.getButton(app.t('common.retry'))).toBeVisible();
+  await captureScreen('account-my-data-offline');
+  await app.pressButton(app.t('common.back'));
+  await app.setDevice({ isConnected: true });
+
+  await app.pressButton(app.t('settings.destinations.MyData'));
+  await app.pressButton(app.t('myData.sections.follows.title'));
+  await captureScreen('account-my-data');
+  await app.getText(app.t('myData.phone.footer')).scrollIntoViewIfNeeded();
+  await captureScreen('account-my-data-phone');
+});
+
+test('a moderator with a long name', async ({ app, api, captureScreen }) => {
+  const session = await api.createSeededSession('moderator');
+  await updateMe({ client: session.client, body: { displayName: LONG_NAME, invisible: true } });
+  await app.open({ session });
+  await app.pressTab(app.t('tabs.Me'));
+  await expect(app.getText(LONG_NAME)).toBeVisible();
+  await captureScreen('account-me-moderator');
 });
 
 test('a suspended account', async ({ app, api, captureScreen }) => {
   await app.open({ session: await api.createSession({ email: SUSPENDED_EMAIL }) });
   await app.pressTab(app.t('tabs.Me'));
-  await expect(app.getText(app.t('account.suspendedHelp'))).toBeVisible();
+  await expect(app.getText(app.t('account.suspended.contact'))).toBeVisible();
   await captureScreen('account-me-suspended');
 });
 

@@ -4,7 +4,7 @@ import { AppProviders } from '../../../src/AppProviders';
 import { accountScreens } from '../../../src/navigation/groups/accountScreens';
 import { Stack } from '../../../src/navigation/Stack';
 import { MeScreen } from '../../../src/screens/account/MeScreen';
-import { TEST_USER } from '../../support/renderWithApp';
+import { createProblem, createTestRuntime, TEST_USER } from '../../support/renderWithApp';
 
 export const ACCOUNT_USER = {
   ...TEST_USER,
@@ -15,6 +15,19 @@ export const ACCOUNT_USER = {
   levelStartXp: 0,
   nextLevelXp: 50,
 };
+
+export function createSignedInRuntime(routes = {}, userFields = {}) {
+  return createTestRuntime({ user: { ...ACCOUNT_USER, ...userFields }, routes });
+}
+
+/** A handler of `PATCH /me` that accepts every change. */
+export function applyProfileChanges({ body }) {
+  return { ...ACCOUNT_USER, ...body };
+}
+
+export function rejectWith(status, code) {
+  return () => Promise.reject(createProblem(status, code));
+}
 
 /** Renders the account routes with `route` on top. The Me screen takes the place of the tabs. */
 export async function renderAccountScreens(runtime, route = undefined) {
@@ -45,6 +58,11 @@ export async function pressButton(name) {
 
 export function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+export async function turnOnSwitch(label) {
+  fireEvent(screen.getByLabelText(label), 'valueChange', true);
+  await flushUpdates();
 }
 
 export function findRequests(runtime, route) {

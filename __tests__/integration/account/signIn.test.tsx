@@ -1,12 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pendingActionStore } from '../../../src/stores/pendingActionStore';
-import { createProblem, createTestRuntime } from '../../support/renderWithApp';
+import { createTestRuntime } from '../../support/renderWithApp';
 import {
   ACCOUNT_USER,
   fillField,
   findRequests,
   flushUpdates,
   pressButton,
+  rejectWith,
   renderAccountScreens,
 } from './renderAccountScreens';
 
@@ -17,10 +18,6 @@ function createRuntimeWithVerify(handleRequest, user = null) {
     user,
     routes: { 'POST /auth/verify': handleRequest, 'POST /auth/email': () => undefined },
   });
-}
-
-function rejectWith(status, code) {
-  return () => Promise.reject(createProblem(status, code));
 }
 
 function holdAction(runtime) {
@@ -103,6 +100,19 @@ describe('the code step', () => {
     expect(screen.getByRole('button', { name: 'Send a new code' })).toBeEnabled();
   });
 
+  it('clears the error when the code is edited', async () => {
+    await renderAccountScreens(
+      createRuntimeWithVerify(rejectWith(401, 'code_invalid')),
+      LINK_ROUTE,
+    );
+    await screen.findByText(/That code doesn't work/);
+
+    fillField('Code', 'K7MQ');
+    await flushUpdates();
+
+    expect(screen.queryByText(/That code doesn't work/)).toBeNull();
+  });
+
   it('ignores a link while a user is signed in', async () => {
     const runtime = createRuntimeWithVerify(undefined, ACCOUNT_USER);
 
@@ -126,6 +136,18 @@ describe('creating an account', () => {
       code: 'K7MQ2XWD',
       signUp: { displayName: 'Minh Anh', locale: 'en' },
     });
+  });
+
+  it('shows a refused name at the field', async () => {
+    const handleVerify = jest
+      .fn(rejectWith(422, 'text_not_allowed'))
+      .mockImplementationOnce(rejectWith(404, 'account_not_found'));
+    await renderAccountScreens(createRuntimeWithVerify(handleVerify), LINK_ROUTE);
+
+    fillField('Display name', 'Scam Lan');
+    await pressButton('Create account');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/That name isn't allowed/);
   });
 
   it('asks a user who has not chosen about Radar', async () => {

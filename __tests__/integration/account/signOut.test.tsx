@@ -4,19 +4,20 @@ import { useSignOut } from '../../../src/hooks/auth/useSignOut';
 import { usePushNotifications } from '../../../src/hooks/notifications/usePushNotifications';
 import { connectivityStore } from '../../../src/stores/connectivityStore';
 import { pushStore } from '../../../src/stores/pushStore';
-import { createProblem, createTestRuntime, createWrapper } from '../../support/renderWithApp';
-import { ACCOUNT_USER, findRequests, flushUpdates } from './renderAccountScreens';
+import { createTestRuntime, createWrapper } from '../../support/renderWithApp';
+import {
+  createSignedInRuntime,
+  findRequests,
+  flushUpdates,
+  rejectWith,
+} from './renderAccountScreens';
 
 const SIGN_OUT_ROUTE = 'POST /auth/sign-out';
 const UNREGISTER_ROUTE = 'POST /me/push-tokens/unregister';
 const ACCEPTING_ROUTES = { [SIGN_OUT_ROUTE]: () => undefined, [UNREGISTER_ROUTE]: () => undefined };
 
-function createSignedInRuntime(routes = ACCEPTING_ROUTES) {
-  return createTestRuntime({ user: ACCOUNT_USER, routes });
-}
-
 function createOfflineRuntime() {
-  const runtime = createSignedInRuntime();
+  const runtime = createSignedInRuntime(ACCEPTING_ROUTES);
   runtime.stores.get(connectivityStore).setState({ isConnected: false });
   return runtime;
 }
@@ -48,7 +49,7 @@ async function restartApp({ services: { secureStorage } }) {
 
 describe('signing out', () => {
   it('revokes the token that the session had', async () => {
-    const runtime = createSignedInRuntime();
+    const runtime = createSignedInRuntime(ACCEPTING_ROUTES);
     const authorizations = [];
     runtime.client.instance.interceptors.request.use((config) => {
       if (config.url.endsWith('/auth/sign-out')) authorizations.push(config.headers.Authorization);
@@ -61,7 +62,7 @@ describe('signing out', () => {
   });
 
   it('removes the push token from the server before it revokes the session', async () => {
-    const runtime = createSignedInRuntime();
+    const runtime = createSignedInRuntime(ACCEPTING_ROUTES);
     runtime.stores.get(pushStore).setState({ token: 'device-1' });
 
     await signOut(runtime);
@@ -73,7 +74,7 @@ describe('signing out', () => {
   });
 
   it('keeps the drafts of the account', async () => {
-    const runtime = createSignedInRuntime();
+    const runtime = createSignedInRuntime(ACCEPTING_ROUTES);
     runtime.services.storage.setItem('account/user-1/drafts', '{"state":{},"version":1}');
 
     await signOut(runtime);
@@ -83,8 +84,8 @@ describe('signing out', () => {
 
   it.each([
     ['succeeded', () => undefined, 0],
-    ['found an expired token', () => Promise.reject(createProblem(401, 'unauthenticated')), 0],
-    ['met a server error', () => Promise.reject(createProblem(503, 'service_unavailable')), 1],
+    ['found an expired token', rejectWith(401, 'unauthenticated'), 0],
+    ['met a server error', rejectWith(503, 'service_unavailable'), 1],
   ])('repeats only an unfinished revocation (it %s)', async (_outcome, handler, expectedCount) => {
     const runtime = createSignedInRuntime({ [SIGN_OUT_ROUTE]: handler });
     await signOut(runtime);

@@ -13,6 +13,7 @@ import { ResendButton } from './ResendButton';
 
 /** Keyboards without Telex, which would turn the "AS" of a code into "Á". */
 const CODE_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+const CODE_PLACEHOLDER = '••••••••';
 
 interface CodeStepProps {
   flow: SignInFlow;
@@ -25,6 +26,11 @@ export function CodeStep({ flow, email, code: linkCode }: CodeStepProps): ReactE
   const { t } = useTranslation();
   const [code, setCode] = useState(linkCode ?? '');
   const isEmpty = code.trim() === '';
+
+  function changeCode(text: string): void {
+    setCode(text);
+    flow.clearFailure();
+  }
 
   function submitCode(): void {
     if (!isEmpty && !flow.isPending) flow.signIn({ credential: { email, code } });
@@ -49,13 +55,14 @@ export function CodeStep({ flow, email, code: linkCode }: CodeStepProps): ReactE
       <TextField
         label={t('auth.code')}
         value={code}
+        placeholder={CODE_PLACEHOLDER}
         error={flow.failureCode ? t(`errors.${flow.failureCode}`) : undefined}
         keyboardType={CODE_KEYBOARD}
         autoComplete="one-time-code"
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="go"
-        onChangeText={setCode}
+        onChangeText={changeCode}
         onSubmitEditing={submitCode}
         style={styles.code}
       />

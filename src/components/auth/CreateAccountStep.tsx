@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useDisplayNameForm } from '../../hooks/account/useDisplayNameForm';
 import type { SignInFlow } from '../../hooks/auth/useSignInFlow';
 import { useLocale } from '../../hooks/useFormatter';
 import type { SignInCredential } from '../../services/auth/requestSession';
@@ -25,15 +25,15 @@ export function CreateAccountStep({ flow, credential }: CreateAccountStepProps):
   const { t } = useTranslation();
   const locale = useLocale();
   const isEmail = 'code' in credential;
-  const { control, handleSubmit } = useForm({
-    defaultValues: { displayName: isEmail ? '' : (credential.fullName ?? '') },
-  });
-  const typedName = useWatch({ control, name: 'displayName' }).trim();
+  const { control, handleSubmit, typedName, showNameError } = useDisplayNameForm(
+    isEmail ? '' : (credential.fullName ?? ''),
+  );
   const submitName = handleSubmit(({ displayName }) => {
-    if (!flow.isPending) flow.signIn({ credential, signUp: { displayName, locale } });
+    if (flow.isPending) return;
+    flow.signIn({ credential, signUp: { displayName, locale } }, { onError: showNameError });
   });
-  const hasExpired =
-    flow.failureCode === 'code_invalid' || flow.failureCode === 'apple_token_invalid';
+  const failureCode = flow.failureCode === 'text_not_allowed' ? null : flow.failureCode;
+  const hasExpired = failureCode === 'code_invalid' || failureCode === 'apple_token_invalid';
 
   return (
     <Screen
@@ -68,7 +68,7 @@ export function CreateAccountStep({ flow, credential }: CreateAccountStepProps):
           onPress={() => flow.showStep({ name: 'method', email: isEmail ? credential.email : '' })}
         />
       ) : (
-        flow.failureCode && <FailureNotice code={flow.failureCode} />
+        failureCode && <FailureNotice code={failureCode} />
       )}
       <DisplayNameField control={control} onSubmit={() => void submitName()} />
       <ListGroup>

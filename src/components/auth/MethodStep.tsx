@@ -45,11 +45,7 @@ export function MethodStep({
   });
 
   return (
-    <Screen
-      header="floating"
-      title={t('common.signIn')}
-      hero={<Scene background={<Skyline />} contentHeight={440} />}
-    >
+    <Screen header="floating" title={t('common.signIn')} hero={<Scene background={<Skyline />} />}>
       <PageHeading title={t('auth.title')} message={t('auth.message')} />
       {flow.failureCode && <FailureNotice code={flow.failureCode} />}
       <FormTextField

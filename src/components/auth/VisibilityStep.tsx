@@ -11,7 +11,7 @@ export function VisibilityStep(): ReactElement {
     <Screen
       header="floating"
       title={t('account.visibility.title')}
-      hero={<LocationScene icon="radar" hue="green" contentHeight={390} />}
+      hero={<LocationScene icon="radar" hue="green" />}
     >
       <PageHeading
         title={t('account.visibility.title')}

@@ -15,22 +15,16 @@ const RINGS_SIZE = 272;
 interface LocationSceneProps {
   icon: IconName;
   hue: HueName;
-  contentHeight: number;
   /** Greys the pins around the centre, which are out of reach. */
   isMuted?: boolean;
 }
 
 /** An icon in the middle of a map, with rings that reach the pins around it. */
-export function LocationScene({
-  icon,
-  hue,
-  contentHeight,
-  isMuted,
-}: LocationSceneProps): ReactElement {
+export function LocationScene({ icon, hue, isMuted }: LocationSceneProps): ReactElement {
   const { colors, getHue } = useTheme();
   const { solid } = getHue(hue);
   return (
-    <Scene background={<StreetMap />} contentHeight={contentHeight}>
+    <Scene background={<StreetMap />}>
       <SceneItem left="50%" top="48%">
         <Svg width={RINGS_SIZE} height={RINGS_SIZE}>
           <G fill={solid} fillOpacity={0.1} stroke={solid} strokeOpacity={0.35}>

@@ -1,27 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII } from '../../constants/theme';
 
 const ITEM_DELAY_MS = 140;
 const MIN_HEIGHT = 170;
+/** Far above the factor of the screen's content, so that the picture takes the free height. */
+const GROW_FACTOR = 1000;
 /** Taller than any item. */
 const ITEM_BOX_HEIGHT = 400;
 
 interface SceneProps {
   background: ReactNode;
-  /** The height that the rest of the screen needs. The picture takes what is left. */
-  contentHeight: number;
   children?: ReactNode;
 }
 
 /** A screen's opening picture. It reaches under the status bar; its items stay below it. */
-export function Scene({ background, contentHeight, children }: SceneProps): ReactElement {
-  const { top: marginTop, bottom } = useSafeAreaInsets();
-  const height = Math.max(useWindowDimensions().height - bottom - contentHeight, MIN_HEIGHT);
+export function Scene({ background, children }: SceneProps): ReactElement {
+  const marginTop = useSafeAreaInsets().top;
   return (
-    <View aria-hidden style={[styles.scene, { height }]}>
+    <View aria-hidden style={styles.scene}>
       {background}
       <View style={[styles.items, { marginTop }]}>{children}</View>
     </View>
@@ -49,6 +48,8 @@ export function SceneItem({ left, top, order = 0, children }: SceneItemProps): R
 
 const styles = StyleSheet.create({
   scene: {
+    flexGrow: GROW_FACTOR,
+    minHeight: MIN_HEIGHT,
     overflow: 'hidden',
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,

@@ -25,7 +25,12 @@ export function AccountGroup(): ReactElement {
 
   return (
     <ListGroup title={t('settings.account')}>
-      <ListRow icon="logout" title={t('settings.signOut')} onPress={() => void confirmSignOut()} />
+      <ListRow
+        icon="logout"
+        title={t('settings.signOut')}
+        trailing={null}
+        onPress={() => void confirmSignOut()}
+      />
       <ListRow
         icon="delete"
         hue="red"

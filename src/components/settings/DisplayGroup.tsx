@@ -46,7 +46,7 @@ export function DisplayGroup(): ReactElement {
         icon="city-variant"
         hue="orange"
         title={t('settings.city')}
-        value={cityName}
+        subtitle={cityName}
         onPress={() => navigation.navigate('City')}
       />
     </ListGroup>

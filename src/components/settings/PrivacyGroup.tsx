@@ -23,7 +23,7 @@ export function PrivacyGroup(): ReactElement {
   const preferences = useStoreApi(preferencesStore);
   const sendsDiagnostics = useAppStore(preferencesStore, (state) => state.sendsDiagnostics);
   return (
-    <ListGroup title={t('settings.privacy')}>
+    <ListGroup title={t(user ? 'settings.privacyAndNotifications' : 'settings.privacy')}>
       {user && <InvisibleRow user={user} />}
       {user &&
         DESTINATIONS.map(({ route, ...row }) => (

@@ -17,7 +17,8 @@ type SignInStep =
 export interface SignInFlow {
   step: SignInStep;
   showStep: (step: SignInStep) => void;
-  signIn: (request: SessionRequest) => void;
+  signIn: (request: SessionRequest, callbacks?: { onError: (error: unknown) => void }) => void;
+  clearFailure: () => void;
   isPending: boolean;
   failureCode: FailureCode | null;
 }
@@ -53,6 +54,9 @@ export function useSignInFlow(link: Partial<EmailCredential>): SignInFlow {
       setStep(nextStep);
     },
     signIn: mutate,
+    clearFailure() {
+      if (error) reset();
+    },
     isPending,
     failureCode: failureCode === 'account_not_found' ? null : failureCode,
   };

@@ -1,13 +1,18 @@
 export const account = {
   guestTitle: "You're browsing as a guest",
   guestMessage: 'Sign in to drop pins, play Worlds and uncover your own map.',
-  suspendedHelp: 'If this is a mistake, tap to write to us.',
+  suspended: {
+    title: 'Your account is suspended',
+    message: 'You can browse but not post.',
+    contact: 'You can browse but not post. If this is a mistake, tap to write to us.',
+  },
   moderator: 'Moderator',
   xp: '{{xp}} XP',
   xpToLevel: '{{xp}} XP to level {{level}}',
   editProfile: 'Edit profile',
   displayName: 'Display name',
   displayNameHint: 'Shown with your posts. A nickname is fine.',
+  nameNotAllowed: "That name isn't allowed here. Try another.",
   uploading: 'Sending your photo',
   addPhoto: 'Add a photo',
   changePhoto: 'Change photo',
@@ -37,7 +42,7 @@ export const account = {
       message: 'Your profile, level, Wallet, explored map, follows, memberships and drafts.',
     },
     postsKept: {
-      title: 'Your posts stay, without your name',
+      title: 'Your posts stay, unnamed',
       message: 'Pins, comments, memories and Worlds will show “Former explorer”.',
     },
     postsErased: {
@@ -47,6 +52,7 @@ export const account = {
     deleteContent: 'Also delete everything I posted',
     word: 'DELETE',
     typeWord: 'Type {{word}} to confirm',
+    typeFirst: 'Type {{word}} to continue',
     submit: 'Delete my account',
     done: 'Your account has been deleted',
   },

@@ -8,8 +8,8 @@ export const auth = {
   browseAsGuest: 'Browse as a guest',
   signingIn: 'Signing in',
   signedInAs: 'Signed in as {{name}}',
-  codeTitle: 'Check your mail',
-  codeMessage: 'Type the code we sent to {{email}}, or tap the link in that mail.',
+  codeTitle: 'Check your e-mail',
+  codeMessage: 'Type the code we sent to {{email}}, or tap the link that came with it.',
   code: 'Code',
   enterCode: 'Type the code to continue',
   resend: 'Send a new code',
@@ -20,6 +20,6 @@ export const auth = {
   noAccountFor: '{{email}} has no account yet.',
   noAppleAccount: 'Your Apple Account is new to Quanh.',
   createAccount: 'Create account',
-  termsNote: 'By creating an account you accept the terms.',
+  termsNote: 'By creating an account you accept the Terms of use.',
   expired: 'That sign-in has expired. Tap to start again.',
 };

@@ -18,7 +18,7 @@ export const location = {
     ios: {
       denied: ['Open settings and tap Location', 'Choose “While Using the App”'],
       approximate: ['Open settings and tap Location', 'Turn on Precise Location'],
-      disabled: ['In Settings, go back to Privacy & Security', 'Turn on Location Services'],
+      disabled: ['In Settings, open Privacy & Security', 'Turn on Location Services'],
     },
     android: {
       denied: [

@@ -1,6 +1,6 @@
 export const myData = {
   title: 'What Quanh stores',
-  heading: 'This is all of it, {{name}}',
+  heading: 'This is all of it',
   summary: "Straight from our server. Tap a row to see what's in it, or take a full copy with you.",
   guestTitle: "You're browsing as a guest",
   guestMessage: 'If you have an account, sign in to see what is stored with it.',
@@ -20,7 +20,7 @@ export const myData = {
     title: 'Only on this phone',
     footer: 'These stay on your phone, so they are not in the export.',
     privateZones: { title: 'Private zones', detail: 'They never leave this phone' },
-    drafts: { title: 'Unsent pins', detail: 'With their photos, until they are posted' },
+    drafts: { title: 'Drafts', detail: 'Pins and their photos, until they are posted' },
     preferences: { title: 'Appearance and city', detail: 'How you set the app up' },
     offlineCopies: { title: 'Offline copies', detail: 'The pins and Wallet you last saw' },
   },
@@ -75,12 +75,12 @@ export const myData = {
     xpEvents: { title: 'XP history', detail: 'What earned you XP, so that nothing counts twice.' },
     profile: {
       title: 'Profile',
-      detail: 'Your name, picture, e-mail address, language, XP and Invisible mode choice.',
+      detail: 'Your name, photo, e-mail address, language, XP and Invisible mode choice.',
     },
     sessions: { title: 'Sign-ins', detail: 'One for each phone where you are signed in.' },
     appleIdentities: {
       title: 'Sign in with Apple',
-      detail: 'The link between your Apple account and Quanh.',
+      detail: 'The link between your Apple Account and Quanh.',
     },
     memberships: { title: 'Communities you joined', detail: 'Which ones, and when you joined.' },
     notifications: {

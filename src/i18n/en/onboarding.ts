@@ -38,7 +38,7 @@ export const onboarding = {
     stored: {
       title: 'What we keep',
       message:
-        'Your Radar square and where you confirmed, for an hour. The blocks you explore, for you alone, until you erase them.',
+        'Your Radar square and where you confirmed, for an hour. The squares you explore, for you alone, until you erase them.',
     },
     chooseCity: 'Choose a city instead',
   },

@@ -1,7 +1,7 @@
 import type * as en from '../en/auth';
 
 export const auth: typeof en.auth = {
-  title: 'Nhập hội cùng hàng xóm',
+  title: 'Nhập hội hàng xóm',
   message: 'Đăng nhập hoặc tạo tài khoản, không cần nhớ mật khẩu.',
   email: 'Email',
   emailPlaceholder: 'ban@example.com',
@@ -11,7 +11,7 @@ export const auth: typeof en.auth = {
   signingIn: 'Đang đăng nhập',
   signedInAs: 'Chào {{name}}, bạn đã đăng nhập',
   codeTitle: 'Xem hộp thư nhé',
-  codeMessage: 'Nhập mã vừa gửi tới {{email}}, hoặc bấm liên kết trong thư.',
+  codeMessage: 'Nhập mã vừa gửi tới {{email}}, hoặc mở liên kết trong thư.',
   code: 'Mã đăng nhập',
   enterCode: 'Nhập mã để tiếp tục',
   resend: 'Gửi mã mới',
@@ -22,6 +22,6 @@ export const auth: typeof en.auth = {
   noAccountFor: 'Chưa có tài khoản nào dùng {{email}}.',
   noAppleAccount: 'Tài khoản Apple này chưa dùng Quanh bao giờ.',
   createAccount: 'Tạo tài khoản',
-  termsNote: 'Tạo tài khoản là bạn đồng ý với điều khoản.',
+  termsNote: 'Khi tạo tài khoản, bạn đồng ý với Điều khoản sử dụng.',
   expired: 'Lượt đăng nhập đã hết hạn. Chạm để làm lại.',
 };

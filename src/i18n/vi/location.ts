@@ -3,8 +3,8 @@ import type * as en from '../en/location';
 export const location: typeof en.location = {
   allow: 'Dùng vị trí của tôi',
   titles: {
-    undetermined: 'Quanh cần vị trí của bạn',
-    denied: 'Quanh chưa được dùng vị trí',
+    undetermined: 'Quanh cần biết vị trí',
+    denied: 'Chưa có quyền vị trí',
     approximate: 'Hãy bật Vị trí chính xác',
     disabled: 'Định vị đang tắt',
   },

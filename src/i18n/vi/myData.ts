@@ -2,9 +2,9 @@ import type * as en from '../en/myData';
 
 export const myData: typeof en.myData = {
   title: 'Quanh lưu gì về tôi',
-  heading: 'Toàn bộ dữ liệu của {{name}}',
+  heading: 'Toàn bộ dữ liệu của bạn',
   summary: 'Lấy thẳng từ máy chủ. Chạm vào từng mục để xem, hoặc xuất một bản đầy đủ.',
-  guestTitle: 'Bạn đang xem với tư cách khách',
+  guestTitle: 'Bạn chưa đăng nhập',
   guestMessage: 'Nếu đã có tài khoản, hãy đăng nhập để xem dữ liệu được lưu.',
   export: 'Xuất tệp JSON',
   none: 'Không có',
@@ -21,8 +21,8 @@ export const myData: typeof en.myData = {
   phone: {
     title: 'Chỉ có trên điện thoại này',
     footer: 'Những mục này nằm trên máy bạn nên không có trong tệp xuất.',
-    privateZones: { title: 'Vùng riêng tư', detail: 'Không bao giờ rời khỏi máy này' },
-    drafts: { title: 'Ghim chưa gửi', detail: 'Kèm ảnh, cho tới khi được đăng' },
+    privateZones: { title: 'Vùng riêng tư', detail: 'Không bao giờ được gửi đi' },
+    drafts: { title: 'Bản nháp', detail: 'Ghim và ảnh, cho tới khi được đăng' },
     preferences: { title: 'Giao diện và thành phố', detail: 'Cách bạn thiết lập ứng dụng' },
     offlineCopies: { title: 'Bản lưu ngoại tuyến', detail: 'Ghim và Ví bạn xem lần gần nhất' },
   },
@@ -30,7 +30,7 @@ export const myData: typeof en.myData = {
     presence: {
       title: 'Ô trên Ra-đa',
       detail:
-        'Ô vuông 200 m bạn ở gần đây nhất, kèm tâm trạng nếu bạn có chọn. Không lưu vị trí chính xác. Tự xóa sau một giờ.',
+        'Ô vuông 200 m nơi bạn vừa ở, kèm tâm trạng nếu bạn có chọn. Không lưu vị trí chính xác. Tự xóa sau một giờ.',
     },
     exploredCells: {
       title: 'Ô đã khám phá',
@@ -79,7 +79,7 @@ export const myData: typeof en.myData = {
     sessions: { title: 'Phiên đăng nhập', detail: 'Mỗi điện thoại đang đăng nhập có một phiên.' },
     appleIdentities: {
       title: 'Đăng nhập bằng Apple',
-      detail: 'Liên kết giữa tài khoản Apple của bạn và Quanh.',
+      detail: 'Liên kết giữa Tài khoản Apple của bạn và Quanh.',
     },
     memberships: {
       title: 'Cộng đồng đã tham gia',
@@ -97,7 +97,7 @@ export const myData: typeof en.myData = {
       title: 'Máy nhận thông báo',
       detail: 'Một tên ngẫu nhiên cho mỗi máy, và máy đó là iPhone hay Android.',
     },
-    blocks: { title: 'Người bạn đã chặn', detail: 'Họ không được báo về việc này.' },
+    blocks: { title: 'Người đã chặn', detail: 'Họ không được báo về việc này.' },
     reports: { title: 'Báo cáo bạn gửi', detail: 'Bạn đã báo cáo gì, vì lý do nào.' },
     moderationActions: {
       title: 'Quyết định kiểm duyệt',

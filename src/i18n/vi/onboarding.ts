@@ -9,10 +9,10 @@ export const onboarding: typeof en.onboarding = {
     traffic: { title: 'Kẹt cứng cầu Khánh Hội', detail: '12 người cũng thấy · 2 phút trước' },
   },
   tour: {
-    title: 'Bản đồ do hàng xóm cập nhật',
+    title: 'Tin mới từ hàng xóm',
     drop: { title: 'Thả ghim', message: 'Đường ngập, kẹt xe hay tô phở ngon. Vài chạm là xong.' },
     confirm: {
-      title: 'Bấm “Tôi cũng thấy”',
+      title: 'Chạm “Tôi cũng thấy”',
       message: 'Ghim được xác nhận sẽ ở lại lâu hơn. Ghim cũ tự biến mất.',
     },
     explore: {
@@ -23,17 +23,18 @@ export const onboarding: typeof en.onboarding = {
   location: {
     title: 'Quanh dùng vị trí ra sao',
     use: {
-      title: 'Chỉ khi bạn đang mở Quanh',
+      title: 'Chỉ khi Quanh đang mở',
       message: 'Để hiện những gì ở gần, và biết bạn có mặt khi thả ghim, xác nhận hay mở trạm.',
     },
     shared: {
       title: 'Vị trí của bạn được giữ kín',
-      message: 'Ghim của bạn là công khai. Ra-đa chỉ đếm bạn trong ô 200\u00a0m khi bạn đồng ý.',
+      message:
+        'Ghim của bạn là công khai. Chỉ khi bạn đồng ý, Ra-đa mới đếm bạn trong ô 200\u00a0m.',
     },
     stored: {
       title: 'Những gì được lưu',
       message:
-        'Ô Ra-đa và nơi bạn xác nhận ghim, trong một giờ. Các ô phố đã khám phá, chỉ mình bạn thấy, đến khi bạn xóa.',
+        'Ô Ra-đa và nơi bạn xác nhận ghim, trong một giờ. Các ô đã khám phá, chỉ mình bạn thấy, đến khi bạn xóa.',
     },
     chooseCity: 'Tự chọn thành phố',
   },

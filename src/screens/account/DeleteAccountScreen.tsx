@@ -23,6 +23,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const [typedText, setTypedText] = useState('');
   const { mutate, isPending, error } = useDeleteAccount();
   const word = t('account.deletion.word');
+  const isConfirmed = matchesConfirmation(typedText, word);
 
   function leaveScreen(): void {
     showToast('success', t('account.deletion.done'));
@@ -36,9 +37,11 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         <>
           {error && <FailureNotice code={getFailureCode(error)} />}
           <Button
-            label={t('account.deletion.submit')}
+            label={
+              isConfirmed ? t('account.deletion.submit') : t('account.deletion.typeFirst', { word })
+            }
             variant="destructive"
-            isDisabled={!user || !matchesConfirmation(typedText, word)}
+            isDisabled={!user || !isConfirmed}
             isLoading={isPending}
             onPress={() =>
               user && mutate({ userId: user.id, deleteContent }, { onSuccess: leaveScreen })

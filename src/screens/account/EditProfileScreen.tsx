@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AvatarPicker } from '../../components/account/AvatarPicker';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
@@ -8,6 +7,7 @@ import { FailureNotice } from '../../components/account/FailureNotice';
 import { Button } from '../../components/common/Button';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { Screen } from '../../components/common/Screen';
+import { useDisplayNameForm } from '../../hooks/account/useDisplayNameForm';
 import { useUpdateProfile } from '../../hooks/account/useUpdateProfile';
 import { usePhotoUpload } from '../../hooks/photos/usePhotoUpload';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
@@ -23,11 +23,10 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const { mutateAsync: updateProfile } = useUpdateProfile({ isErrorHandled: true });
   // As in the request, undefined keeps the avatar and null removes it.
   const [photo, setPhoto] = useState<LocalPhoto | null>();
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: { displayName: user?.displayName ?? '' },
-  });
-  const typedName = useWatch({ control, name: 'displayName' }).trim();
-  const releaseGuard = useDiscardGuard(formState.isDirty || photo !== undefined);
+  const { control, handleSubmit, typedName, isDirty, showNameError } = useDisplayNameForm(
+    user?.displayName ?? '',
+  );
+  const releaseGuard = useDiscardGuard(isDirty || photo !== undefined);
 
   const { mutate, isPending, error } = useMutation({
     // `updateProfile` retries by itself.
@@ -35,7 +34,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     meta: { isErrorHandled: true },
     mutationFn: async (displayName: string) =>
       updateProfile({ displayName, avatarPhotoId: photo ? (await upload(photo)).id : photo }),
+    onError: showNameError,
   });
+  const failureCode = error ? getFailureCode(error) : null;
 
   function closeScreen(): void {
     releaseGuard();
@@ -52,7 +53,9 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
       title={t('account.editProfile')}
       footer={
         <>
-          {error && <FailureNotice code={getFailureCode(error)} />}
+          {failureCode && failureCode !== 'text_not_allowed' && (
+            <FailureNotice code={failureCode} />
+          )}
           {progress !== null && <ProgressBar label={t('account.uploading')} progress={progress} />}
           <Button
             label={t('common.save')}

@@ -47,8 +47,8 @@ export function MeScreen(): ReactElement {
         <Notice
           tone="danger"
           icon="account-cancel"
-          title={t('errors.account_suspended')}
-          message={contactSupport && t('account.suspendedHelp')}
+          title={t('account.suspended.title')}
+          message={t(contactSupport ? 'account.suspended.contact' : 'account.suspended.message')}
           onPress={contactSupport}
         />
       )}

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
+import { LocationSteps } from '../../components/location/LocationSteps';
 import { FactRow } from '../../components/onboarding/FactRow';
 import { LocationScene } from '../../components/onboarding/LocationScene';
 import { PageHeading } from '../../components/onboarding/PageHeading';
-import { LocationSteps } from '../../components/settings/LocationSteps';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useResumeAction } from '../../hooks/auth/useResumeAction';
 import { useLocationAccess } from '../../hooks/location/usePosition';
-import { useRequestLocationAccess } from '../../hooks/onboarding/useRequestLocationAccess';
+import { useRequestLocationAccess } from '../../hooks/location/useRequestLocationAccess';
 import type { ScreenProps } from '../../navigation/routes';
 import { locationStore } from '../../stores/locationStore';
 
@@ -43,13 +43,7 @@ export function LocationHelpScreen({
     <Screen
       header="floating"
       title={t(`location.titles.${problem}`)}
-      hero={
-        <LocationScene
-          {...SCENES[problem]}
-          contentHeight={420}
-          isMuted={problem !== 'undetermined'}
-        />
-      }
+      hero={<LocationScene {...SCENES[problem]} isMuted={problem !== 'undetermined'} />}
       footer={
         problem === 'undetermined' ? (
           <Button label={t('location.allow')} onPress={() => void requestAccess()} />

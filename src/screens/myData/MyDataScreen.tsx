@@ -10,22 +10,22 @@ import { Screen } from '../../components/common/Screen';
 import { PhoneData } from '../../components/myData/PhoneData';
 import { ServerData } from '../../components/myData/ServerData';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useIsSignedIn } from '../../hooks/useCurrentUser';
 import type { AccountData } from '../../services/api/generated';
 import { getMyDataOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 
 export function MyDataScreen(): ReactElement {
   const { t } = useTranslation();
   const { client, services } = useRuntime();
-  const user = useCurrentUser();
+  const isSignedIn = useIsSignedIn();
   // The response is large and rate-limited: fetch it once per visit and drop it afterwards.
   const query = useQuery({
     ...getMyDataOptions({ client }),
-    enabled: user !== null,
+    enabled: isSignedIn,
     staleTime: Infinity,
     gcTime: 0,
   });
-  const exportation = useMutation({
+  const exportMutation = useMutation({
     mutationFn: (data: AccountData) =>
       services.system.shareJsonFile(
         `quanh-${format(data.exportedAt, 'yyyy-MM-dd')}.json`,
@@ -37,33 +37,35 @@ export function MyDataScreen(): ReactElement {
   return (
     <Screen
       title={t('myData.title')}
-      onRefresh={user ? query.refetch : undefined}
+      onRefresh={isSignedIn ? query.refetch : undefined}
       footer={
         data && (
           <Button
             icon="export-variant"
             label={t('myData.export')}
-            isLoading={exportation.isPending}
-            onPress={() => exportation.mutate(data)}
+            isLoading={exportMutation.isPending}
+            onPress={() => exportMutation.mutate(data)}
           />
         )
       }
     >
-      {user ? (
-        <>
-          <Card isFlush>
-            <EmptyState
-              isCompact
-              icon="shield-account"
-              hue="teal"
-              title={t('myData.heading', { name: user.displayName })}
-              message={t('myData.summary')}
-            />
-          </Card>
-          <QueryView query={query} isCompact>
-            {({ sections }) => <ServerData sections={sections} />}
-          </QueryView>
-        </>
+      {isSignedIn ? (
+        <QueryView query={query} isCompact>
+          {({ sections }) => (
+            <>
+              <Card isFlush>
+                <EmptyState
+                  isCompact
+                  icon="shield-account"
+                  hue="teal"
+                  title={t('myData.heading')}
+                  message={t('myData.summary')}
+                />
+              </Card>
+              <ServerData sections={sections} />
+            </>
+          )}
+        </QueryView>
       ) : (
         <GuestState
           isCompact

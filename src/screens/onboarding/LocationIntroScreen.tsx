@@ -6,8 +6,8 @@ import { FactRow } from '../../components/onboarding/FactRow';
 import { LocationScene } from '../../components/onboarding/LocationScene';
 import { PageDots } from '../../components/onboarding/PageDots';
 import { PageHeading } from '../../components/onboarding/PageHeading';
+import { useRequestLocationAccess } from '../../hooks/location/useRequestLocationAccess';
 import { useFinishOnboarding } from '../../hooks/onboarding/useFinishOnboarding';
-import { useRequestLocationAccess } from '../../hooks/onboarding/useRequestLocationAccess';
 import type { ScreenProps } from '../../navigation/routes';
 
 const FACTS = [
@@ -34,7 +34,7 @@ export function LocationIntroScreen({
     <Screen
       header="floating"
       title={t('onboarding.location.title')}
-      hero={<LocationScene icon="navigation-variant" hue="blue" contentHeight={490} />}
+      hero={<LocationScene icon="navigation-variant" hue="blue" />}
       footer={
         <>
           <PageDots page={3} />

@@ -12,11 +12,11 @@ import { PinMarker } from '../../components/pins/PinMarker';
 import type { ScreenProps } from '../../navigation/routes';
 
 const MARKERS = [
-  { category: 'meetup', left: '36%', top: '18%', freshness: 0.9 },
-  { category: 'food', left: '80%', top: '20%', freshness: 0.7 },
-  { category: 'flooding', left: '16%', top: '78%', freshness: 0.5 },
+  { category: 'meetup', left: '36%', top: '14%', freshness: 0.9 },
+  { category: 'food', left: '86%', top: '16%', freshness: 0.7 },
+  { category: 'flooding', left: '12%', top: '76%', freshness: 0.5 },
   { category: 'market', left: '52%', top: '84%', freshness: 0.3 },
-  { category: 'event', left: '86%', top: '72%', freshness: 1 },
+  { category: 'event', left: '89%', top: '74%', freshness: 1 },
 ] as const;
 
 const FACTS = [
@@ -32,7 +32,7 @@ export function TourScreen({ navigation }: ScreenProps<'OnboardingTour'>): React
       header="floating"
       title={t('onboarding.tour.title')}
       hero={
-        <Scene background={<StreetMap />} contentHeight={400}>
+        <Scene background={<StreetMap />}>
           {MARKERS.map(({ left, top, ...marker }, index) => (
             <SceneItem key={marker.category} left={left} top={top} order={index + 1}>
               <PinMarker {...marker} size={44} />

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Column } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
@@ -11,6 +12,7 @@ import { Skyline } from '../../components/onboarding/Skyline';
 import { Wordmark } from '../../components/onboarding/Wordmark';
 import { PinMarker } from '../../components/pins/PinMarker';
 import { LanguageControl } from '../../components/settings/LanguageControl';
+import { SPACING } from '../../constants/theme';
 import type { ScreenProps } from '../../navigation/routes';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Onboarding'>): ReactElement {
@@ -19,7 +21,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Onboarding'>): ReactE
     <Screen
       header="none"
       hero={
-        <Scene background={<Skyline />} contentHeight={305}>
+        <Scene background={<Skyline />}>
           <SceneItem left="36%" top="15%" order={1}>
             <PinCallout
               category="food"
@@ -50,7 +52,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Onboarding'>): ReactE
         </>
       }
     >
-      <Column isFlexible justify="center" gap="xs">
+      <Column gap="xs" style={styles.brand}>
         <Wordmark size={48} />
         <Text color="textSecondary" isCentered>
           {t('onboarding.welcome.tagline')}
@@ -60,3 +62,5 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Onboarding'>): ReactE
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ brand: { paddingVertical: SPACING.sm } });

@@ -20,7 +20,7 @@ export function CityScreen({
     <Screen
       header="floating"
       title={t('settings.city')}
-      hero={<Scene background={<Skyline />} contentHeight={410} />}
+      hero={<Scene background={<Skyline />} />}
       footer={
         route.name === 'OnboardingCity' ? (
           <Button label={t('common.continue')} onPress={finishOnboarding} />
