@@ -1,5 +1,12 @@
 import { blockUser } from '../../src/services/api/generated';
+import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { expect, test } from '../support/screenshots';
+
+async function openModeration(app, session) {
+  await app.open({ session });
+  await app.pressTab(app.t('tabs.Me'));
+  await app.pressButton(app.t('account.destinations.Moderation.title'));
+}
 
 test('report', async ({ app, api, page, captureScreen }) => {
   const pin = await api.createPin(await api.createSession());
@@ -11,18 +18,43 @@ test('report', async ({ app, api, page, captureScreen }) => {
   await app.pressButton(app.t('reports.send'));
   await expect(app.getText(app.t('reports.thanksTitle'))).toBeVisible();
   await captureScreen('report-thanks');
+
+  await app.pressButton(app.t('reports.block.action'));
+  await app.getButton(app.t('common.cancel')).click({ trial: true });
+  await captureScreen('report-block-question');
+
+  await app.pressButton(new RegExp(`^${app.t('reports.block.confirm')}$`));
+  await expect(app.getText(app.t('reports.block.undoHint'))).toBeVisible();
+  await app.pressButton(app.t('common.done'));
+  await expect(app.getText(app.t('reports.blocked.authorTitle'))).toBeVisible();
+  await captureScreen('blocked-author');
 });
 
 test('moderation', async ({ app, api, captureScreen }) => {
-  await app.open({ session: await api.createSeededSession('moderator') });
-  await app.pressTab(app.t('tabs.Me'));
-  await app.pressButton(app.t('account.destinations.Moderation.title'));
+  await openModeration(app, await api.createSeededSession('moderator'));
   await expect(app.getButton(app.t('moderation.actions.dismiss'))).toBeVisible();
   await captureScreen('moderation-queue');
 
+  await app.pressButton(app.t('moderation.actions.suspend'));
+  await app.getButton(app.t('common.cancel')).click({ trial: true });
+  await captureScreen('moderation-suspend-question');
+
+  await app.pressButton(app.t('common.cancel'));
   await app.pressTab(app.t('moderation.tabs.history'));
   await expect(app.getButton(app.t('moderation.actions.unsuspend'))).toBeVisible();
   await captureScreen('moderation-history');
+});
+
+test('moderation with no reports', async ({ app, api, page, captureScreen }) => {
+  await api.reset({ isSeeded: false });
+  await openModeration(app, await api.createSession({ role: 'moderator' }));
+  await expect(app.getText(app.t('moderation.emptyQueueTitle'))).toBeVisible();
+  await captureScreen('moderation-queue-empty');
+
+  await delayRequests(page, '/moderation/actions');
+  await app.pressTab(app.t('moderation.tabs.history'));
+  await expectSkeleton(app);
+  await captureScreen('moderation-history-loading');
 });
 
 test('blocked people', async ({ app, api, captureScreen }) => {
