@@ -32,6 +32,7 @@ function renderCard() {
 }
 
 it.each([
+  ['Keep hidden', 'hide'],
   ['Restore', 'restore'],
   ['Dismiss', 'dismiss'],
 ])('"%s" sends action=%s for the item', async (label, action) => {

@@ -6,7 +6,15 @@ import { listModerationQueue } from '../../services/api/generated';
 import { listModerationQueueQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '../common/EmptyState';
 import { PagedList } from '../common/PagedList';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { QueueCard } from './QueueCard';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={300} />
+    <SkeletonBlock height={300} />
+  </Skeleton>
+);
 
 export function ModerationQueue({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +35,7 @@ export function ModerationQueue({ header }: { header: ReactElement }): ReactElem
       list={list}
       layout="cards"
       header={header}
+      skeleton={SKELETON}
       renderItem={(item) => <QueueCard key={item.id} item={item} />}
       empty={
         <EmptyState

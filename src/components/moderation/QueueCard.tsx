@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { REASON_STYLES } from '../../constants/reports';
+import { StyleSheet } from 'react-native';
 import { useModerationAction } from '../../hooks/moderation/useModerationAction';
 import { useDialog } from '../../hooks/useDialog';
 import type { IconName } from '../../models/icon';
@@ -10,10 +10,9 @@ import {
   type ModerationRequest,
 } from '../../services/moderation/moderationActions';
 import { ActionRow } from '../common/ActionRow';
-import { IconDisc } from '../common/IconDisc';
-import { Card, Column, Row } from '../common/Layout';
+import { Card, Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
-import { Text } from '../common/Text';
+import { ReasonRow } from './ReasonRow';
 import { ReportedContent } from './ReportedContent';
 
 const ACTION_ICONS: Record<ModeratorAction, IconName> = {
@@ -26,29 +25,17 @@ const ACTION_ICONS: Record<ModeratorAction, IconName> = {
   unfeature: 'star-off-outline',
 };
 
-function ReasonRow({ tally }: { tally: ModerationItem['reasons'][number] }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Row accessible gap="md">
-      <IconDisc {...REASON_STYLES[tally.reason]} size={32} isSquare />
-      <Column isFlexible>
-        <Text variant="control">{t(`reports.reasons.${tally.reason}.title`)}</Text>
-        <Text variant="caption" color="textSecondary">
-          {t('moderation.accountAges', { ages: tally.reporterAccountAgesDays.join(', ') })}
-        </Text>
-      </Column>
-      <Text variant="headline">{tally.reportCount}</Text>
-    </Row>
-  );
-}
-
 export function QueueCard({ item }: { item: ModerationItem }): ReactElement {
   const { t } = useTranslation();
   const { askConfirmation } = useDialog();
-  const { applyAction } = useModerationAction();
+  const { applyAction, isPending } = useModerationAction();
+
+  /** On hidden content, `hide` only closes the reports. */
+  const getActionName = ({ action }: ModerationRequest): ModeratorAction | 'keepHidden' =>
+    action === 'hide' && item.isHidden ? 'keepHidden' : action;
 
   async function askAndApply(request: ModerationRequest): Promise<void> {
-    const { action } = request;
+    const action = getActionName(request);
     if (action !== 'hide' && action !== 'suspend') return applyAction(request);
     const isConfirmed = await askConfirmation({
       title: t(`moderation.questions.${action}.title`),
@@ -60,7 +47,7 @@ export function QueueCard({ item }: { item: ModerationItem }): ReactElement {
   }
 
   return (
-    <Card gap="md">
+    <Card gap="md" aria-busy={isPending} style={isPending && styles.pending}>
       <Row isWrapping gap="xs">
         <Tag
           label={t('moderation.reportCount', { count: item.reportCount })}
@@ -77,12 +64,12 @@ export function QueueCard({ item }: { item: ModerationItem }): ReactElement {
         {item.isAuthorSuspended && <Tag label={t('moderation.authorSuspended')} hue="purple" />}
       </Row>
       <ReportedContent item={item} />
-      {item.reasons.map((tally) => (
-        <ReasonRow key={tally.reason} tally={tally} />
+      {item.reasons.map((summary) => (
+        <ReasonRow key={summary.reason} summary={summary} />
       ))}
       <ActionRow
         actions={listQueueActions(item).map((request) => ({
-          label: t(`moderation.actions.${request.action}`),
+          label: t(`moderation.actions.${getActionName(request)}`),
           icon: ACTION_ICONS[request.action],
           onPress: () => void askAndApply(request),
         }))}
@@ -90,3 +77,5 @@ export function QueueCard({ item }: { item: ModerationItem }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ pending: { opacity: 0.5 } });

@@ -9,10 +9,11 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import type { ModerationItem } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
-import { IconButton } from '../common/IconButton';
+import { Icon } from '../common/Icon';
 import { IconDisc } from '../common/IconDisc';
 import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { Photo } from '../photos/Photo';
 import { PinMarker } from '../pins/PinMarker';
 
@@ -43,36 +44,31 @@ export function ReportedContent({ item }: { item: ModerationItem }): ReactElemen
   const now = useNow();
   const openItem = useOpenItem(item);
   const authorName = item.author?.displayName ?? t('moderation.noAuthor');
+  const heading = (
+    <Row gap="md" style={styles.heading}>
+      {item.pinCategory ? (
+        <PinMarker category={item.pinCategory} />
+      ) : (
+        <IconDisc {...TARGET_STYLES[item.targetType]} size={SIZES.pin} isSolid />
+      )}
+      <Column isFlexible>
+        <Text variant="rowTitle">{item.title ?? authorName}</Text>
+        <Text variant="caption" color="textSecondary">
+          {joinDetails(
+            item.title !== null && item.targetType !== 'user' && authorName,
+            item.author && t('common.level', { level: item.author.level }),
+            formatAge(item.createdAt, now),
+            item.editedAt !== null && t('pins.edited'),
+          )}
+        </Text>
+      </Column>
+      {openItem && <Icon name="chevron-right" size={20} color="textSecondary" />}
+    </Row>
+  );
 
   return (
     <View style={[styles.frame, { backgroundColor: colors.background }]}>
-      <Row gap="md">
-        {item.pinCategory ? (
-          <PinMarker category={item.pinCategory} />
-        ) : (
-          <IconDisc {...TARGET_STYLES[item.targetType]} size={SIZES.pin} isSolid />
-        )}
-        <Column isFlexible>
-          <Text variant="headline">{item.title ?? authorName}</Text>
-          <Text variant="caption" color="textSecondary">
-            {joinDetails(
-              item.title !== null && item.targetType !== 'user' && authorName,
-              item.author && t('common.level', { level: item.author.level }),
-              formatAge(item.createdAt, now),
-              item.editedAt !== null && t('pins.edited'),
-            )}
-          </Text>
-        </Column>
-        {openItem && (
-          <IconButton
-            icon="chevron-right"
-            label={t('moderation.open')}
-            variant="plain"
-            color="textSecondary"
-            onPress={openItem}
-          />
-        )}
-      </Row>
+      {openItem ? <Touchable onPress={openItem}>{heading}</Touchable> : heading}
       {item.text ? <Text>{item.text}</Text> : null}
       {item.photoUrl !== null && <Photo uri={item.photoUrl} />}
     </View>
@@ -81,4 +77,5 @@ export function ReportedContent({ item }: { item: ModerationItem }): ReactElemen
 
 const styles = StyleSheet.create({
   frame: { gap: SPACING.sm, padding: SPACING.md, borderRadius: RADII.small },
+  heading: { minHeight: SIZES.touchTarget },
 });

@@ -8,10 +8,10 @@ export const moderation = {
   emptyHistoryMessage: 'What moderators decide is recorded here.',
   reportCount_one: '{{count}} report',
   reportCount_other: '{{count}} reports',
-  accountAges: 'Account age in days: {{ages}}',
+  reporterAges_one: 'Reporter joined {{ages}} ago',
+  reporterAges_other: 'Reporters joined {{ages}} ago',
   authorSuspended: 'Author suspended',
   noAuthor: 'No author',
-  open: 'Open',
   targets: {
     pin: 'Pin',
     comment: 'Comment',
@@ -23,6 +23,7 @@ export const moderation = {
   },
   actions: {
     hide: 'Hide',
+    keepHidden: 'Keep hidden',
     restore: 'Restore',
     dismiss: 'Dismiss',
     suspend: 'Suspend',

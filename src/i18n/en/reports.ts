@@ -9,7 +9,7 @@ export const reports = {
     user: 'Report this person',
   },
   question: "What's wrong?",
-  anonymity: "They won't know who reported it.",
+  anonymity: 'Your report is anonymous.',
   reasons: {
     false_information: { title: 'Not true', detail: 'Made up or misleading' },
     spam: { title: 'Spam or scam', detail: 'Adverts, fraud or the same post again' },

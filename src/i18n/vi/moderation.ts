@@ -10,10 +10,10 @@ export const moderation: typeof en.moderation = {
   emptyHistoryMessage: 'Mọi quyết định kiểm duyệt được ghi lại ở đây.',
   reportCount_one: '{{count}} báo cáo',
   reportCount_other: '{{count}} báo cáo',
-  accountAges: 'Tuổi tài khoản (ngày): {{ages}}',
-  authorSuspended: 'Người đăng bị khóa',
+  reporterAges_one: 'Người báo đã tham gia {{ages}}',
+  reporterAges_other: 'Người báo đã tham gia {{ages}}',
+  authorSuspended: 'Người đăng bị tạm khóa',
   noAuthor: 'Không có người đăng',
-  open: 'Mở',
   targets: {
     pin: 'Ghim',
     comment: 'Bình luận',
@@ -25,6 +25,7 @@ export const moderation: typeof en.moderation = {
   },
   actions: {
     hide: 'Ẩn',
+    keepHidden: 'Giữ ẩn',
     restore: 'Khôi phục',
     dismiss: 'Bỏ qua',
     suspend: 'Tạm khóa',
@@ -34,14 +35,14 @@ export const moderation: typeof en.moderation = {
   },
   questions: {
     hide: {
-      title: 'Ẩn với mọi người?',
+      title: 'Ẩn nội dung này với mọi người?',
       message: 'Các báo cáo sẽ được đóng. Bạn có thể khôi phục trong Lịch sử.',
       confirm: 'Ẩn nội dung',
     },
     suspend: {
       title: 'Tạm khóa người này?',
       message: 'Họ vẫn xem được nhưng không đăng được. Bạn có thể mở khóa trong Lịch sử.',
-      confirm: 'Khóa tài khoản',
+      confirm: 'Tạm khóa tài khoản',
     },
   },
   outcomes: {

@@ -11,7 +11,7 @@ export const reports: typeof en.reports = {
     user: 'Báo cáo người này',
   },
   question: 'Có vấn đề gì vậy?',
-  anonymity: 'Họ sẽ không biết ai đã báo cáo.',
+  anonymity: 'Báo cáo của bạn được ẩn danh.',
   reasons: {
     false_information: { title: 'Sai sự thật', detail: 'Bịa đặt hoặc gây hiểu lầm' },
     spam: { title: 'Tin rác, lừa đảo', detail: 'Quảng cáo, lừa tiền, đăng lặp lại' },
@@ -33,7 +33,7 @@ export const reports: typeof en.reports = {
     action: 'Chặn người này',
     hint: 'Không thấy bài của họ nữa',
     question: 'Chặn người này?',
-    message: 'Bạn sẽ không thấy bài hay nhận thông báo từ họ. Họ sẽ không được báo.',
+    message: 'Bạn sẽ không thấy bài hay nhận thông báo từ họ. Họ không biết mình bị chặn.',
     confirm: 'Chặn',
     done: 'Đã chặn',
     undoHint: 'Bạn có thể bỏ chặn trong Cài đặt',
