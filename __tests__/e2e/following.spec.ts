@@ -34,6 +34,14 @@ function launchFromNotification({ page }, target) {
   }, target);
 }
 
+async function openHomeEditor(app, session) {
+  await followHome(session);
+  await app.open({ session });
+  await app.pressTab('Following');
+  await app.pressButton(/^Home/);
+  await app.pressButton('Edit area');
+}
+
 async function openCommunities(app) {
   await app.pressTab('Following');
   await app.pressTab('Communities');
@@ -87,11 +95,7 @@ test('opening a notification in the inbox marks it as read', async ({ app, api }
 
 test('editing an area saves its centre, name and categories', async ({ app, api }) => {
   const session = await api.createSession();
-  await followHome(session);
-  await app.open({ session });
-  await app.pressTab('Following');
-  await app.pressButton(/^Home/);
-  await app.pressButton('Edit area');
+  await openHomeEditor(app, session);
 
   await expect.poll(() => app.getMapFeatures('area')).not.toEqual([]);
   await app.page.waitForFunction(() => !window.quanhMaps.at(-1).isMoving());
@@ -109,11 +113,7 @@ test('editing an area saves its centre, name and categories', async ({ app, api 
 
 test('a deleted area leaves the Following tab', async ({ app, api }) => {
   const session = await api.createSession();
-  await followHome(session);
-  await app.open({ session });
-  await app.pressTab('Following');
-  await app.pressButton(/^Home/);
-  await app.pressButton('Edit area');
+  await openHomeEditor(app, session);
 
   await app.pressButton('Stop following');
   await expect(app.getText('Stop following “Home”?')).toBeVisible();
@@ -131,7 +131,7 @@ test('a created community opens with its founder as a member', async ({ app, api
   await app.pressButton('Create community');
 
   await expect(app.page.getByRole('heading', { name: 'Sunday cyclists' })).toBeVisible();
-  await expect(app.getButton('Drop a pin here')).toBeVisible();
+  await expect(app.getButton('Drop a pin for this community')).toBeVisible();
 });
 
 test('a user finds a community, reads its feed and joins it', async ({ app, api }) => {
@@ -148,7 +148,7 @@ test('a user finds a community, reads its feed and joins it', async ({ app, api 
   await app.pressButton('Join this community');
 
   await expect(app.getText('2 members')).toBeVisible();
-  await expect(app.getButton('Drop a pin here')).toBeVisible();
+  await expect(app.getButton('Drop a pin for this community')).toBeVisible();
 });
 
 test('a member who leaves a community is offered to join it again', async ({ app, api }) => {

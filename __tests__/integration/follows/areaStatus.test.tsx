@@ -6,6 +6,7 @@ import { buildFollow } from '../../support/socialFactory';
 it.each([
   [{}, 'No hazards reported'],
   [{ hazardCount: 2, pinCount: 2 }, '2 hazards'],
+  [{ hazardCount: 100, pinCount: 100 }, '100+ hazards'],
   [{ pinCount: 100 }, '100+ pins'],
 ])('describes an area with %j as "%s"', async (fields, expectedText) => {
   renderWithApp(<AreaStatus follow={buildFollow(fields)} />);

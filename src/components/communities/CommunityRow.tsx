@@ -33,7 +33,7 @@ export function CommunityRow({ community }: { community: Community }): ReactElem
           </Text>
         </View>
         <Column isFlexible>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" color="textSecondary">

@@ -25,7 +25,7 @@ function CommunityCard({ community }: { community: Community }): ReactElement {
       <Card isFlush style={styles.card}>
         <CommunityCover community={community} height={COVER_HEIGHT} />
         <Column justify="space-between" gap="xs" style={styles.text}>
-          <Text variant="headline" numberOfLines={2}>
+          <Text variant="rowTitle" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" color={pinCount > 0 ? 'accent' : 'textSecondary'}>
@@ -64,6 +64,6 @@ export function MyCommunities(): ReactElement | null {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   cards: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  card: { width: 156 },
-  text: { minHeight: 90, padding: SPACING.md },
+  card: { flexGrow: 1, width: 156 },
+  text: { flexGrow: 1, padding: SPACING.md },
 });

@@ -9,11 +9,12 @@ import { Text } from '../common/Text';
 export function AreaCaption({ follow }: { follow: Follow }): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
+  const categorySummary = useCategorySummary(follow.categories);
   return (
     <Text variant="caption" color="textSecondary">
       {joinDetails(
         t('follows.within', { distance: formatDistance(follow.radiusM) }),
-        useCategorySummary(follow.categories),
+        categorySummary,
         !follow.notify && t('follows.muted'),
       )}
     </Text>

@@ -4,6 +4,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useFollowPins } from '../../hooks/follows/useFollowPins';
 import { useMapNavigation } from '../../hooks/map/useMapNavigation';
+import { useConfig } from '../../hooks/useConfig';
 import type { Follow } from '../../services/api/generated';
 import { Icon } from '../common/Icon';
 import { Card, Column, Separator } from '../common/Layout';
@@ -22,6 +23,11 @@ export function AreaCard({ follow, hasMap }: { follow: Follow; hasMap: boolean }
   const navigation = useNavigation();
   const { openPinScreen } = useMapNavigation();
   const pins = useFollowPins(follow.id).items;
+  const { hazardCategories } = useConfig();
+  const previewPins = [
+    ...pins.filter(({ category }) => hazardCategories.includes(category)),
+    ...pins.filter(({ category }) => !hazardCategories.includes(category)),
+  ].slice(0, PREVIEW_PIN_COUNT);
   const openArea = (): void => navigation.navigate('Area', { followId: follow.id });
   return (
     <Card isFlush>
@@ -44,7 +50,7 @@ export function AreaCard({ follow, hasMap }: { follow: Follow; hasMap: boolean }
         </Column>
         <Icon name="chevron-right" size={20} color="textSecondary" />
       </Touchable>
-      {pins.slice(0, PREVIEW_PIN_COUNT).map((pin) => (
+      {previewPins.map((pin) => (
         <Fragment key={pin.id}>
           <Separator inset={SPACING.lg} />
           <PinRow pin={pin} onPress={() => openPinScreen(pin)} />

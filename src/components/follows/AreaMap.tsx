@@ -10,6 +10,9 @@ import { MarkerOverlay } from '../map/MarkerOverlay';
 import { PositionOverlay } from '../map/PositionOverlay';
 import { StatusBarScrim } from '../map/StatusBarScrim';
 
+/** Keeps a marker on the circle's edge above the map's attribution. */
+const ATTRIBUTION_INSET = 16;
+
 interface AreaMapProps {
   area: Area;
   pins: Pin[];
@@ -22,7 +25,7 @@ interface AreaMapProps {
 export function AreaMap({ area, pins, height, topInset = 0 }: AreaMapProps): ReactElement {
   const now = useNow();
   const markers = useMemo(() => pins.map((pin) => toPinMarker(pin, now)), [pins, now]);
-  const camera = buildAreaCamera(area, topInset);
+  const camera = buildAreaCamera(area, { top: topInset, bottom: ATTRIBUTION_INSET });
   return (
     <MapView
       initialCamera={camera}

@@ -14,21 +14,18 @@ export function AreaStatus({ follow }: { follow: Follow }): ReactElement {
   const followsAllHazards =
     categories.length === 0 ||
     config.hazardCategories.every((category) => categories.includes(category));
-  const isCountCapped = pinCount >= config.follow.maxPinCount;
+  const { maxPinCount } = config.follow;
+  const hazardKey = hazardCount >= maxPinCount ? 'follows.manyHazards' : 'follows.hazardCount';
+  const pinKey = pinCount >= maxPinCount ? 'follows.manyPins' : 'follows.pinCount';
   return (
     <Row gap="xs" isWrapping>
       {hazardCount > 0 && (
-        <Tag icon="alert" hue="orange" label={t('follows.hazardCount', { count: hazardCount })} />
+        <Tag icon="alert" hue="orange" label={t(hazardKey, { count: hazardCount })} />
       )}
       {hazardCount === 0 && followsAllHazards && (
         <Tag icon="check" hue="green" label={t('follows.noHazards')} />
       )}
-      {pinCount > hazardCount && (
-        <Tag
-          icon="map-marker"
-          label={t(isCountCapped ? 'follows.manyPins' : 'follows.pinCount', { count: pinCount })}
-        />
-      )}
+      {pinCount > hazardCount && <Tag icon="map-marker" label={t(pinKey, { count: pinCount })} />}
     </Row>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useConfig } from '../../hooks/useConfig';
 import { useFormatter } from '../../hooks/useFormatter';
@@ -19,7 +20,7 @@ export function RadiusField({ radiusM, onChange }: RadiusFieldProps): ReactEleme
   const { formatDistance } = useFormatter();
   const { minRadiusM, maxRadiusM } = useConfig().follow;
   return (
-    <Card style={{ paddingTop: SPACING.md, paddingBottom: SPACING.xs }}>
+    <Card style={styles.card}>
       <Row>
         <Column isFlexible>
           <Text variant="headline">{t('follows.editor.radius')}</Text>
@@ -42,3 +43,5 @@ export function RadiusField({ radiusM, onChange }: RadiusFieldProps): ReactEleme
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingTop: SPACING.md, paddingBottom: SPACING.xs } });

@@ -40,7 +40,7 @@ export function InboxRow({ notification, onPress }: InboxRowProps): ReactElement
         <PinMarker category={pinCategory} isGreyed={hasEnded} />
       )}
       <Column isFlexible>
-        <Row align="flex-start">
+        <Row align="flex-start" gap="md">
           <Text variant="caption" color="textSecondary" numberOfLines={2} style={styles.heading}>
             {heading}
           </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { SIZES } from '../../constants/theme';
 import { useMarkRead, useUnreadCount } from '../../hooks/notifications/useInbox';
 import { Chip } from '../common/Chip';
@@ -11,7 +12,7 @@ export function InboxSummary(): ReactElement {
   const count = useUnreadCount();
   const { markAllRead } = useMarkRead();
   return (
-    <Row justify="space-between" style={{ minHeight: SIZES.touchTarget }}>
+    <Row justify="space-between" isWrapping style={styles.summary}>
       <Text role="heading" variant="title">
         {count > 0
           ? t('notifications.inbox.unreadCount', { count })
@@ -23,3 +24,5 @@ export function InboxSummary(): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ summary: { minHeight: SIZES.touchTarget, rowGap: 0 } });

@@ -39,7 +39,7 @@ export function NotificationSwitches({
       {areasSwitch.isOn && follows.length > 0 && (
         <ListGroup title={t('notifications.settings.byArea')}>
           {follows.map((follow) => (
-            <AreaNotifyRow key={follow.id} follow={follow} title={follow.label} />
+            <AreaNotifyRow key={follow.id} follow={follow} />
           ))}
         </ListGroup>
       )}

@@ -14,7 +14,7 @@ export const communities = {
   joinCommunity: 'Join this community',
   joined: 'Joined',
   leave: 'Leave community',
-  dropPin: 'Drop a pin here',
+  dropPin: 'Drop a pin for this community',
   emptyTitle: 'No communities yet',
   noMatch: 'No community by that name',
   emptyMessage: 'Start one for your street, or for the thing you love.',

@@ -34,7 +34,7 @@ export const notifications = {
     open: 'Notification settings',
     kinds: 'Tell me about',
     areas: 'New pins in my areas',
-    areasDetail: 'At most one per area every {{minutes}} minutes',
+    areasDetail: 'One per area every {{minutes}}\u00a0minutes at most',
     comments: 'Comments on my pins',
     commentsDetail: 'When a neighbour replies',
     byArea: 'By area',

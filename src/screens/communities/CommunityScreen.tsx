@@ -8,6 +8,7 @@ import { EmptyState } from '../../components/common/EmptyState';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
+import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { CommunityCover } from '../../components/communities/CommunityCover';
 import { CommunityHeading } from '../../components/communities/CommunityHeading';
 import { CommunityMenu } from '../../components/communities/CommunityMenu';
@@ -25,6 +26,15 @@ import {
 } from '../../services/api/generated/@tanstack/react-query.gen';
 
 const COVER_HEIGHT = 150;
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={96} />
+    <SkeletonBlock height={32} width="70%" />
+    <SkeletonBlock height={20} width="50%" />
+    <SkeletonBlock height={240} />
+  </Skeleton>
+);
 
 export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactElement {
   const { t } = useTranslation();
@@ -61,7 +71,7 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactEleme
         )
       }
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={SKELETON}>
         {(loadedCommunity) => (
           <>
             <CommunityHeading community={loadedCommunity} />

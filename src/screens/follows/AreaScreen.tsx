@@ -5,14 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/Layout';
-import { ListGroup } from '../../components/common/ListGroup';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { AreaCaption } from '../../components/follows/AreaCaption';
 import { AreaMap } from '../../components/follows/AreaMap';
-import { AreaNotifyRow } from '../../components/follows/AreaNotifyRow';
+import { AreaNotifyButton } from '../../components/follows/AreaNotifyButton';
 import { AreaStatus } from '../../components/follows/AreaStatus';
 import { PinFeed } from '../../components/follows/PinFeed';
 import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
@@ -48,12 +47,15 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
       }
       trailing={
         area && (
-          <IconButton
-            variant="glass"
-            icon="pencil-outline"
-            label={t('follows.edit')}
-            onPress={() => navigation.navigate('AreaEditor', { follow: area })}
-          />
+          <>
+            <AreaNotifyButton follow={area} />
+            <IconButton
+              variant="glass"
+              icon="pencil-outline"
+              label={t('follows.edit')}
+              onPress={() => navigation.navigate('AreaEditor', { follow: area })}
+            />
+          </>
         )
       }
       onRefresh={() => Promise.all([query.refetch(), pins.query.refetch()])}
@@ -71,11 +73,8 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
               <AreaStatus follow={follow} />
             </Column>
             <OfflineNotice message={t('follows.outdated')} />
-            <FloodHistoryCard center={follow} radiusM={follow.radiusM} />
-            <ListGroup>
-              <AreaNotifyRow follow={follow} title={t('follows.notify')} />
-            </ListGroup>
             {follow.notify && <PushPermissionNotice />}
+            <FloodHistoryCard center={follow} radiusM={follow.radiusM} />
             <PinFeed
               title={t('follows.currentPins')}
               pins={pins}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, GuestState } from '../../components/common/EmptyState';
 import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/Layout';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { InboxRow } from '../../components/notifications/InboxRow';
@@ -18,6 +19,7 @@ import type { InboxNotification } from '../../services/api/generated';
 export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement {
   const { t } = useTranslation();
   const inbox = useInbox();
+  const isSignedIn = useIsSignedIn();
   const { markOneRead } = useMarkRead();
   const openNewArea = useOpenNewArea();
   const invalidate = useInvalidate();
@@ -41,12 +43,13 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
         />
       }
     >
-      {useIsSignedIn() ? (
+      {isSignedIn ? (
         <PagedList
           list={inbox}
           header={
             inbox.items.length > 0 ? (
               <Column gap="sm">
+                <OfflineNotice message={t('follows.outdated')} />
                 <PushPermissionNotice />
                 <InboxSummary />
               </Column>

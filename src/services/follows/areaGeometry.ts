@@ -6,12 +6,12 @@ import type { CameraTarget } from '../map/MapRenderer';
 
 export type Area = Point & { radiusM: number };
 
-/** Shows the whole circle, below the `topInset` points that the status bar covers. */
-export function buildAreaCamera(area: Area, topInset = 0): CameraTarget {
+/** Shows the whole circle, clear of the `top` and `bottom` insets of the map. */
+export function buildAreaCamera(area: Area, { top = 0, bottom = 0 } = {}): CameraTarget {
   const margin = SPACING.xl;
   return {
     bounds: calculateCircleBounds(area, area.radiusM),
-    padding: { top: margin + topInset, right: margin, bottom: margin, left: margin },
+    padding: { top: margin + top, right: margin, bottom: margin + bottom, left: margin },
   };
 }
 
