@@ -1,7 +1,9 @@
+import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
+import { worlds } from '../../src/db/schema/worlds.js';
 import { insertTestPhotoId } from '../support/place-factory.js';
 import { BEN_THANH, moveNorth } from '../support/points.js';
-import { it } from '../support/test-server.js';
+import { it, START_TIME } from '../support/test-server.js';
 import {
   buildCheckpoints,
   buildReward,
@@ -34,6 +36,18 @@ describe('POST /worlds', () => {
       .send(buildWorldRequest({ id, title: 'Other' }));
 
     expect([response.status, response.body.title]).toEqual([200, 'Market walk']);
+  });
+
+  it("refuses a creator's 51st World", async ({ server }) => {
+    const creator = await server.createUser();
+    const rows = range(50).map(() =>
+      buildWorldRequest({ creatorId: creator.id, createdAt: START_TIME }),
+    );
+    await server.database.insert(worlds).values(rows);
+
+    const { body } = await creator.api.post('/worlds').send(buildWorldRequest());
+
+    expect(body.code).toBe('limit_reached');
   });
 
   it('returns 409 to one of two users who send the same id at once', async ({ server }) => {

@@ -46,8 +46,21 @@ async function lockOwnWorld(
   return world;
 }
 
+/** Runs `change` in a transaction that holds the World's lock, and returns the changed World. */
+async function changeOwnWorld(
+  context: Context,
+  userId: string,
+  worldId: string,
+  change: (transaction: Executor, world: WorldRow) => Promise<void>,
+): Promise<EditorWorld> {
+  await context.database.transaction(async (transaction) =>
+    change(transaction, await lockOwnWorld(transaction, userId, worldId)),
+  );
+  return getEditorWorld(context, userId, worldId);
+}
+
 /** Checks the stored checkpoints, then completes the players whom an edit left with none to unlock. */
-async function releaseCheckpoints(transaction: Executor, worldId: string): Promise<void> {
+async function applyPublishingRules(transaction: Executor, worldId: string): Promise<void> {
   assertPublishable(await selectCheckpoints(transaction, worldId));
   await enqueueCompletionCheck(transaction, worldId);
 }
@@ -83,65 +96,57 @@ export async function createWorld(
   return { resource: await getEditorWorld(context, userId, input.id), isReplay };
 }
 
-export async function editWorld(
+export function editWorld(
   context: Context,
   userId: string,
   worldId: string,
   changes: WorldChanges,
 ): Promise<EditorWorld> {
-  await context.database.transaction(async (transaction) => {
-    await lockOwnWorld(transaction, userId, worldId);
+  return changeOwnWorld(context, userId, worldId, async (transaction) => {
     await assertFieldsAllowed(context, transaction, userId, changes);
     await updateWorld(transaction, worldId, { ...changes, editedAt: context.clock.now() });
   });
-  return getEditorWorld(context, userId, worldId);
 }
 
-export async function saveCheckpoints(
+export function saveCheckpoints(
   context: Context,
   userId: string,
   worldId: string,
   inputs: CheckpointInput[],
 ): Promise<EditorWorld> {
-  await context.database.transaction(async (transaction) => {
-    const world = await lockOwnWorld(transaction, userId, worldId);
+  return changeOwnWorld(context, userId, worldId, async (transaction, world) => {
     assertTextAllowed(context.settings.BLOCKED_WORDS, toTextByField(inputs));
     await replaceCheckpoints(transaction, world, inputs);
-    if (world.publishedAt) await releaseCheckpoints(transaction, worldId);
+    if (world.publishedAt) await applyPublishingRules(transaction, worldId);
     await updateWorld(transaction, worldId, { editedAt: context.clock.now() });
   });
-  return getEditorWorld(context, userId, worldId);
 }
 
-export async function publishWorld(
+export function publishWorld(
   context: Context,
   userId: string,
   worldId: string,
 ): Promise<EditorWorld> {
-  await context.database.transaction(async (transaction) => {
-    const world = await lockOwnWorld(transaction, userId, worldId);
+  return changeOwnWorld(context, userId, worldId, async (transaction, world) => {
     assertWorldNotHidden(world);
-    await releaseCheckpoints(transaction, worldId);
+    await applyPublishingRules(transaction, worldId);
     await updateWorld(transaction, worldId, {
       status: 'published',
       publishedAt: world.publishedAt ?? context.clock.now(),
     });
   });
-  return getEditorWorld(context, userId, worldId);
 }
 
-export async function unpublishWorld(
+export function unpublishWorld(
   context: Context,
   userId: string,
   worldId: string,
 ): Promise<EditorWorld> {
-  await context.database.transaction(async (transaction) => {
-    const world = await lockOwnWorld(transaction, userId, worldId);
+  return changeOwnWorld(context, userId, worldId, async (transaction, world) => {
     // Only a moderator lifts a hide; the World then returns as a draft.
     const status = world.status === 'hidden' ? 'hidden' : 'draft';
     await updateWorld(transaction, worldId, { status, publishedAt: null });
   });
-  return getEditorWorld(context, userId, worldId);
 }
 
 export async function removeWorld(
