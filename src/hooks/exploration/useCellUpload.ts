@@ -1,13 +1,14 @@
+import type { QueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { getFailureCode, isRetryable } from '../../services/api/errors';
 import { addExploredCells, type ExploredCells } from '../../services/api/generated';
-import { getExploredCellsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
+import { buildOperationKey } from '../../services/api/operationKey';
+import { refetchLatest } from '../../services/api/refetchLatest';
 import { explorationStore } from '../../stores/explorationStore';
 import { useStoreApi } from '../useAppStore';
 import { useConfig } from '../useConfig';
 import { useIsSignedIn } from '../useCurrentUser';
-import { useInvalidate } from '../useInvalidate';
 import { useIsForeground } from '../useIsForeground';
 import { useIsOffline } from '../useIsOffline';
 
@@ -15,11 +16,21 @@ function canSucceedLater(error: unknown): boolean {
   return isRetryable(error) || ['rate_limited', 'unauthenticated'].includes(getFailureCode(error));
 }
 
+/** Keeps `cellIds` out of the fog once they are no longer pending. */
+function cacheCellIds(queryClient: QueryClient, cellIds: string[]): void {
+  const queryKey = buildOperationKey('getExploredCells');
+  queryClient.setQueriesData<ExploredCells>(
+    { queryKey },
+    (cached) => cached && { cellIds: [...new Set([...cached.cellIds, ...cellIds])] },
+  );
+  // The response of a running request may lack them.
+  if (queryClient.isFetching({ queryKey }) > 0) void refetchLatest(queryClient, queryKey);
+}
+
 /** Sends pending cells. A failed batch waits for the next cell, reconnection or foreground period. */
 export function useCellUpload(): void {
   const { client, queryClient } = useRuntime();
   const store = useStoreApi(explorationStore);
-  const invalidate = useInvalidate();
   const { maxCellsPerRequest } = useConfig().exploration;
   const isSignedIn = useIsSignedIn();
   const isForeground = useIsForeground();
@@ -35,15 +46,15 @@ export function useCellUpload(): void {
       isSending = true;
       try {
         const { data: gain } = await addExploredCells({ client, body: { cells } });
-        // Without this, the fog would cover the batch again until the next refetch.
-        queryClient.setQueryData<ExploredCells>(
-          getExploredCellsQueryKey({ client }),
-          (known) =>
-            known && {
-              cellIds: [...new Set([...known.cellIds, ...cells.map(({ cellId }) => cellId)])],
-            },
+        cacheCellIds(
+          queryClient,
+          cells.map(({ cellId }) => cellId),
         );
-        if (gain.newCellCount > 0) invalidate('getMe', 'getExplorationSummary');
+        if (gain.newCellCount > 0) {
+          // The first upload runs beside the first `getMe`, which an invalidation would only join.
+          void refetchLatest(queryClient, buildOperationKey('getMe'));
+          void refetchLatest(queryClient, buildOperationKey('getExplorationSummary'));
+        }
       } catch (error) {
         if (canSucceedLater(error)) return;
       } finally {
@@ -55,14 +66,5 @@ export function useCellUpload(): void {
 
     void sendBatch();
     return store.subscribe(() => void sendBatch());
-  }, [
-    isSignedIn,
-    isForeground,
-    isOffline,
-    store,
-    client,
-    queryClient,
-    invalidate,
-    maxCellsPerRequest,
-  ]);
+  }, [isSignedIn, isForeground, isOffline, store, client, queryClient, maxCellsPerRequest]);
 }
