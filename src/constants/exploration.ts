@@ -4,9 +4,10 @@ import type { ColorScheme, HueName } from './theme';
 
 export const LEVEL_UP_DURATION_MS = 4000;
 
-export const FOG_COLORS: Record<ColorScheme, string> = {
-  light: 'rgba(24,31,52,0.82)',
-  dark: 'rgba(3,4,10,0.8)',
+/** `tint` lies under the fog and lightens the dark basemap, which a fog alone cannot set apart. */
+export const FOG_COLORS: Record<ColorScheme, { fog: string; tint: string }> = {
+  light: { fog: 'rgba(24,31,52,0.82)', tint: 'transparent' },
+  dark: { fog: 'rgba(3,5,12,0.79)', tint: 'rgba(130,185,255,0.3)' },
 };
 
 export const LOCKED_BADGE_COLORS: Record<ColorScheme, string> = {

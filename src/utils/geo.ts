@@ -73,3 +73,15 @@ export function expandBoundsToGrid(bounds: Bounds, step: number): Bounds {
 export function snapBounds({ zoom, bounds }: Viewport): Bounds {
   return expandBoundsToGrid(bounds, 360 / 2 ** (Math.floor(zoom) + 2));
 }
+
+export function toPolygonCoordinates({ west, south, east, north }: Bounds): GeoJSON.Position[][] {
+  return [
+    [
+      [west, south],
+      [east, south],
+      [east, north],
+      [west, north],
+      [west, south],
+    ],
+  ];
+}

@@ -1,10 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { ExplorationNotice } from '../../../src/components/exploration/ExplorationNotice';
+import { ExplorationSummary } from '../../../src/components/exploration/ExplorationSummary';
 import { LevelUpCelebration } from '../../../src/components/exploration/LevelUpCelebration';
 import { getMeQueryKey } from '../../../src/services/api/generated/@tanstack/react-query.gen';
 import { locationStore } from '../../../src/stores/locationStore';
+import { advanceTime, pressButton } from '../../support/interactions';
 import { moveNorth } from '../../support/positions';
-import { createTestRuntime, renderWithApp, TEST_USER } from '../../support/renderWithApp';
+import {
+  createProblem,
+  createTestRuntime,
+  renderWithApp,
+  TEST_USER,
+} from '../../support/renderWithApp';
 
 /** Renders the celebration for a user stored at level 1. Returns a function that updates them. */
 async function renderCelebration(serverLevel) {
@@ -15,7 +22,7 @@ async function renderCelebration(serverLevel) {
   const queryKey = getMeQueryKey({ client: runtime.client });
   renderWithApp(<LevelUpCelebration />, runtime);
   await waitFor(() => expect(runtime.queryClient.getQueryData(queryKey)).toBeDefined());
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  await advanceTime(0);
   return (changes) =>
     act(async () => {
       runtime.queryClient.setQueryData(queryKey, { ...TEST_USER, ...changes });
@@ -36,7 +43,7 @@ describe('LevelUpCelebration', () => {
     const updateUser = await renderCelebration(1);
     await updateUser({ level: 2 });
 
-    await act(() => jest.advanceTimersByTimeAsync(4000));
+    await advanceTime(4000);
 
     expect(screen.queryByText('Level 2!')).toBeNull();
   });
@@ -65,5 +72,26 @@ describe('ExplorationNotice', () => {
     renderWithApp(<ExplorationNotice hasCells />, runtime);
 
     expect(await screen.findByText('Waiting for better GPS')).toBeOnTheScreen();
+  });
+});
+
+describe('ExplorationSummary', () => {
+  it('offers a retry that loads the cells when only they failed', async () => {
+    const getCells = jest.fn().mockRejectedValue(createProblem(429, 'rate_limited'));
+    const summary = {
+      cellCount: 1,
+      exploredKm2: 0.02,
+      pinCount: 0,
+      completedWorldCount: 0,
+      achievements: [],
+    };
+    const routes = { 'GET /me/explored-cells': getCells, 'GET /me/exploration': () => summary };
+    renderWithApp(<ExplorationSummary />, createTestRuntime({ user: TEST_USER, routes }));
+    await screen.findByRole('button', { name: 'Try again' });
+    getCells.mockResolvedValue({ cellIds: ['w3gv7cp'] });
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('0.02 km²')).toBeOnTheScreen();
   });
 });

@@ -1,11 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../contexts/RuntimeContext';
-import { useEraseExploredCells } from '../../hooks/exploration/useExploredCells';
+import { useEraseExploredCells } from '../../hooks/exploration/useEraseExploredCells';
+import { useExplorationSummary } from '../../hooks/exploration/useExploration';
 import { useFormatter } from '../../hooks/useFormatter';
-import { getExplorationSummaryOptions } from '../../services/api/generated/@tanstack/react-query.gen';
-import { PERSISTED_QUERY } from '../../services/api/queryClient';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { QueryView } from '../common/QueryView';
@@ -16,14 +13,9 @@ import { ExplorationNotice } from './ExplorationNotice';
 
 export function ExplorationSummary(): ReactElement {
   const { t } = useTranslation();
-  const { client } = useRuntime();
   const { formatNumber } = useFormatter();
   const eraseCells = useEraseExploredCells();
-  const query = useQuery({
-    ...getExplorationSummaryOptions({ client }),
-    ...PERSISTED_QUERY,
-    refetchOnMount: 'always',
-  });
+  const query = useExplorationSummary();
   return (
     <QueryView
       query={query}

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useExploredCellIds } from '../../hooks/exploration/useExploredCells';
+import { useExploredCellIds } from '../../hooks/exploration/useExploration';
 import type { Bounds } from '../../models/geo';
 import { buildCellGrid, buildFogRectangles } from '../../services/exploration/fog';
 import {

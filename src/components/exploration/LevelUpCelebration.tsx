@@ -31,7 +31,13 @@ function LevelCard({ level }: { level: number }): ReactElement {
   }, [scale, title]);
 
   return (
-    <Animated.View style={[styles.card, { marginTop, backgroundColor: colors.surface }, entrance]}>
+    <Animated.View
+      style={[
+        styles.card,
+        { marginTop, backgroundColor: colors.surface, borderColor: colors.glassBorder },
+        entrance,
+      ]}
+    >
       <LevelRing level={level} progress={1} />
       <Column style={styles.texts}>
         <Text variant="title">{title}</Text>
@@ -65,6 +71,7 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     paddingRight: SPACING.xl,
     borderRadius: RADII.sheet,
+    borderWidth: 1,
     borderCurve: 'continuous',
     boxShadow: SHADOWS.raised,
   },

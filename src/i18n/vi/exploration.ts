@@ -42,7 +42,7 @@ export const exploration: typeof en.exploration = {
     confirm: 'Xóa lịch sử',
     done: 'Đã xóa lịch sử khám phá',
   },
-  levelUp: { title: 'Lên cấp {{level}}!', message: 'Bạn rành phố hơn rồi đó.' },
+  levelUp: { title: 'Lên cấp {{level}}!', message: 'Rành phố hơn rồi đó.' },
   achievements: {
     first_pin: { title: 'Ghim đầu', description: 'Thả chiếc ghim đầu tiên.' },
     first_confirmation: {

@@ -13,19 +13,27 @@ import { MapView } from '../../components/map/MapView';
 import { PositionOverlay } from '../../components/map/PositionOverlay';
 import { useNearbyCenter } from '../../hooks/location/usePosition';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { calculateCircleBounds } from '../../utils/geo';
+import type { Point } from '../../models/geo';
+import { calculateCircleBounds, calculateDistanceM } from '../../utils/geo';
 
-const SHEET_HEIGHT = 322;
-const INITIAL_RADIUS_M = 1100;
+const SHEET_HEIGHT = 350;
+const CAMERA_RADIUS_M = 950;
+const RECENTER_DISTANCE_M = 700;
+
+/** Follows the device only when it nears the edge of the view, so that a fix does not undo a pan. */
+function useCameraCenter(): Point {
+  const nearbyCenter = useNearbyCenter();
+  const [center, setCenter] = useState(nearbyCenter);
+  if (calculateDistanceM(center, nearbyCenter) > RECENTER_DISTANCE_M) setCenter(nearbyCenter);
+  return center;
+}
 
 export function MyWorldScreen(): ReactElement {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const isFocused = useIsFocused();
-  const center = useNearbyCenter();
-  const [initialBounds] = useState(() => calculateCircleBounds(center, INITIAL_RADIUS_M));
-  const [viewport, setViewport] = useState(initialBounds);
-  const camera = { bounds: initialBounds };
+  const camera = { bounds: calculateCircleBounds(useCameraCenter(), CAMERA_RADIUS_M) };
+  const [viewport, setViewport] = useState(camera.bounds);
 
   return (
     <MapView
