@@ -7,6 +7,7 @@ import { useRadar } from '../../../src/hooks/radar/useRadar';
 import { locationStore } from '../../../src/stores/locationStore';
 import { mapStore } from '../../../src/stores/mapStore';
 import { privateZoneStore } from '../../../src/stores/privateZoneStore';
+import { advanceTime } from '../../support/interactions';
 import { moveNorth } from '../../support/positions';
 import {
   createProblem,
@@ -39,10 +40,6 @@ async function mountHook(useHook, runtime) {
   const view = renderHook(useHook, { wrapper: createWrapper(runtime) });
   await advanceTime(0);
   return view;
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 function moveDevice(runtime, position) {

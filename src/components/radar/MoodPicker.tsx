@@ -17,7 +17,7 @@ export function MoodPicker({ storedMood }: { storedMood: number | null }): React
   const { mood, setMood } = useMyMood(storedMood);
   return (
     <Card isFlush>
-      <Row role="radiogroup" aria-label={t('radar.yourMood')} gap="xs" style={styles.row}>
+      <Row role="radiogroup" aria-label={t('radar.yourMood')} style={styles.row}>
         <Text variant="control" style={styles.label}>
           {t('radar.yourMood')}
         </Text>
@@ -48,7 +48,7 @@ export function MoodPicker({ storedMood }: { storedMood: number | null }): React
 }
 
 const styles = StyleSheet.create({
-  row: { padding: SPACING.sm, paddingLeft: SPACING.lg },
+  row: { gap: 0, paddingVertical: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   label: { flex: 1 },
   options: { gap: 0 },
   option: {

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,13 +19,13 @@ import { TopCategories } from './TopCategories';
 /** The mood input, or the reason why the user has none. */
 function Participation({ storedMood }: { storedMood: number | null }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const status = usePresenceStatus();
   if (useIsOffline()) {
     return (
       <Notice
-        tone="warning"
-        icon="cloud-off-outline"
-        title={t('common.offlineTitle')}
+        icon="clock-outline"
+        title={t('radar.offlineTitle')}
         message={t('radar.offlineMessage')}
       />
     );
@@ -35,7 +36,8 @@ function Participation({ storedMood }: { storedMood: number | null }): ReactElem
         <Notice
           icon="incognito"
           title={t('radar.invisibleTitle')}
-          message={t('radar.notCounted')}
+          message={t('radar.invisibleMessage')}
+          onPress={() => navigation.navigate('Settings')}
         />
       );
     case 'privateZone':
@@ -43,7 +45,7 @@ function Participation({ storedMood }: { storedMood: number | null }): ReactElem
         <Notice
           icon="shield-home-outline"
           title={t('radar.privateZoneTitle')}
-          message={t('radar.notCounted')}
+          message={t('radar.privateZoneMessage')}
         />
       );
     case 'suspended':

@@ -24,9 +24,7 @@ export function RadarSheet({ onClose }: { onClose: () => void }): ReactElement {
       title={t('map.tools.radar')}
       subtitle={t('radar.subtitle', { radius: formatDistance(radiusM), minutes: activeMinutes })}
       height={SHEET_HEIGHT}
-      camera={
-        isActive ? { bounds: calculateCircleBounds(center, radiusM + CAMERA_MARGIN_M) } : undefined
-      }
+      camera={{ bounds: calculateCircleBounds(center, radiusM + CAMERA_MARGIN_M) }}
       onClose={onClose}
     >
       {isActive ? <RadarReadings query={query} /> : <RadarUnavailable />}

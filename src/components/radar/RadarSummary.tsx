@@ -17,7 +17,7 @@ function MoodTile({ moodScore }: Pick<Radar, 'moodScore'>): ReactElement {
   const { formatNumber } = useFormatter();
   if (moodScore === null) {
     return (
-      <Card accessible isFlexible style={styles.tile}>
+      <Card accessible style={styles.tile}>
         <Row style={styles.figure}>
           <Icon name="emoticon-neutral-outline" size={MOOD_ICON_SIZE} color="textSecondary" />
           <Text variant="headline">{t('radar.noMood')}</Text>
@@ -30,7 +30,7 @@ function MoodTile({ moodScore }: Pick<Radar, 'moodScore'>): ReactElement {
   }
   const { icon, hue, name } = findNearestMood(moodScore);
   return (
-    <Card accessible isFlexible style={styles.tile}>
+    <Card accessible style={styles.tile}>
       <Row style={styles.figure}>
         <Icon name={icon} hue={hue} size={MOOD_ICON_SIZE} />
         <Text variant="title">{t(`radar.moods.${name}`)}</Text>
@@ -64,7 +64,7 @@ export function RadarSummary({ radar }: { radar: Radar }): ReactElement {
   }
   return (
     <Row align="stretch">
-      <Card accessible isFlexible style={styles.tile}>
+      <Card accessible style={styles.tile}>
         <Text variant="display">{formatNumber(radar.userCount)}</Text>
         <Text variant="caption" color="textSecondary">
           {t('radar.peopleAround')}
@@ -76,6 +76,7 @@ export function RadarSummary({ radar }: { radar: Radar }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { paddingVertical: SPACING.md },
+  // Sized by content, so that a long mood name takes width from the count.
+  tile: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   figure: { minHeight: TYPOGRAPHY.display.lineHeight },
 });

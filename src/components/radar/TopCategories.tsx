@@ -22,9 +22,14 @@ export function TopCategories({
   return (
     <Card gap="sm" style={styles.card}>
       {categories.length === 0 && (
-        <Text variant="control" color="textSecondary">
-          {t('radar.noPins')}
-        </Text>
+        <Row>
+          <Icon name="map-marker-outline" color="textSecondary" size={18} />
+          <Column isFlexible>
+            <Text variant="control" color="textSecondary">
+              {t('radar.noPins')}
+            </Text>
+          </Column>
+        </Row>
       )}
       {categories.map(({ category, count }) => {
         const { icon, hue } = CATEGORY_STYLES[category];
@@ -54,7 +59,7 @@ export function TopCategories({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 14 },
-  name: { width: '27%' },
+  name: { width: '35%' },
   bar: { height: 8, minWidth: 8, borderRadius: RADII.round },
   count: { minWidth: SPACING.xl, textAlign: 'right' },
 });

@@ -2,7 +2,7 @@ import type * as en from '../en/radar';
 
 export const radar: typeof en.radar = {
   subtitle: 'Trong vòng {{radius}} · {{minutes}} phút qua',
-  peopleAround: 'người quanh bạn',
+  peopleAround: 'người ở gần',
   moodScore: 'tâm trạng {{score}}',
   moods: {
     tense: 'Bực bội',
@@ -14,12 +14,12 @@ export const radar: typeof en.radar = {
   noMood: 'Chưa rõ',
   noMoodHint: 'còn ít người chia sẻ',
   yourMood: 'Còn bạn?',
-  noPins: 'Lúc này chưa có ghim nào trong phạm vi.',
+  noPins: 'Quanh đây chưa có ghim nào.',
   groupNote: 'Chỉ hiện nhóm từ {{count}} người trở lên',
   quietTitle: 'Quanh đây đang vắng',
   quietMessage: 'Chưa đủ người ở gần nhau để hiển thị. Lát nữa bạn xem lại nhé.',
   guestTitle: 'Phố bạn hôm nay thế nào?',
-  guestMessage: 'Đăng nhập để xem quanh bạn đông hay vắng. Không ai bị lộ vị trí chính xác.',
+  guestMessage: 'Đăng nhập để xem quanh bạn đông hay vắng. Không ai bị lộ vị trí.',
   noLocationTitle: 'Ra-đa cần vị trí của bạn',
   noLocation: {
     undetermined: 'Ra-đa quét {{radius}} quanh bạn nên cần biết bạn đang ở đâu.',
@@ -29,9 +29,11 @@ export const radar: typeof en.radar = {
   },
   allowLocation: 'Bật vị trí',
   waitingTitle: 'Đang tìm vị trí của bạn',
-  waitingMessage: 'Có sóng GPS là ra-đa chạy ngay. Ra chỗ thoáng sẽ nhanh hơn.',
+  waitingMessage: 'Có sóng GPS là Ra-đa chạy ngay. Ra chỗ thoáng sẽ nhanh hơn.',
   invisibleTitle: 'Chế độ ẩn đang bật',
-  notCounted: 'Ra-đa không tính bạn vào đây.',
+  invisibleMessage: 'Ra-đa không tính bạn.',
   privateZoneTitle: 'Bạn đang ở vùng riêng tư',
-  offlineMessage: 'Số liệu này có thể đã cũ.',
+  privateZoneMessage: 'Ở đây Ra-đa không tính bạn.',
+  offlineTitle: 'Số liệu có thể đã cũ',
+  offlineMessage: 'Ra-đa sẽ cập nhật khi có mạng lại.',
 };

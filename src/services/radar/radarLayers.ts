@@ -1,7 +1,7 @@
 import type { LayerSpecification } from '@maplibre/maplibre-gl-style-spec';
 import { HUES, type ColorScheme } from '../../constants/theme';
 import type { Point } from '../../models/geo';
-import { createCircle, createFeatureCollection } from '../../utils/geo';
+import { createCircle, createFeatureCollection, toPolygonCoordinates } from '../../utils/geo';
 import type { RadarCell } from '../api/generated';
 
 export const RADAR_SOURCE_ID = 'radar';
@@ -12,17 +12,9 @@ function toCellFeature(
   { id, bounds, userCount }: RadarCell,
   maxUserCount: number,
 ): GeoJSON.Feature {
-  const { west, south, east, north } = bounds;
-  const ring = [
-    [west, south],
-    [east, south],
-    [east, north],
-    [west, north],
-    [west, south],
-  ];
   return {
     type: 'Feature',
-    geometry: { type: 'Polygon', coordinates: [ring] },
+    geometry: { type: 'Polygon', coordinates: toPolygonCoordinates(bounds) },
     properties: { kind: 'cell', cellId: id, userCount, density: userCount / maxUserCount },
   };
 }
