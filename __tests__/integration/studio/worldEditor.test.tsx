@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { WorldEditorScreen } from '../../../src/screens/studio/WorldEditorScreen';
 import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
 import { studioStore } from '../../../src/stores/studioStore';
+import { advanceTime } from '../../support/interactions';
 import {
   createProblem,
   createTestRuntime,
@@ -27,6 +28,7 @@ async function renderEditor({ status = 'draft', handleUpdate } = {}) {
   renderWithApp(<WorldEditorScreen route={{ params: { worldId: world.id } }} />, runtime);
   await screen.findByLabelText('Title');
   return {
+    sessionStore: runtime.sessionStore,
     getEdit: () =>
       runtime.stores.get(studioStore, TEST_USER.id).getState().editsByWorldId[world.id],
     getSentTitles: () =>
@@ -85,7 +87,7 @@ it('does not save a published World by itself', async () => {
   const { getSentTitles } = await renderEditor({ status: 'published' });
 
   typeTitle('Night market');
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTime(10_000);
 
   expect(getSentTitles()).toEqual([]);
 });
@@ -107,4 +109,18 @@ it('shows the error at the title when publishing without one', async () => {
   fireEvent.press(screen.getByRole('button', { name: 'Publish' }));
 
   expect(screen.getByRole('alert', { name: 'Please fill this in' })).toBeOnTheScreen();
+});
+
+it('offers sign-in when the session ends', async () => {
+  const { sessionStore } = await renderEditor();
+
+  act(() => sessionStore.getState().endSession({ isExpired: true }));
+
+  expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+});
+
+it('shows no reward count for a published World without a reward', async () => {
+  await renderEditor({ status: 'published' });
+
+  expect(screen.getAllByText(/^(started|finished|rewards left)$/)).toHaveLength(2);
 });

@@ -3,12 +3,11 @@ import { useWorldSync } from '../../../src/hooks/studio/useWorldSync';
 import { useConnectivityTracking } from '../../../src/hooks/useConnectivityTracking';
 import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
 import { studioStore } from '../../../src/stores/studioStore';
+import { advanceTime } from '../../support/interactions';
 import { createTestRuntime, createWrapper, TEST_USER } from '../../support/renderWithApp';
 import { createTestDraft } from '../../support/worldDrafts';
 
-function runPendingRequests() {
-  return act(() => jest.advanceTimersByTimeAsync(10_000));
-}
+const RETRY_DURATION_MS = 10_000;
 
 /** Starts the app with unsaved `drafts`. The server holds world-1, and any other save fails. */
 async function startSync({ status = 'draft', drafts = [createTestDraft()], isConnected = true }) {
@@ -30,7 +29,7 @@ async function startSync({ status = 'draft', drafts = [createTestDraft()], isCon
     },
     { wrapper: createWrapper(runtime) },
   );
-  await runPendingRequests();
+  await advanceTime(RETRY_DURATION_MS);
   return {
     device: runtime.device,
     store,
@@ -72,7 +71,7 @@ it('saves a World that was edited offline on reconnection', async () => {
   act(() => store.getState().updateEdit(createTestDraft(), { isDirty: true }));
 
   act(() => device.state.setState({ isConnected: true }));
-  await runPendingRequests();
+  await advanceTime(RETRY_DURATION_MS);
 
   expect(getUnsavedIds()).toEqual([]);
 });

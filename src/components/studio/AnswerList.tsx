@@ -17,7 +17,10 @@ export function AnswerList({
 }: CheckpointFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { maxAnswerCount } = useConfig().world;
-  const { answers, hiddenAnswerHashes } = checkpoint;
+  const { hiddenAnswerHashes } = checkpoint;
+  // A puzzle with no answer of either kind still shows a field.
+  const answers =
+    checkpoint.answers.length + hiddenAnswerHashes.length > 0 ? checkpoint.answers : [''];
   const answerCount = answers.length + hiddenAnswerHashes.length;
   const setAnswer = (changedIndex: number, text: string): void =>
     onChange({ answers: answers.map((answer, index) => (index === changedIndex ? text : answer)) });

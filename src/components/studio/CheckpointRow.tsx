@@ -52,7 +52,7 @@ export function CheckpointRow({
               {error.field === 'point' ? describeError(error) : t('studio.errors.unfinished')}
             </Text>
           ) : (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            <Text variant="caption" color="textSecondary" numberOfLines={2}>
               {joinDetails(
                 t(`studio.puzzle.types.${checkpoint.puzzleType}`),
                 checkpoint.hasReward && (checkpoint.offer.trim() || t('studio.reward.title')),

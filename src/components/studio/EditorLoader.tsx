@@ -1,20 +1,23 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWorldEditor, type WorldEditor } from '../../hooks/studio/useWorldEditor';
+import { useIsSignedIn } from '../../hooks/useCurrentUser';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { StudioGuestView } from './StudioGuestView';
 
 interface EditorLoaderProps {
   worldId: string;
   children: (editor: WorldEditor) => ReactElement;
 }
 
-/** Shows a loading or error screen until the phone or the server has the World. */
-export function EditorLoader({ worldId, children }: EditorLoaderProps): ReactElement {
+function SignedInLoader({ worldId, children }: EditorLoaderProps): ReactElement {
+  const { t } = useTranslation();
   const { editor, query } = useWorldEditor(worldId);
   if (editor) return children(editor);
   return (
-    <Screen>
+    <Screen title={t('studio.title')}>
       <QueryView
         query={query}
         skeleton={
@@ -30,4 +33,9 @@ export function EditorLoader({ worldId, children }: EditorLoaderProps): ReactEle
       </QueryView>
     </Screen>
   );
+}
+
+/** Shows a guest, loading or error screen until the phone or the server has the World. */
+export function EditorLoader(props: EditorLoaderProps): ReactElement {
+  return useIsSignedIn() ? <SignedInLoader {...props} /> : <StudioGuestView />;
 }

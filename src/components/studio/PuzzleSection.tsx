@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { PUZZLE_TYPES } from '../../constants/studio';
 import { useConfig } from '../../hooks/useConfig';
 import { Notice } from '../common/Notice';
@@ -23,6 +24,8 @@ export function PuzzleSection(props: CheckpointFieldsProps): ReactElement {
         onChange={(value) => onChange({ puzzleType: value })}
       />
       <TextField
+        multiline
+        style={styles.sentence}
         label={t(puzzleType === 'photo' ? 'studio.puzzle.photoTask' : 'studio.puzzle.question')}
         placeholder={t(`studio.puzzle.placeholders.${puzzleType}`)}
         value={checkpoint.prompt}
@@ -40,6 +43,8 @@ export function PuzzleSection(props: CheckpointFieldsProps): ReactElement {
         />
       )}
       <TextField
+        multiline
+        style={styles.sentence}
         label={t('studio.puzzle.hint')}
         placeholder={t('studio.puzzle.hintPlaceholder')}
         value={checkpoint.hint}
@@ -50,3 +55,5 @@ export function PuzzleSection(props: CheckpointFieldsProps): ReactElement {
     </EditorSection>
   );
 }
+
+const styles = StyleSheet.create({ sentence: { minHeight: 72 } });

@@ -15,7 +15,8 @@ import { Text } from '../common/Text';
 export function ShopLinkCard({ reward }: { reward: Reward }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { hasLink, canShareLink, isBusy, shareLink, renewLink, revokeLink } = useShopLink(reward);
+  const { hasLink, canShareLink, isCreating, isRevoking, shareLink, renewLink, revokeLink } =
+    useShopLink(reward);
   const issuedCount = reward.quantity - reward.remaining;
   return (
     <>
@@ -43,34 +44,23 @@ export function ShopLinkCard({ reward }: { reward: Reward }): ReactElement {
           {t(canShareLink ? 'studio.shopLink.message' : 'studio.shopLink.sharedMessage')}
         </Text>
         <Column gap="sm">
-          {canShareLink && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={canShareLink ? 'share-variant' : 'autorenew'}
+            label={t(canShareLink ? 'studio.shopLink.share' : 'studio.shopLink.renew.label')}
+            isLoading={isCreating}
+            onPress={canShareLink ? shareLink : () => void renewLink()}
+          />
+          {hasLink && (
             <Button
               isCompact
-              variant="secondary"
-              icon="share-variant"
-              label={t('studio.shopLink.share')}
-              isLoading={isBusy}
-              onPress={shareLink}
+              variant="destructive"
+              icon="link-variant-off"
+              label={t('studio.shopLink.revoke.label')}
+              isLoading={isRevoking}
+              onPress={() => void revokeLink()}
             />
-          )}
-          {hasLink && (
-            <>
-              <Button
-                isCompact
-                variant="neutral"
-                icon="autorenew"
-                label={t('studio.shopLink.renew.label')}
-                isLoading={isBusy && !canShareLink}
-                onPress={() => void renewLink()}
-              />
-              <Button
-                isCompact
-                variant="destructive"
-                icon="link-variant-off"
-                label={t('studio.shopLink.revoke.label')}
-                onPress={() => void revokeLink()}
-              />
-            </>
           )}
         </Column>
       </Card>

@@ -10,6 +10,14 @@ export function WorldStats({ world }: { world: EditorWorld }): ReactElement | nu
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   if (world.status === 'draft' && world.playerCount === 0) return null;
+  const stats = [
+    { value: formatNumber(world.playerCount), label: t('studio.stats.started') },
+    { value: formatNumber(world.completedCount), label: t('studio.stats.finished') },
+  ];
+  if (world.checkpoints.some(({ reward }) => reward !== null)) {
+    const count = world.rewardsLeft;
+    stats.push({ value: formatNumber(count), label: t('studio.stats.rewardsLeft', { count }) });
+  }
   return (
     <>
       {world.status === 'hidden' && (
@@ -20,13 +28,7 @@ export function WorldStats({ world }: { world: EditorWorld }): ReactElement | nu
           message={t('studio.hiddenMessage')}
         />
       )}
-      <StatRow
-        stats={[
-          { value: formatNumber(world.playerCount), label: t('studio.stats.started') },
-          { value: formatNumber(world.completedCount), label: t('studio.stats.finished') },
-          { value: formatNumber(world.rewardsLeft), label: t('studio.stats.rewardsLeft') },
-        ]}
-      />
+      <StatRow stats={stats} />
     </>
   );
 }

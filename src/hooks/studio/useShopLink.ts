@@ -11,7 +11,8 @@ interface ShopLinkActions {
   hasLink: boolean;
   /** False for a link from an earlier visit: the server returns a link once and keeps its hash. */
   canShareLink: boolean;
-  isBusy: boolean;
+  isCreating: boolean;
+  isRevoking: boolean;
   shareLink: () => void;
   renewLink: () => Promise<void>;
   revokeLink: () => Promise<void>;
@@ -53,7 +54,8 @@ export function useShopLink(reward: Reward): ShopLinkActions {
   return {
     hasLink: reward.hasShopLink || url !== null,
     canShareLink: !reward.hasShopLink || url !== null,
-    isBusy: creation.isPending || revocation.isPending,
+    isCreating: creation.isPending,
+    isRevoking: revocation.isPending,
     shareLink: () => (url ? void services.system.shareLink({ title, url }) : creation.mutate()),
     async renewLink() {
       if (await confirmAction('renew')) creation.mutate();

@@ -23,7 +23,8 @@ export const studio = {
   stats: {
     started: 'started',
     finished: 'finished',
-    rewardsLeft: 'rewards left',
+    rewardsLeft_one: 'reward left',
+    rewardsLeft_other: 'rewards left',
     issued: 'given out',
     redeemed: 'redeemed',
     remaining: 'left',
@@ -32,7 +33,7 @@ export const studio = {
     blank: 'Your work is saved as you write',
     saved: 'All changes saved',
     saving: 'Saving…',
-    unpublished: "Kept on this phone. Players don't see it yet.",
+    unpublished: 'Kept on this phone, not shown to players yet',
     incomplete: 'Kept on this phone until the details are complete',
     offline: "Kept on this phone until you're back online",
     failed: 'Not saved yet, but kept on this phone',
@@ -94,7 +95,7 @@ export const studio = {
     radius: 'Unlock radius',
     hint: 'Drag the map to a safe, public spot. Allow more room between tall buildings.',
     confirm: 'Use this spot',
-    tooClose: 'Drag {{distanceM}} m from other checkpoints',
+    tooClose: 'Keep {{distanceM}} m between checkpoints',
   },
   checkpoint: {
     title: 'Checkpoint name',
@@ -111,7 +112,7 @@ export const studio = {
     question: 'Question',
     photoTask: 'What to photograph',
     placeholders: {
-      choice: 'How many faces has the clock?',
+      choice: 'How many faces does the clock have?',
       text: 'Which year is carved above the door?',
       photo: 'Take a photo of the blue gate',
     },
@@ -136,7 +137,7 @@ export const studio = {
   reward: {
     title: 'Reward',
     toggle: 'Give a reward here',
-    toggleHint: 'Agree it with the shop first. Players see that you offer it.',
+    toggleHint: 'Ask the shop first. Players see that the offer is yours.',
     shopName: 'Shop',
     shopNamePlaceholder: 'The name on the sign',
     offer: 'Offer',

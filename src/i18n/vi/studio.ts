@@ -21,16 +21,17 @@ export const studio: typeof en.studio = {
   publish: 'Đăng',
   save: 'Lưu thay đổi',
   introduction: {
-    title: 'Dẫn mọi người đi phố của bạn',
-    message: 'Hành trình là một câu chuyện được kể qua từng trạm dừng chân.',
-    route: { title: 'Chọn điểm dừng', message: 'Cổng chợ, bức tường vẽ, con hẻm bạn mê.' },
-    story: { title: 'Kể câu chuyện', message: 'Kèm câu đố phải nhìn quanh mới giải được.' },
-    reward: { title: 'Thêm chút quà', message: 'Rủ một quán quen cùng tặng, nếu bạn thích.' },
+    title: 'Kể chuyện phố bạn',
+    message: 'Hành trình là câu chuyện kể qua từng trạm dừng chân.',
+    route: { title: 'Chọn điểm dừng', message: 'Cổng chợ, góc phố, hẻm quen.' },
+    story: { title: 'Viết câu chuyện', message: 'Kèm câu đố cho người tinh mắt.' },
+    reward: { title: 'Thêm chút quà', message: 'Rủ quán quen góp quà, nếu thích.' },
   },
   stats: {
     started: 'đã bắt đầu',
     finished: 'về đích',
-    rewardsLeft: 'quà còn lại',
+    rewardsLeft_one: 'quà còn lại',
+    rewardsLeft_other: 'quà còn lại',
     issued: 'đã phát',
     redeemed: 'đã đổi',
     remaining: 'còn lại',
@@ -39,10 +40,10 @@ export const studio: typeof en.studio = {
     blank: 'Bạn viết tới đâu, Quanh lưu tới đó',
     saved: 'Đã lưu mọi thay đổi',
     saving: 'Đang lưu…',
-    unpublished: 'Đã giữ trên máy. Người chơi chưa thấy.',
-    incomplete: 'Giữ trên máy tới khi bạn điền đủ',
-    offline: 'Giữ trên máy tới khi có mạng lại',
-    failed: 'Chưa lưu được, nhưng vẫn còn trên máy',
+    unpublished: 'Người chơi chưa thấy thay đổi này',
+    incomplete: 'Tạm lưu trên máy tới khi bạn điền đủ',
+    offline: 'Tạm lưu trên máy tới khi có mạng',
+    failed: 'Chưa lưu được, vẫn còn trên máy',
   },
   toasts: {
     publish: 'Hành trình của bạn đã được đăng',
@@ -75,7 +76,7 @@ export const studio: typeof en.studio = {
   },
   world: {
     title: 'Tên hành trình',
-    titlePlaceholder: 'Một cái tên khiến ai cũng tò mò',
+    titlePlaceholder: 'Đặt một cái tên thật kêu',
     description: 'Lời mở đầu',
     descriptionPlaceholder: 'Chuyện bắt đầu thế nào? Vì sao nên đi?',
     finishing: 'Hoàn thiện',
@@ -100,7 +101,7 @@ export const studio: typeof en.studio = {
     radius: 'Bán kính mở trạm',
     hint: 'Kéo bản đồ tới một chỗ công cộng, an toàn. Nơi nhiều nhà cao nên để rộng hơn.',
     confirm: 'Chọn chỗ này',
-    tooClose: 'Kéo cách trạm khác {{distanceM}} m',
+    tooClose: 'Cần cách trạm khác {{distanceM}} m',
   },
   checkpoint: {
     title: 'Tên trạm',
@@ -113,7 +114,7 @@ export const studio: typeof en.studio = {
   },
   puzzle: {
     title: 'Câu đố',
-    types: { choice: 'Trắc nghiệm', text: 'Gõ đáp án', photo: 'Chụp ảnh' },
+    types: { choice: 'Lựa chọn', text: 'Gõ đáp án', photo: 'Chụp ảnh' },
     question: 'Câu hỏi',
     photoTask: 'Cần chụp gì',
     placeholders: {
@@ -140,10 +141,10 @@ export const studio: typeof en.studio = {
   },
   reward: {
     title: 'Quà',
-    toggle: 'Tặng quà ở trạm này',
-    toggleHint: 'Bạn hỏi ý quán trước nhé. Người chơi sẽ thấy bạn là người tặng.',
+    toggle: 'Tặng quà ở đây',
+    toggleHint: 'Hỏi ý quán trước nhé. Quà sẽ ghi tên bạn.',
     shopName: 'Tên quán',
-    shopNamePlaceholder: 'Tên trên bảng hiệu',
+    shopNamePlaceholder: 'Như trên bảng hiệu',
     offer: 'Ưu đãi',
     offerPlaceholder: 'Tặng một ly cà phê sữa đá',
     quantity: 'Số lượng',
@@ -157,7 +158,7 @@ export const studio: typeof en.studio = {
       'Mã đã phát vẫn dùng được và quán vẫn kiểm tra được qua liên kết. Sau đó bạn sẽ không tắt được liên kết này nữa.',
   },
   shopLink: {
-    title: 'Liên kết cho quán',
+    title: 'Liên kết quán',
     active: 'Bật',
     message:
       'Nhân viên mở bằng trình duyệt để kiểm tra và đổi mã. Ai có liên kết cũng đổi được, nên bạn chỉ gửi cho quán thôi.',

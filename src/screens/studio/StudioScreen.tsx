@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
-import { GuestState } from '../../components/common/EmptyState';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { StudioCard } from '../../components/studio/StudioCard';
+import { StudioGuestView } from '../../components/studio/StudioGuestView';
 import { StudioIntroduction } from '../../components/studio/StudioIntroduction';
 import { useStudio } from '../../hooks/studio/useStudio';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
@@ -43,16 +43,5 @@ function CreatorStudio(): ReactElement {
 }
 
 export function StudioScreen(): ReactElement {
-  const { t } = useTranslation();
-  if (useIsSignedIn()) return <CreatorStudio />;
-  return (
-    <Screen title={t('studio.title')}>
-      <GuestState
-        icon="map-marker-path"
-        hue="purple"
-        title={t('studio.introduction.title')}
-        message={t('studio.guestMessage')}
-      />
-    </Screen>
-  );
+  return useIsSignedIn() ? <CreatorStudio /> : <StudioGuestView />;
 }
