@@ -1,6 +1,8 @@
 import { LEVEL_UP_DURATION_MS } from '../../src/constants/exploration';
+import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
+import { expireSessionOnRetry } from '../support/sessionExpiry';
 import { openFromMeTab } from '../support/studio';
 
 /** Drops the page's timers of `delayMs`. Pausing the clock would also stop the map and axe. */
@@ -19,10 +21,11 @@ test('My World of a regular explorer', async ({ app, api, captureScreen }) => {
   await captureScreen('exploration-map');
 
   await app.toggleSheetHeight();
-  await expect(app.getButton(app.t('exploration.erase.action'))).toBeInViewport();
+  const lastAchievement = app.getButton(app.t('exploration.achievements.cells_1000.title'));
+  await expect(lastAchievement).toBeInViewport({ ratio: 1 });
   await captureScreen('exploration-achievements');
 
-  await app.pressButton(app.t('exploration.achievements.cells_1000.title'));
+  await lastAchievement.click();
   await expect(app.getButton(app.t('common.close'))).toBeInViewport({ ratio: 1 });
   await captureScreen('exploration-achievement');
 });
@@ -33,6 +36,28 @@ test('My World of a new explorer', async ({ app, api, captureScreen }) => {
   await openFromMeTab(app, 'exploration.title');
   await expect(app.getText(app.t('exploration.notices.noLocation.title'))).toBeVisible();
   await captureScreen('exploration-location-denied');
+
+  await app.setDevice({ locationAccess: 'granted', position: { ...moveNorth(0), accuracyM: 80 } });
+  await app.restart();
+  await openFromMeTab(app, 'exploration.title');
+  await expect(app.getText(app.t('exploration.notices.inaccurate.title'))).toBeVisible();
+  await captureScreen('exploration-inaccurate');
+});
+
+test('My World that fails to load', async ({ app, api, page, captureScreen }) => {
+  const session = await api.createSession();
+  const failRequests = await delayRequests(page, '/me/exploration');
+  await app.open({ session });
+  await openFromMeTab(app, 'exploration.title');
+  await expectSkeleton(app);
+  await captureScreen('exploration-loading');
+
+  failRequests();
+  await expect(app.getButton(app.t('common.retry'))).toBeVisible();
+  await captureScreen('exploration-error');
+
+  await expireSessionOnRetry(app, session);
+  await captureScreen('exploration-guest');
 });
 
 test('level-up', async ({ app, api, captureScreen }) => {

@@ -1,4 +1,5 @@
 import { requestSignInCode, verifySignInCode } from '../../src/services/api/generated';
+import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { readSignInMail } from '../support/mail';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
@@ -26,7 +27,7 @@ test('Radar', async ({ app, api, captureScreen, page }) => {
   await expect(app.getText(app.t('radar.offlineMessage'))).toBeVisible();
   await captureScreen('radar-offline');
 
-  await app.setDevice({ isConnected: true, position: moveNorth(6000) });
+  await app.setDevice({ isConnected: true, position: moveNorth(1800) });
   await expect(app.getText(app.t('radar.quietTitle'))).toBeVisible();
   await captureScreen('radar-quiet');
 });
@@ -39,6 +40,17 @@ test('Radar before and after choosing Invisible', async ({ app, api, captureScre
   await app.pressButton(app.t('account.visibility.invisible.title'));
   await expect(app.getText(app.t('radar.invisibleTitle'))).toBeVisible();
   await captureScreen('radar-invisible');
+});
+
+test('Radar that fails to load', async ({ app, api, page, captureScreen }) => {
+  const failRequests = await delayRequests(page, '/radar');
+  await openRadar(app, { session: await api.createSession() });
+  await expectSkeleton(app);
+  await captureScreen('radar-loading');
+
+  failRequests();
+  await expect(app.getButton(app.t('common.retry'))).toBeVisible();
+  await captureScreen('radar-error');
 });
 
 test('Radar for a guest', async ({ app, captureScreen }) => {
