@@ -9,7 +9,7 @@ function createOpenResponse(signal, chunks = []) {
   return { ok: true, body: { getReader: () => ({ read }) } };
 }
 
-function connect(transport, onEvent = jest.fn()) {
+function connectStream(transport, onEvent = jest.fn()) {
   return connectEventStream({
     transport,
     url: 'https://api.quanh.test/events',
@@ -23,7 +23,7 @@ it('joins an event that is split inside a multi-byte character', async () => {
   const splitIndex = bytes.indexOf('ậ') + 1;
   const onEvent = jest.fn();
 
-  connect(
+  connectStream(
     async (_url, { signal }) =>
       createOpenResponse(signal, [bytes.subarray(0, splitIndex), bytes.subarray(splitIndex)]),
     onEvent,
@@ -37,7 +37,7 @@ it('doubles the delay after each failure', async () => {
   jest.spyOn(Math, 'random').mockReturnValue(1);
   const transport = jest.fn().mockRejectedValue(new Error('Connection refused'));
 
-  connect(transport);
+  connectStream(transport);
   await jest.advanceTimersByTimeAsync(1000 + 2000 + 4000);
 
   expect(transport).toHaveBeenCalledTimes(4);
@@ -46,7 +46,7 @@ it('doubles the delay after each failure', async () => {
 it('reconnects after a minute without a heartbeat', async () => {
   const transport = jest.fn(async (_url, { signal }) => createOpenResponse(signal));
 
-  connect(transport);
+  connectStream(transport);
   await jest.advanceTimersByTimeAsync(61_000);
 
   expect(transport).toHaveBeenCalledTimes(2);
@@ -54,7 +54,7 @@ it('reconnects after a minute without a heartbeat', async () => {
 
 it('does not reconnect after it was closed', async () => {
   const transport = jest.fn(async (_url, { signal }) => createOpenResponse(signal));
-  const closeStream = connect(transport);
+  const closeStream = connectStream(transport);
   await jest.advanceTimersByTimeAsync(0);
 
   closeStream();

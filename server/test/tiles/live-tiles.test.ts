@@ -129,7 +129,7 @@ describe('expiry of a cached tile', () => {
 });
 
 describe('HTTP', () => {
-  it('returns 254 for the current ETag', async ({ server }) => {
+  it('returns 304 for the current ETag', async ({ server }) => {
     const { headers } = await server.guest.get(`/tiles/${STREET_TILE}`);
 
     const response = await server.guest

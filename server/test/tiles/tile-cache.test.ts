@@ -37,9 +37,9 @@ it('shares one build between concurrent requests', async () => {
 
 it('does not keep a failed build', async () => {
   const { cache } = createCache();
-  await expect(
-    cache.getOrBuild(LOOKUP, () => Promise.reject(new Error('outage'))),
-  ).rejects.toThrow();
+  await expect(cache.getOrBuild(LOOKUP, () => Promise.reject(new Error('outage')))).rejects.toThrow(
+    'outage',
+  );
 
   expect(await cache.getOrBuild(LOOKUP, createBuilder('second'))).toBe('second');
 });

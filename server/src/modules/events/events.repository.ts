@@ -16,7 +16,11 @@ export interface UserEvent {
   notification: { notificationId: string; pinId: string; title: string; body: string };
 }
 
-async function publish(executor: Executor, channel: string, payloads: object[]): Promise<void> {
+async function publishPayloads(
+  executor: Executor,
+  channel: string,
+  payloads: object[],
+): Promise<void> {
   await executor.execute(
     sql`select pg_notify(${channel}, payload) from json_array_elements_text(${JSON.stringify(payloads)}::json) as payload`,
   );
@@ -24,7 +28,7 @@ async function publish(executor: Executor, channel: string, payloads: object[]):
 
 /** Tells every instance that the tiles at these points changed. Delivered on commit. */
 export function publishPinChanges(executor: Executor, changes: PinChange[]): Promise<void> {
-  return publish(
+  return publishPayloads(
     executor,
     PIN_CHANNEL,
     changes.map(({ lat, lng, isRemoval }) => ({ lat, lng, isRemoval })),
@@ -32,10 +36,10 @@ export function publishPinChanges(executor: Executor, changes: PinChange[]): Pro
 }
 
 export function publishUserEvents(executor: Executor, events: UserEvent[]): Promise<void> {
-  return publish(executor, USER_CHANNEL, events);
+  return publishPayloads(executor, USER_CHANNEL, events);
 }
 
 /** Clears the caches of every instance and makes clients refetch. For use after a bulk write. */
 export function publishCacheReset(executor: Executor): Promise<void> {
-  return publish(executor, RESET_CHANNEL, [{}]);
+  return publishPayloads(executor, RESET_CHANNEL, [{}]);
 }

@@ -1,11 +1,10 @@
-import { tz } from '@date-fns/tz';
-import { startOfDay, subDays } from 'date-fns';
 import type { Context } from '../../context.js';
 import type { Point } from '../../utils/geo.js';
 import { buildSinglePage, type Page } from '../../utils/pagination.js';
 import { findNearestCity } from '../config/cities.rules.js';
 import { toPin } from '../pins/pins.mappers.js';
 import type { Pin } from '../pins/pins.schemas.js';
+import { calculateDayStart } from '../tiles/tiles.rules.js';
 import { FLOOD_HISTORY_RULES, summarizeFloodHistory } from './flood-history.rules.js';
 import { selectFloodedHours, selectHazardPinViews } from './hazards.repository.js';
 import type { FloodHistory } from './hazards.schemas.js';
@@ -34,11 +33,7 @@ export async function getFloodHistory(
   const now = clock.now();
   const { timeZone } = findNearestCity(center);
   // Today is the last day of the period.
-  const firstDay = subDays(
-    startOfDay(now, { in: tz(timeZone) }),
-    FLOOD_HISTORY_RULES.periodDays - 1,
-  );
-  const since = new Date(firstDay.getTime());
+  const since = calculateDayStart(center, now, 1 - FLOOD_HISTORY_RULES.periodDays);
   return summarizeFloodHistory(
     await selectFloodedHours(database, { center, radiusM, since, now, timeZone }),
   );
