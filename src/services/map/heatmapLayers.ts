@@ -21,8 +21,8 @@ export const HEATMAP_LAYERS: LayerSpecification[] = [
     source: HEATMAP_SOURCE_ID,
     paint: {
       'heatmap-weight': ['get', 'weight'],
-      'heatmap-intensity': 1.5,
-      'heatmap-radius': ['interpolate', ['linear'], ['zoom'], 11, 28, 15, 54],
+      'heatmap-intensity': 1.4,
+      'heatmap-radius': ['interpolate', ['linear'], ['zoom'], 11, 36, 13, 50, 15, 84],
       'heatmap-opacity': 0.8,
       'heatmap-color': [
         'interpolate',

@@ -29,13 +29,13 @@ function buildStreetLabelLayers(colors: MapColors): SymbolLayerSpecification[] {
     filter: buildLineFilter(classes),
     layout: {
       'symbol-placement': 'line',
-      'symbol-spacing': 230,
+      'symbol-spacing': 140,
       // Streets keep the name on their signs in every locale.
       'text-field': ['get', 'name'],
       'text-font': LABEL_FONT_STACK,
       'text-size': ['interpolate', ['linear'], ['zoom'], 13, 10, 15, 11, 18, 13.5],
       'text-max-angle': 30,
-      'text-padding': 4,
+      'text-padding': 1,
     },
     paint: { 'text-color': colors.label, 'text-halo-color': colors.land, 'text-halo-width': 1.2 },
   }));

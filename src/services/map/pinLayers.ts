@@ -156,7 +156,8 @@ export function buildPinLayers({
       'circle-stroke-width': scaleBySelection(OUTLINE_WIDTH),
       'circle-stroke-color': MARKER_COLORS.outline,
     }),
-    buildSymbol('ring', IS_PIN, { 'icon-image': RING_IMAGE }),
+    // The ring's square box is much larger than the disc, and would remove most street names.
+    buildSymbol('ring', IS_PIN, { 'icon-image': RING_IMAGE, 'icon-ignore-placement': true }),
     buildSymbol('icon', IS_PIN, { 'icon-image': CATEGORY_IMAGE }),
     buildSymbol('badge', ['all', IS_PIN, HAS_BADGE], {
       'icon-image': BADGE_IMAGE,
