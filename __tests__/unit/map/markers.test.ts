@@ -1,5 +1,5 @@
 import { resolveMarkerPress } from '../../../src/services/map/markerPress';
-import { buildMarkers } from '../../../src/services/map/markers';
+import { buildMarkers, fromMarkerFeature } from '../../../src/services/map/markers';
 import { buildTilePin, NOW } from '../../support/markerFactory';
 
 const CLUSTER = { lat: 10.77, lng: 106.7, pinCount: 7, categoryCounts: { food: 5, traffic: 2 } };
@@ -52,6 +52,17 @@ describe('buildMarkers', () => {
 
   it('drops a cluster that has no selected category', () => {
     expect(buildTileMarkers({ clusters: [CLUSTER] }, { categories: ['deal'] })).toEqual([]);
+  });
+});
+
+describe('fromMarkerFeature', () => {
+  it('gives a cluster that MapLibre merged the point of its geometry', () => {
+    const feature = {
+      geometry: { type: 'Point', coordinates: [106.7, 10.77] },
+      properties: { cluster_id: 7, pinCount: 3 },
+    };
+
+    expect(fromMarkerFeature(feature)).toMatchObject({ lat: 10.77, lng: 106.7, pinCount: 3 });
   });
 });
 

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useLocale } from '../../hooks/useFormatter';
-import { toMarkerFeatures, type Marker } from '../../services/map/markers';
+import { fromMarkerFeature, toMarkerFeatures, type Marker } from '../../services/map/markers';
 import { buildPinLayers, PIN_CLUSTERING } from '../../services/map/pinLayers';
 import { MapOverlay } from './MapView';
 
@@ -34,9 +34,7 @@ export function MarkerOverlay({
       data={data}
       layers={layers}
       clustering={isClustered ? PIN_CLUSTERING : undefined}
-      onPress={
-        onPress && (({ members }) => onPress(members.map(({ properties }) => properties as Marker)))
-      }
+      onPress={onPress && (({ members }) => onPress(members.map(fromMarkerFeature)))}
     />
   );
 }

@@ -61,3 +61,9 @@ export function buildMarkers(
 export function toMarkerFeatures(markers: Marker[]): GeoJSON.FeatureCollection {
   return createFeatureCollection(markers.map((marker) => createPointFeature(marker, marker)));
 }
+
+/** Reads the point from the geometry: a cluster that MapLibre merged has none in its properties. */
+export function fromMarkerFeature({ geometry, properties }: GeoJSON.Feature): Marker {
+  const [lng, lat] = (geometry as GeoJSON.Point).coordinates;
+  return { lat, lng, ...properties } as Marker;
+}
