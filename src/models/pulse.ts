@@ -24,15 +24,14 @@ function mergeRepeatedItems(items: PulseItem[]): PulseGroup['rows'] {
   return [...rows.values()];
 }
 
-/** Splits `items`, newest first, by age. Confirmations of one pin share a row, so that it cannot fill the list. */
+/** Splits `items`, newest first, by age. The confirmations of one pin share one row. */
 export function groupPulseItems(items: PulseItem[], now: number): PulseGroup[] {
+  const rows = mergeRepeatedItems(items);
   return PERIODS.map(({ name, minAgeMs, maxAgeMs }) => ({
     period: name,
-    rows: mergeRepeatedItems(
-      items.filter(({ createdAt }) => {
-        const ageMs = now - Date.parse(createdAt);
-        return ageMs >= minAgeMs && ageMs < maxAgeMs;
-      }),
-    ),
-  })).filter(({ rows }) => rows.length > 0);
+    rows: rows.filter(({ createdAt }) => {
+      const ageMs = now - Date.parse(createdAt);
+      return ageMs >= minAgeMs && ageMs < maxAgeMs;
+    }),
+  })).filter((group) => group.rows.length > 0);
 }
