@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
@@ -12,31 +12,36 @@ import { Text } from '../common/Text';
 interface CommentRowProps {
   comment: Comment;
   maxLineCount?: number;
-  trailing?: ReactNode;
+  /** Sits in the corner, so that the text has the row's whole width. */
+  control?: ReactElement;
 }
 
-export function CommentRow({ comment, maxLineCount, trailing }: CommentRowProps): ReactElement {
+export function CommentRow({ comment, maxLineCount, control }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatAge } = useFormatter();
   const now = useNow();
   return (
-    <Row align="flex-start" gap="md" style={[styles.row, trailing ? styles.withControl : null]}>
+    <Row align="flex-start" gap="md" style={styles.row}>
       <Avatar person={comment.author} />
       <Column accessible isFlexible>
-        <Text variant="caption" color="textSecondary">
-          <Text variant="captionStrong">
+        <Row gap="xs" style={control && styles.besideControl}>
+          <Text variant="captionStrong" numberOfLines={1}>
             {comment.author?.displayName ?? t('common.formerExplorer')}
           </Text>
-          {` · ${formatAge(comment.createdAt, now)}`}
-        </Text>
+          <Text variant="caption" color="textSecondary" style={styles.age}>
+            {`· ${formatAge(comment.createdAt, now)}`}
+          </Text>
+        </Row>
         <Text numberOfLines={maxLineCount}>{comment.body}</Text>
       </Column>
-      {trailing}
+      {control && <View style={styles.control}>{control}</View>}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-  withControl: { paddingRight: SPACING.xs },
+  age: { flexShrink: 0 },
+  besideControl: { marginRight: SPACING.xxl, marginBottom: SPACING.xs },
+  control: { position: 'absolute', top: 0, right: SPACING.xs },
 });

@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useDistanceM } from '../../hooks/location/usePosition';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { calculateFreshness, isScheduled } from '../../models/pin';
 import type { Pin } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
-import { ListRow } from '../common/ListRow';
+import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
 import { PinMarker } from './PinMarker';
 
 interface PinRowProps {
@@ -19,6 +22,7 @@ interface PinRowProps {
   onPress: () => void;
 }
 
+/** The age is on the second line, so that the title has the row's whole width. */
 export function PinRow({
   pin,
   detail,
@@ -37,22 +41,36 @@ export function PinRow({
     distanceM !== null && formatDistance(distanceM),
   );
   return (
-    <ListRow
-      leading={
-        <PinMarker
-          category={pin.category}
-          freshness={freshness}
-          isGreyed={freshness === 0 || pin.isProbablyCleared}
-        />
-      }
-      title={pin.title}
-      subtitle={subtitle}
-      trailing={
-        <Text variant="caption" color="textSecondary">
-          {formatShortAge(timestamp, now)}
+    <Touchable onPress={onPress} style={styles.row}>
+      <PinMarker
+        category={pin.category}
+        freshness={freshness}
+        isGreyed={freshness === 0 || pin.isProbablyCleared}
+      />
+      <Column isFlexible>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {pin.title}
         </Text>
-      }
-      onPress={onPress}
-    />
+        <Row align="flex-end" justify="space-between">
+          <Text variant="caption" color="textSecondary">
+            {subtitle}
+          </Text>
+          <Text variant="caption" color="textSecondary" style={styles.age}>
+            {formatShortAge(timestamp, now)}
+          </Text>
+        </Row>
+      </Column>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  age: { flexShrink: 0 },
+});

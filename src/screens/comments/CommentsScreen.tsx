@@ -9,7 +9,7 @@ import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { PinRow } from '../../components/pins/PinRow';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { useCommentMenu } from '../../hooks/comments/useCommentMenu';
+import { useCommentActions } from '../../hooks/comments/useCommentActions';
 import { usePin } from '../../hooks/pins/usePin';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { ScreenProps } from '../../navigation/routes';
@@ -21,7 +21,7 @@ export function CommentsScreen({ route, navigation }: ScreenProps<'Comments'>): 
   const { t } = useTranslation();
   const { client } = useRuntime();
   const { data: pin } = usePin(pinId);
-  const openMenu = useCommentMenu();
+  const { askAndDelete, openReport } = useCommentActions();
   const request = { client, path: { id: pinId } };
   const list = usePagedQuery({
     queryKey: listCommentsQueryKey(request),
@@ -46,13 +46,13 @@ export function CommentsScreen({ route, navigation }: ScreenProps<'Comments'>): 
         renderItem={(comment) => (
           <CommentRow
             comment={comment}
-            trailing={
+            control={
               <IconButton
                 icon={comment.isMine ? 'delete-outline' : 'flag-outline'}
                 label={t(comment.isMine ? 'pins.comments.delete' : 'pins.comments.report')}
                 variant="plain"
                 color="textSecondary"
-                onPress={() => void openMenu(comment)}
+                onPress={() => (comment.isMine ? void askAndDelete(comment) : openReport(comment))}
               />
             }
           />

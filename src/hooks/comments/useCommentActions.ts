@@ -7,8 +7,12 @@ import { useDialog } from '../useDialog';
 import { useInvalidate } from '../useInvalidate';
 import { useSignInGate } from '../useSignInGate';
 
-/** Returns a function that offers to delete the user's own comment, or to report another's. */
-export function useCommentMenu(): (comment: Comment) => Promise<void> {
+interface CommentActions {
+  askAndDelete: (comment: Comment) => Promise<void>;
+  openReport: (comment: Comment) => void;
+}
+
+export function useCommentActions(): CommentActions {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { client } = useRuntime();
@@ -20,18 +24,20 @@ export function useCommentMenu(): (comment: Comment) => Promise<void> {
     onSettled: () => invalidate('listComments', 'getPin'),
   });
 
-  return async ({ id, authorId, body, isMine }) => {
-    if (!isMine) {
-      return requireSignIn(() =>
+  return {
+    async askAndDelete({ id, body }) {
+      const isConfirmed = await askConfirmation({
+        title: t('pins.comments.deleteQuestion'),
+        message: body,
+        confirmLabel: t('common.delete'),
+        isDestructive: true,
+      });
+      if (isConfirmed) deletion.mutate(id);
+    },
+    openReport({ id, authorId }) {
+      requireSignIn(() =>
         navigation.navigate('Report', { targetType: 'comment', targetId: id, authorId }),
       );
-    }
-    const isConfirmed = await askConfirmation({
-      title: t('pins.comments.deleteQuestion'),
-      message: body,
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) deletion.mutate(id);
+    },
   };
 }
