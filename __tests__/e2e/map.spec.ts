@@ -56,6 +56,36 @@ test('a category chip hides the pins of other categories', async ({ app, api }) 
   await expect.poll(() => app.getMapFeatures('pins')).toMatchObject([{ category: 'traffic' }]);
 });
 
+test('a category chip returns from the heatmap to the pins', async ({ app, api }) => {
+  await api.createPin(await api.createSession(), { category: 'traffic', ...moveNorth(150) });
+  await app.open();
+  await app.page.getByRole('switch', { name: 'Heatmap' }).click();
+
+  await app.page.getByRole('checkbox', { name: 'Traffic' }).click();
+
+  await expect(app.getText('Live · 1 pin here')).toBeVisible();
+});
+
+test('a pin that was opened in Time Machine can be confirmed after one tap', async ({
+  app,
+  api,
+}) => {
+  const pin = await api.createPin(await api.createSession(), moveNorth(100));
+  await api.setClockOffset(hoursToMilliseconds(1.5));
+  await app.open();
+  await app.pressButton('Time Machine');
+  await app.pressButton('−1 h');
+  // The live marker, with a quarter of its lifetime left, is still drawn for a moment.
+  await expect
+    .poll(async () => (await app.getMapFeatures('pins'))[0]?.freshness)
+    .toBeGreaterThan(0.5);
+  await app.pressMapFeature('pins', pin);
+
+  await app.pressButton("You're in Time Machine");
+
+  await expect(app.getButton('I see it too')).toBeEnabled();
+});
+
 test('a launch without a connection draws the cached pins under the banner', async ({
   app,
   api,
@@ -69,7 +99,7 @@ test('a launch without a connection draws the cached pins under the banner', asy
 
   await app.restart();
 
-  await expect(app.getText('Pins saved just now')).toBeVisible();
+  await expect(app.getText('Pins updated just now')).toBeVisible();
   await expect.poll(() => countPins(app)).toBe(1);
 });
 

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { votePinGone } from '../../src/services/api/generated';
 import { expect, test } from '../support/e2e';
+import { readSignInMail } from '../support/mail';
 import { fetchPin } from '../support/pinRequests';
 import { moveNorth } from '../support/positions';
 
@@ -32,6 +34,27 @@ test('acceptance 3: confirming is disabled 800 m from the pin', async ({ app, ap
   await expect(app.getButton('Get closer to confirm')).toBeDisabled();
 });
 
+test('"I see it too" is in view on a small phone, above a long text', async ({
+  app,
+  api,
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  const pin = await api.createPin(await api.createSession(), { body: 'Still rising. '.repeat(30) });
+
+  await app.open({ path: `/p/${pin.id}` });
+
+  await expect(app.getButton('I see it too')).toBeInViewport({ ratio: 1 });
+});
+
+test('the link of a removed pin leads to the map', async ({ app, page }) => {
+  await app.open({ path: `/p/${randomUUID()}` });
+
+  await app.pressButton('Back');
+
+  await expect(page.getByRole('tab', { name: 'Map' })).toBeVisible();
+});
+
 test('one tap after a confirmation reports the flood depth', async ({ app, api, page }) => {
   await openNeighborPin({ app, api });
   await app.pressButton('I see it too');
@@ -39,6 +62,21 @@ test('one tap after a confirmation reports the flood depth', async ({ app, api, 
   await page.getByRole('radio', { name: 'Up to the seat' }).click();
 
   await expect(app.getText('Motorbikes will stall · seen just now')).toBeVisible();
+});
+
+test('a guest who signs in to confirm a flood is asked for its depth', async ({ app, api }) => {
+  const pin = await api.createPin(await api.createSession());
+  const email = 'huy@quanh.test';
+  await api.createSession({ email });
+  await app.open({ path: `/p/${pin.id}` });
+
+  await app.pressButton('I see it too');
+  await app.fillField('E-mail', email);
+  await app.pressButton('Send me a code');
+  await app.fillField('Code', (await readSignInMail(api, email)).code);
+  await app.pressButton('Continue');
+
+  await expect(app.getText('How deep is the water?')).toBeVisible();
 });
 
 test('a link opens the pin from a cold start, over the map', async ({ app, api, page }) => {

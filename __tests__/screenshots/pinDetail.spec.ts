@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createModerationAction, votePinGone } from '../../src/services/api/generated';
+import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { findSeededPin } from '../support/pinRequests';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
@@ -14,18 +15,23 @@ test('a flood', async ({ app, api, captureScreen }) => {
   await expect(app.getButton(app.t('pins.confirmStates.ready'))).toBeEnabled();
   await captureScreen('pin-detail');
 
-  await app.pressButton(app.t('pins.confirmStates.ready'));
-  await expect(app.getText(app.t('hazards.depthQuestion'))).toBeVisible();
-  await captureScreen('pin-depth-question');
-
-  await app.pressButton(app.t('hazards.depthUnknown'));
   await app.toggleSheetHeight();
   await expect(app.getText(app.t('hazards.historyTitle'))).toBeVisible();
   await captureScreen('pin-expanded');
 
+  await app.pressButton(app.t('pins.gone.action'));
+  await expect(app.getText(app.t('pins.gone.question'))).toBeVisible();
+  await captureScreen('pin-gone-question');
+
+  await app.pressButton(app.t('common.cancel'));
   await app.pressButton(new RegExp(`^${app.t('pins.comments.action')}$`));
   await expect(app.getButton(app.t('pins.comments.report'))).toBeVisible();
   await captureScreen('pin-comments');
+
+  await app.restart(`/p/${pin.id}`);
+  await app.pressButton(app.t('pins.confirmStates.ready'));
+  await expect(app.getText(app.t('hazards.depthQuestion'))).toBeVisible();
+  await captureScreen('pin-depth-question');
 });
 
 test('reasons that prevent a confirmation', async ({ app, api, captureScreen }) => {
@@ -36,6 +42,15 @@ test('reasons that prevent a confirmation', async ({ app, api, captureScreen }) 
   await app.open({ device: { position: moveNorth(800) }, path: `/p/${pin.id}` });
   await expect(app.getButton(app.t('pins.confirmStates.tooFar'))).toBeVisible();
   await captureScreen('pin-too-far');
+
+  await app.pressButton(new RegExp(`^${app.t('pins.comments.action')}$`));
+  await expect(app.getText(app.t('pins.comments.emptyTitle'))).toBeVisible();
+  await captureScreen('pin-comments-empty-guest');
+
+  await app.setDevice({ locationAccess: 'denied' });
+  await app.restart(`/p/${pin.id}`);
+  await expect(app.getButton(app.t('pins.turnOnLocation'))).toBeVisible();
+  await captureScreen('pin-no-location');
 
   await app.setDevice({ isConnected: false });
   await expect(app.getButton(app.t('pins.confirmStates.offline'))).toBeVisible();
@@ -81,9 +96,21 @@ test('a hidden pin', async ({ app, api, captureScreen }) => {
   await captureScreen('pin-hidden');
 });
 
+test('a pin that loads and fails', async ({ app, captureScreen, page }) => {
+  const pinId = randomUUID();
+  const failRequests = await delayRequests(page, `/pins/${pinId}`);
+  await app.open({ path: `/p/${pinId}` });
+  await expectSkeleton(app);
+  await captureScreen('pin-loading');
+
+  failRequests();
+  await expect(app.getButton(app.t('common.retry'))).toBeVisible();
+  await captureScreen('pin-error');
+});
+
 test('a pin that does not exist', async ({ app, captureScreen }) => {
   await app.open({ path: `/p/${randomUUID()}` });
-  await expect(app.getText(app.t('errors.not_found'))).toBeVisible();
+  await expect(app.getText(app.t('pins.removedTitle'))).toBeVisible();
   await captureScreen('pin-not-found');
 });
 

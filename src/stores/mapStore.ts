@@ -26,7 +26,11 @@ interface MapState {
   closeSheet: () => void;
   /** Closes the sheets of pins and leaves a tool's sheet open. */
   clearSelection: () => void;
+  /** Returns to the live map and leaves the sheets of pins open. */
+  closeTimeMachine: () => void;
+  /** The heatmap ignores categories, so both of these return to the pins. */
   toggleCategory: (category: PinCategory) => void;
+  clearCategories: () => void;
 }
 
 export const mapStore: StoreDefinition<MapState> = {
@@ -56,12 +60,19 @@ export const mapStore: StoreDefinition<MapState> = {
         sheets: sheets.slice(0, -1),
         timestamp: sheets.at(-1)?.type === 'timeMachine' ? null : timestamp,
       })),
+    closeTimeMachine: () =>
+      set(({ sheets }) => ({
+        sheets: sheets.filter(({ type }) => type !== 'timeMachine'),
+        timestamp: null,
+      })),
     toggleCategory: (category) =>
       set(({ categories }) => ({
         categories: categories.includes(category)
           ? categories.filter((other) => other !== category)
           : [...categories, category],
+        isHeatmapVisible: false,
       })),
+    clearCategories: () => set({ categories: [], isHeatmapVisible: false }),
   }),
 };
 

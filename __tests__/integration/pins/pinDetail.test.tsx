@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { PinDetail } from '../../../src/components/pins/PinDetail';
+import { MapView } from '../../../src/components/map/MapView';
+import { PinDetailSheet } from '../../../src/components/pins/PinDetailSheet';
 import { errors } from '../../../src/i18n/en/errors';
 import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
 import { locationStore } from '../../../src/stores/locationStore';
@@ -20,20 +21,30 @@ async function renderPin({
   routes = {},
   isReadOnly = false,
   access = 'granted',
-  onDeleted = jest.fn(),
+  onClose = jest.fn(),
 }) {
   jest.setSystemTime(NOW);
   const runtime = createTestRuntime({
     user: TEST_USER,
-    routes: { ...routes, 'GET /config': () => DEFAULT_CONFIG, 'GET .*': () => ({ items: [] }) },
+    routes: {
+      ...routes,
+      'GET /pins/pin-1': () => pin,
+      'GET /config': () => DEFAULT_CONFIG,
+      'GET .*': () => ({ items: [] }),
+    },
   });
   runtime.stores.get(locationStore).setState({ access, position: moveNorth(100), positionAt: NOW });
-  renderWithApp(<PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={onDeleted} />, runtime);
+  renderWithApp(
+    <MapView initialCamera={{ center: pin }}>
+      <PinDetailSheet pinId={pin.id} isReadOnly={isReadOnly} onClose={onClose} />
+    </MapView>,
+    runtime,
+  );
   await screen.findByText(pin.title);
   return runtime;
 }
 
-describe('PinDetail', () => {
+describe('PinDetailSheet', () => {
   it('names a deleted author "Former explorer"', async () => {
     await renderPin({ pin: buildPin({ author: null }) });
 
@@ -97,13 +108,13 @@ describe('PinDetail', () => {
 
 describe('deleting a pin', () => {
   async function deleteOwnPin(handleDeletion) {
-    const onDeleted = jest.fn();
+    const onClose = jest.fn();
     const routes = { 'DELETE /pins/pin-1': handleDeletion };
-    await renderPin({ pin: buildPin({ isMine: true }), routes, onDeleted });
+    await renderPin({ pin: buildPin({ isMine: true }), routes, onClose });
     await pressButton('Take down');
     await pressButton('Delete');
     await pressButton('Delete pin');
-    return onDeleted;
+    return onClose;
   }
 
   it('closes Pin detail', async () => {
@@ -111,15 +122,15 @@ describe('deleting a pin', () => {
   });
 
   it('closes Pin detail when an earlier attempt has deleted the pin', async () => {
-    const onDeleted = await deleteOwnPin(() => Promise.reject(createProblem(404, 'not_found')));
+    const onClose = await deleteOwnPin(() => Promise.reject(createProblem(404, 'not_found')));
 
-    expect(onDeleted).toHaveBeenCalledTimes(1);
+    expect(onClose).toHaveBeenCalledTimes(1);
   });
 
   it('leaves Pin detail open when the server refuses', async () => {
-    const onDeleted = await deleteOwnPin(() => Promise.reject(createProblem(403, 'forbidden')));
+    const onClose = await deleteOwnPin(() => Promise.reject(createProblem(403, 'forbidden')));
 
     expect(screen.getByText(errors.forbidden)).toBeOnTheScreen();
-    expect(onDeleted).not.toHaveBeenCalled();
+    expect(onClose).not.toHaveBeenCalled();
   });
 });

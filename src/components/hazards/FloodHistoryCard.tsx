@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,9 @@ import { getFloodHistoryOptions } from '../../services/api/generated/@tanstack/r
 import { IconDisc } from '../common/IconDisc';
 import { Card, Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
+
+/** The server reads 30 days of floods for each request, and the result changes by the day. */
+const STALE_TIME_MS = minutesToMilliseconds(10);
 
 function formatHour(hour: number): string {
   return `${String(hour).padStart(2, '0')}:00`;
@@ -49,7 +53,10 @@ export function FloodHistoryCard({
 }: FloodHistoryCardProps): ReactElement | null {
   const { t } = useTranslation();
   const { client } = useRuntime();
-  const { data } = useQuery(getFloodHistoryOptions({ client, query: { lat, lng, radiusM } }));
+  const { data } = useQuery({
+    ...getFloodHistoryOptions({ client, query: { lat, lng, radiusM } }),
+    staleTime: STALE_TIME_MS,
+  });
   const history = data?.history;
   if (!history) return null;
 

@@ -22,7 +22,7 @@ export function CategoryChips(): ReactElement {
         isFloating
         label={t('map.allCategories')}
         isSelected={categories.length === 0}
-        onPress={() => store.setState({ categories: [] })}
+        onPress={() => store.getState().clearCategories()}
       />
       {CATEGORIES.map((category) => (
         <Chip

@@ -40,7 +40,7 @@ function SearchButton(): ReactElement {
       style={[styles.search, { backgroundColor: colors.fill }]}
     >
       <Icon name="magnify" color="textSecondary" />
-      <Text color="textSecondary" numberOfLines={1}>
+      <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.15}>
         {t('map.search')}
       </Text>
     </Touchable>

@@ -116,9 +116,11 @@ export function MapSheet({
           <Column isFlexible justify="center" style={styles.heading}>
             {header ?? (
               <>
-                <Text role="heading" variant="title">
-                  {title}
-                </Text>
+                {title !== undefined && (
+                  <Text role="heading" variant="title">
+                    {title}
+                  </Text>
+                )}
                 {subtitle !== undefined && (
                   <Text variant="caption" color="textSecondary">
                     {subtitle}

@@ -26,12 +26,12 @@ function OfflineBanner({ tileUpdatedAt }: { tileUpdatedAt: number | null }): Rea
   const navigation = useNavigation();
   const { formatAge } = useFormatter();
   const draftCount = useDraftCount();
-  // `tileUpdatedAt` is by the phone's clock, so the server's time only sets the pace of renders.
+  // `tileUpdatedAt` is by the phone's clock, so `useNow` only schedules the renders.
   useNow();
   const message = joinDetails(
     tileUpdatedAt === null
       ? t('map.noSavedPins')
-      : t('map.pinsFrom', { age: formatAge(tileUpdatedAt, Date.now()) }),
+      : t('map.pinsUpdated', { age: formatAge(tileUpdatedAt, Date.now()) }),
     draftCount > 0 && t('map.draftsWaiting', { count: draftCount }),
   );
   return (
@@ -42,6 +42,17 @@ function OfflineBanner({ tileUpdatedAt }: { tileUpdatedAt: number | null }): Rea
       message={message}
       onPress={draftCount > 0 ? () => navigation.navigate('Drafts') : undefined}
     />
+  );
+}
+
+/** The banner's form beside a sheet, where the banner would cover the sheet's subject. */
+function OfflinePill(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <StatusPill>
+      <Icon name="cloud-off-outline" size={18} hue="amber" />
+      <Text variant="control">{t('common.offlineTitle')}</Text>
+    </StatusPill>
   );
 }
 
@@ -56,7 +67,7 @@ function LivePill({ isLoading }: { isLoading: boolean }): ReactElement {
           ? t('map.loadingPins')
           : joinDetails(
               t('map.live'),
-              pinCount > 0 ? t('map.pinsHere', { count: pinCount }) : t('map.emptyTitle'),
+              pinCount > 0 ? t('map.pinsHere', { count: pinCount }) : t('map.noPinsHere'),
             )}
       </Text>
     </StatusPill>
@@ -75,7 +86,7 @@ function CurrentStatus(): ReactElement | null {
   const hasBasemapFailed = useAppStore(mapStore, (state) => state.hasBasemapFailed);
   const hasSheet = useAppStore(mapStore, ({ sheets }) => sheets.length > 0);
 
-  if (isOffline) return <OfflineBanner tileUpdatedAt={updatedAt} />;
+  if (isOffline) return hasSheet ? <OfflinePill /> : <OfflineBanner tileUpdatedAt={updatedAt} />;
   if (status === 'failed') {
     return (
       <Notice

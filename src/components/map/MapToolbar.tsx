@@ -18,6 +18,9 @@ const TOOLS = [
   { type: 'surprise', icon: 'dice-5', hue: 'cyan' },
 ] as const satisfies { type: string; icon: IconName; hue: HueName }[];
 
+/** Five labels share one row, as in the tab bar, and run into each other when larger. */
+const MAX_LABEL_SCALE = 1.1;
+
 export function MapToolbar(): ReactElement {
   const { t } = useTranslation();
   const store = useStoreApi(mapStore);
@@ -42,7 +45,7 @@ export function MapToolbar(): ReactElement {
             size={SIZES.touchTarget}
             isSolid={type === 'heatmap' && isHeatmapVisible}
           />
-          <Text variant="label" isCentered maxFontSizeMultiplier={1.3}>
+          <Text variant="label" isCentered maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {t(`map.tools.${type}`)}
           </Text>
         </Touchable>
@@ -52,5 +55,11 @@ export function MapToolbar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tool: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: SPACING.xs },
+  tool: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
 });

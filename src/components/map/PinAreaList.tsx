@@ -1,18 +1,16 @@
 import { encode } from 'ngeohash';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useMapNavigation } from '../../hooks/map/useMapNavigation';
-import { useOpenDropPin } from '../../hooks/map/useOpenDropPin';
 import { useAppStore } from '../../hooks/useAppStore';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import type { Bounds } from '../../models/geo';
 import { listPins } from '../../services/api/generated';
 import { listPinsQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
 import { mapStore } from '../../stores/mapStore';
-import { EmptyState } from '../common/EmptyState';
 import { PagedGroup } from '../common/PagedGroup';
 import { PinRow } from '../pins/PinRow';
+import { NoPinsState } from './NoPinsState';
 
 /** The live pins in `bounds` that pass the category filter. It is a screen reader's way into the map. */
 export function PinAreaList({
@@ -20,10 +18,8 @@ export function PinAreaList({
 }: {
   bounds: Bounds;
 }): ReactElement {
-  const { t } = useTranslation();
   const { client } = useRuntime();
   const { openPinSheet } = useMapNavigation();
-  const openDropPin = useOpenDropPin();
   const categories = useAppStore(mapStore, (state) => state.categories);
   const query = {
     southWestGeohash: encode(south, west),
@@ -39,15 +35,7 @@ export function PinAreaList({
     <PagedGroup
       list={list}
       renderItem={(pin) => <PinRow pin={pin} onPress={() => openPinSheet(pin)} />}
-      empty={
-        <EmptyState
-          isCompact
-          icon="map-marker-plus"
-          title={t('map.emptyTitle')}
-          message={t('map.emptyMessage')}
-          action={{ label: t('map.dropPin'), onPress: openDropPin }}
-        />
-      }
+      empty={<NoPinsState />}
     />
   );
 }

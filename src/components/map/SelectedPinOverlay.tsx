@@ -5,6 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { getFailureCode } from '../../services/api/errors';
 import { getPinOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { toPinMarker, type Marker } from '../../services/map/markers';
+import { getPinPhase, isOpenPhase } from '../../services/pins/pinState';
 import { MarkerOverlay } from './MarkerOverlay';
 
 interface SelectedPinOverlayProps {
@@ -31,5 +32,7 @@ export function SelectedPinOverlay({
     const marker = tileMarker ?? (pin && toPinMarker(pin, now));
     return marker ? [{ ...marker, isSelected: true }] : [];
   }, [tileMarker, pin, now]);
-  return <MarkerOverlay id="selected-pin" markers={markers} onPress={onPress} />;
+  // A tile's marker keeps its colour, because in Time Machine it shows the pin as it was.
+  const isMuted = !tileMarker && pin !== undefined && !isOpenPhase(getPinPhase(pin, now));
+  return <MarkerOverlay id="selected-pin" markers={markers} isMuted={isMuted} onPress={onPress} />;
 }

@@ -36,6 +36,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
     paddingHorizontal: 14,
+    paddingVertical: SPACING.xs,
     pointerEvents: 'none',
   },
   solid: { borderRadius: RADII.round, boxShadow: SHADOWS.floating },

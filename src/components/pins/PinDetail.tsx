@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmPin } from '../../hooks/pins/useConfirmPin';
+import { useWindowDimensions } from 'react-native';
+import type { useConfirmPin } from '../../hooks/pins/useConfirmPin';
 import { usePinPhase } from '../../hooks/pins/usePin';
 import type { Pin } from '../../services/api/generated';
 import { applyPendingConfirmation, isOpenPhase } from '../../services/pins/pinState';
@@ -15,20 +16,48 @@ import { PinDescription } from './PinDescription';
 import { PinHeading } from './PinHeading';
 import { PinLinks } from './PinLinks';
 import { PinStats } from './PinStats';
+import { TimeMachineNotice } from './TimeMachineNotice';
+
+/** Below this height, a description above "I see it too" can push it out of view. */
+const SHORT_WINDOW_HEIGHT = 700;
 
 interface PinDetailProps {
   pin: Pin;
+  confirmation: ReturnType<typeof useConfirmPin>;
   isReadOnly: boolean;
   onDeleted: () => void;
 }
 
-export function PinDetail({ pin: storedPin, isReadOnly, onDeleted }: PinDetailProps): ReactElement {
+export function PinDetail({
+  pin: storedPin,
+  confirmation,
+  isReadOnly,
+  onDeleted,
+}: PinDetailProps): ReactElement {
   const { t } = useTranslation();
-  const confirmation = useConfirmPin();
   const pin = confirmation.isPending ? applyPendingConfirmation(storedPin) : storedPin;
   const phase = usePinPhase(pin);
   const isFlood = pin.category === 'flooding';
   const canChange = !isReadOnly && isOpenPhase(phase);
+  const isAskingDepth = isFlood && confirmation.isSuccess;
+  const isActionFirst = useWindowDimensions().height < SHORT_WINDOW_HEIGHT && !isAskingDepth;
+
+  // The question replaces the description, so that it appears within view.
+  const description = isAskingDepth ? (
+    <FloodDepthQuestion pinId={pin.id} onDone={confirmation.reset} />
+  ) : (
+    <PinDescription pin={pin} />
+  );
+  const mainAction = isReadOnly ? (
+    <TimeMachineNotice />
+  ) : (
+    <ConfirmButton
+      pin={pin}
+      phase={phase}
+      isPending={confirmation.isPending}
+      onConfirm={() => confirmation.mutate({ pinId: pin.id })}
+    />
+  );
 
   return (
     <>
@@ -42,26 +71,9 @@ export function PinDetail({ pin: storedPin, isReadOnly, onDeleted }: PinDetailPr
         />
       )}
       <PinStats pin={pin} />
-      {/* The question takes the place of the description, so that it appears within view. */}
-      {isFlood && confirmation.isSuccess ? (
-        <FloodDepthQuestion pinId={pin.id} onDone={confirmation.reset} />
-      ) : (
-        <PinDescription pin={pin} />
-      )}
-      {isReadOnly ? (
-        <Notice
-          icon="history"
-          title={t('pins.readOnlyTitle')}
-          message={t('pins.readOnlyMessage')}
-        />
-      ) : (
-        <ConfirmButton
-          pin={pin}
-          phase={phase}
-          isPending={confirmation.isPending}
-          onConfirm={() => confirmation.mutate({ pinId: pin.id })}
-        />
-      )}
+      {isActionFirst && mainAction}
+      {description}
+      {!isActionFirst && mainAction}
       {pin.isMine && !isReadOnly ? (
         <AuthorActions pin={pin} phase={phase} onDeleted={onDeleted} />
       ) : (

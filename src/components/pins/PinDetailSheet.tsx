@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RADII } from '../../constants/theme';
 import { useBlockedUserIds } from '../../hooks/moderation/useBlockedUserIds';
+import { useConfirmPin } from '../../hooks/pins/useConfirmPin';
 import { usePin } from '../../hooks/pins/usePin';
 import type { Point } from '../../models/geo';
+import { getFailureCode } from '../../services/api/errors';
 import type { CameraTarget } from '../../services/map/MapRenderer';
+import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { MapSheet } from '../map/MapSheet';
@@ -12,6 +16,7 @@ import { PinDetail } from './PinDetail';
 import { PinTags } from './PinTags';
 
 const SHEET_HEIGHT = 540;
+const REMOVED_SHEET_HEIGHT = 340;
 const PIN_ZOOM = 16;
 
 export function buildPinCamera({ lat, lng }: Point): CameraTarget {
@@ -31,6 +36,22 @@ function PinDetailSkeleton(): ReactElement {
   );
 }
 
+function RemovedPinSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <MapSheet height={REMOVED_SHEET_HEIGHT} onClose={onClose}>
+      <EmptyState
+        isCompact
+        icon="map-marker-off"
+        hue="gray"
+        title={t('pins.removedTitle')}
+        message={t('pins.removedMessage')}
+        action={{ label: t('common.back'), onPress: onClose }}
+      />
+    </MapSheet>
+  );
+}
+
 interface PinDetailSheetProps {
   pinId: string;
   /** For a pin that is opened from Time Machine. */
@@ -45,9 +66,12 @@ export function PinDetailSheet({
 }: PinDetailSheetProps): ReactElement {
   const query = usePin(pinId);
   const blockedUserIds = useBlockedUserIds();
+  // Held here, because a sign-in reloads the pin and mounts `PinDetail` again.
+  const confirmation = useConfirmPin();
+  if (getFailureCode(query.error) === 'not_found') return <RemovedPinSheet onClose={onClose} />;
   return (
     <MapSheet
-      header={query.data ? <PinTags pin={query.data} /> : <></>}
+      header={query.data && <PinTags pin={query.data} />}
       height={SHEET_HEIGHT}
       camera={query.data && buildPinCamera(query.data)}
       onClose={onClose}
@@ -57,7 +81,12 @@ export function PinDetailSheet({
           pin.authorId !== null && blockedUserIds.has(pin.authorId) ? (
             <BlockedAuthorState />
           ) : (
-            <PinDetail pin={pin} isReadOnly={isReadOnly} onDeleted={onClose} />
+            <PinDetail
+              pin={pin}
+              confirmation={confirmation}
+              isReadOnly={isReadOnly}
+              onDeleted={onClose}
+            />
           )
         }
       </QueryView>

@@ -1,20 +1,19 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useNearbyCenter } from '../../hooks/location/usePosition';
 import { useMapNavigation } from '../../hooks/map/useMapNavigation';
-import { useOpenDropPin } from '../../hooks/map/useOpenDropPin';
 import { useConfig } from '../../hooks/useConfig';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { groupPulseItems } from '../../models/pulse';
 import type { PulseItem } from '../../services/api/generated';
 import { listPulseOptions } from '../../services/api/generated/@tanstack/react-query.gen';
-import { EmptyState } from '../common/EmptyState';
 import { ListGroup } from '../common/ListGroup';
 import { QueryView } from '../common/QueryView';
 import { MapSheet } from '../map/MapSheet';
+import { NoPinsState } from '../map/NoPinsState';
 import { PinRow } from '../pins/PinRow';
 
 /** Pulse reaches further than the tiles in view, whose events refresh it at once. */
@@ -25,20 +24,8 @@ const SHEET_HEIGHT = 470;
 function PulseList({ items }: { items: PulseItem[] }): ReactElement {
   const { t } = useTranslation();
   const { openPinSheet } = useMapNavigation();
-  const openDropPin = useOpenDropPin();
   const now = useNow();
-  if (items.length === 0) {
-    return (
-      <EmptyState
-        isCompact
-        icon="pulse"
-        hue="red"
-        title={t('map.emptyTitle')}
-        message={t('map.emptyMessage')}
-        action={{ label: t('map.dropPin'), onPress: openDropPin }}
-      />
-    );
-  }
+  if (items.length === 0) return <NoPinsState />;
   return (
     <>
       {groupPulseItems(items, now).map(({ period, rows }) => (
@@ -70,7 +57,7 @@ export function PulseSheet({ onClose }: { onClose: () => void }): ReactElement {
     ...listPulseOptions({ client, query: center }),
     staleTime: 0,
     refetchInterval: REFETCH_INTERVAL_MS,
-    placeholderData: (previous) => previous,
+    placeholderData: keepPreviousData,
   });
   return (
     <MapSheet

@@ -1,11 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FUTURE_HUE, PAST_HUE } from '../../constants/timeMachine';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useSnappedBounds } from '../../hooks/map/useSnappedBounds';
 import { getActivityHistogramOptions } from '../../services/api/generated/@tanstack/react-query.gen';
-import { FUTURE_HUE, PAST_HUE } from './TimeMachinePill';
 
 const HEIGHT = 46;
 const MIN_BAR_HEIGHT = 3;
@@ -16,7 +16,7 @@ export function ActivityHistogram({ timestamp }: { timestamp: number }): ReactEl
   const { colors, getHue } = useTheme();
   const { data } = useQuery({
     ...getActivityHistogramOptions({ client, query: useSnappedBounds() }),
-    placeholderData: (previous) => previous,
+    placeholderData: keepPreviousData,
   });
   const buckets = data?.buckets ?? [];
   const maxPinCount = Math.max(1, ...buckets.map(({ pinCount }) => pinCount));

@@ -40,7 +40,7 @@ export function TimeMachineSheet({ onClose }: { onClose: () => void }): ReactEle
 
   return (
     <MapSheet
-      title={offsetHours === 0 ? t('map.tools.timeMachine') : formatDateTime(timestamp)}
+      title={offsetHours === 0 ? t('timeMachine.title') : formatDateTime(timestamp)}
       subtitle={describePosition()}
       height={SHEET_HEIGHT}
       isFixed
@@ -48,14 +48,15 @@ export function TimeMachineSheet({ onClose }: { onClose: () => void }): ReactEle
     >
       <Card>
         <ActivityHistogram timestamp={timestamp} />
+        {/* The slider library reads a value of 0 as unset, so the scale starts at 0. */}
         <Slider
-          label={t('map.tools.timeMachine')}
-          value={offsetHours}
-          min={-maxOffsetHours}
-          max={maxOffsetHours}
+          label={t('timeMachine.title')}
+          value={offsetHours + maxOffsetHours}
+          min={0}
+          max={2 * maxOffsetHours}
           step={1}
           hasFill={false}
-          onChange={setOffsetHours}
+          onChange={(value) => setOffsetHours(value - maxOffsetHours)}
         />
         <Row justify="space-between">
           {[`−${range}`, t('timeMachine.now'), `+${range}`].map((label) => (

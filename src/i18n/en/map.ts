@@ -11,11 +11,12 @@ export const map = {
   pinsAtSpot: 'Pins at this spot',
   pinsHere_one: '{{count}} pin here',
   pinsHere_other: '{{count}} pins here',
+  noPinsHere: 'All quiet here',
   emptyTitle: 'All quiet here',
   emptyMessage: 'Seen something your neighbours should know?',
   live: 'Live',
   loadingPins: 'Looking around…',
-  pinsFrom: 'Pins saved {{age}}',
+  pinsUpdated: 'Pins updated {{age}}',
   noSavedPins: 'No saved pins for this area',
   draftsWaiting_one: '{{count}} waiting to post',
   draftsWaiting_other: '{{count}} waiting to post',
@@ -42,14 +43,15 @@ export const pulse = {
 };
 
 export const heatmap = {
-  quiet: '24 h · Quiet',
+  quiet: 'Last 24 h · Quiet',
   busy: 'Busy',
   empty: 'No activity here in the last 24 h',
   failed: "The heatmap didn't load",
 };
 
 export const timeMachine = {
-  hint: 'Slide to see what happened, or what is planned',
+  title: 'Time Machine',
+  hint: 'Slide to the past or the future',
   viewingPast: 'Viewing the past',
   viewingFuture: "Viewing what's planned",
   inFuture: 'In {{offset}}',

@@ -9,5 +9,5 @@ export const search = {
   emptyTitle: 'Nothing found for “{{query}}”',
   emptyMessage: 'Try fewer words, or put it on the map yourself.',
   addPlace: 'Add a place',
-  addPlaceHint: 'Know one that is missing?',
+  addPlaceHint: "Know one that's missing?",
 };

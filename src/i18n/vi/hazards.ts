@@ -1,7 +1,7 @@
 import type * as en from '../en/hazards';
 
 export const hazards: typeof en.hazards = {
-  depthQuestion: 'Nước ngập tới đâu?',
+  depthQuestion: 'Ngập tới đâu?',
   depths: {
     ankle: { label: 'Mắt cá', title: 'Ngập tới mắt cá', advice: 'Chạy chậm vẫn qua được' },
     exhaust: { label: 'Ống pô', title: 'Ngập tới ống pô', advice: 'Xe dễ chết máy' },

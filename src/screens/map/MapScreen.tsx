@@ -9,7 +9,7 @@ import { PositionOverlay } from '../../components/map/PositionOverlay';
 import { StatusBarScrim } from '../../components/map/StatusBarScrim';
 import { PlaceOverlay } from '../../components/places/PlaceOverlay';
 import { RadarOverlay } from '../../components/radar/RadarOverlay';
-import { TimeMachineTint } from '../../components/timeMachine/TimeMachinePill';
+import { TimeMachineTint } from '../../components/timeMachine/TimeMachineTint';
 import { useLiveEvents } from '../../hooks/map/useLiveEvents';
 import { useStoreApi } from '../../hooks/useAppStore';
 import { useCity } from '../../hooks/useConfig';

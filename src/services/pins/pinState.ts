@@ -15,7 +15,7 @@ export function isOpenPhase(phase: PinPhase): boolean {
   return phase === 'live' || phase === 'scheduled';
 }
 
-/** Whether this device can testify about a pin now, or else the reason why not. */
+/** Whether this device can confirm or vote on a pin now, or else the reason why not. */
 export type Reachability = 'ready' | 'offline' | 'noLocation' | 'tooFar';
 
 export interface DeviceConditions {
