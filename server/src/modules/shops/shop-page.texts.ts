@@ -74,7 +74,7 @@ const vi: typeof en = {
   resume: 'Mở lại ưu đãi',
   pauseHelp: 'Khi tạm dừng, Quanh không phát thêm mã mới. Mã đã phát vẫn dùng được.',
   secrecy: 'Ai có liên kết này cũng đổi được mã. Chỉ gửi cho nhân viên của quán.',
-  revokedTitle: 'Liên kết này không còn dùng được',
+  revokedTitle: 'Liên kết không còn hiệu lực',
   revokedBody: 'Liên kết đã được thay hoặc thu hồi. Bạn nhắn người gửi để lấy liên kết mới nhé.',
 };
 
