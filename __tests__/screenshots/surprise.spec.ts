@@ -1,3 +1,4 @@
+import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
 
@@ -11,4 +12,16 @@ test('Surprise Me', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('surprise.another'));
   await expect(app.getText(app.t('surprise.empty'))).toBeVisible();
   await captureScreen('surprise-empty');
+});
+
+test('Surprise Me that loads and fails, without location', async ({ app, page, captureScreen }) => {
+  const failRequests = await delayRequests(page, '/surprise');
+  await app.open({ device: { locationAccess: 'denied' } });
+  await app.pressButton(app.t('map.tools.surprise'));
+  await expectSkeleton(app);
+  await captureScreen('surprise-loading');
+
+  failRequests();
+  await expect(app.getButton(app.t('common.retry'))).toBeVisible();
+  await captureScreen('surprise-error');
 });

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { PLACE_STYLES } from '../../constants/places';
 import { SPACING } from '../../constants/theme';
 import { useFormatter, useLocale } from '../../hooks/useFormatter';
@@ -12,8 +12,13 @@ import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { PlacePicture } from '../places/PlacePicture';
 
-const MAX_PICTURE_HEIGHT = 164;
-const PICTURE_WINDOW_RATIO = 0.24;
+const MIN_PICTURE_HEIGHT = 72;
+
+interface SuggestionCardProps {
+  suggestion: Suggestion;
+  /** The picture takes what the text leaves of it, so that the buttons below stay in place. */
+  height: number;
+}
 
 function describeReason({ reason, isRepeat }: Suggestion, t: TFunction): string {
   if (isRepeat) return t('surprise.reasons.repeat');
@@ -21,18 +26,22 @@ function describeReason({ reason, isRepeat }: Suggestion, t: TFunction): string 
   return t(`surprise.reasons.${reason.code}`);
 }
 
-export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): ReactElement {
+export function SuggestionCard({ suggestion, height }: SuggestionCardProps): ReactElement {
   const { t } = useTranslation();
   const locale = useLocale();
   const { formatDistance } = useFormatter();
-  const windowHeight = useWindowDimensions().height;
+  const [pictureHeight, setPictureHeight] = useState(MIN_PICTURE_HEIGHT);
   const { place, walkingDistanceM, walkingMinutes } = suggestion;
   return (
-    <Card isFlush>
-      <PlacePicture
-        place={place}
-        height={Math.min(MAX_PICTURE_HEIGHT, Math.round(windowHeight * PICTURE_WINDOW_RATIO))}
-      />
+    <Card isFlush style={{ minHeight: height }}>
+      <View
+        style={styles.picture}
+        onLayout={({ nativeEvent }) => setPictureHeight(nativeEvent.layout.height)}
+      >
+        <View style={StyleSheet.absoluteFill}>
+          <PlacePicture place={place} height={pictureHeight} />
+        </View>
+      </View>
       <Column gap="sm" aria-live="polite" style={styles.details}>
         <Column>
           <Text role="heading" variant="title" numberOfLines={2}>
@@ -43,7 +52,9 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
           </Text>
         </Column>
         <Row isWrapping>
-          <Tag {...PLACE_STYLES[place.type]} label={t(`places.types.${place.type}`)} />
+          {place.type !== 'other' && (
+            <Tag {...PLACE_STYLES[place.type]} label={t(`places.types.${place.type}`)} />
+          )}
           <Tag
             icon="walk"
             label={t('surprise.walk', {
@@ -58,5 +69,6 @@ export function SuggestionCard({ suggestion }: { suggestion: Suggestion }): Reac
 }
 
 const styles = StyleSheet.create({
+  picture: { flexGrow: 1, minHeight: MIN_PICTURE_HEIGHT },
   details: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { SIZES } from '../../constants/theme';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { SIZES, SPACING } from '../../constants/theme';
 import { useLocationAccess } from '../../hooks/location/usePosition';
 import { useOpenDropPin } from '../../hooks/map/useOpenDropPin';
 import { useSuggestion } from '../../hooks/surprise/useSuggestion';
@@ -10,15 +10,17 @@ import { useConfig } from '../../hooks/useConfig';
 import { useFormatter } from '../../hooks/useFormatter';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { Row } from '../common/Layout';
+import { Card, Row } from '../common/Layout';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { MapSheet } from '../map/MapSheet';
 import { SuggestionCard } from './SuggestionCard';
 
-const SHEET_HEIGHT = 424;
 const EMPTY_SHEET_HEIGHT = 320;
-const CARD_HEIGHT = 268;
+/** The sheet's header and buttons. */
+const SHEET_CONTROLS_HEIGHT = 156;
+const CARD_TEXT_HEIGHT = 104;
+const PICTURE_ASPECT_RATIO = 2.15;
 const PLACE_ZOOM = 15;
 
 export function SurpriseSheet({ onClose }: { onClose: () => void }): ReactElement {
@@ -29,12 +31,16 @@ export function SurpriseSheet({ onClose }: { onClose: () => void }): ReactElemen
   const radius = useFormatter().formatDistance(useConfig().place.surpriseRadiusM);
   const { query, requestAnother } = useSuggestion();
   const place = query.data?.suggestion?.place;
+  const cardWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const cardHeight = Math.round(cardWidth / PICTURE_ASPECT_RATIO) + CARD_TEXT_HEIGHT;
 
   return (
     <MapSheet
       title={t('map.tools.surprise')}
       subtitle={t(hasAccess ? 'surprise.nearYou' : 'surprise.withoutLocation', { radius })}
-      height={query.data?.suggestion === null ? EMPTY_SHEET_HEIGHT : SHEET_HEIGHT}
+      height={
+        query.data?.suggestion === null ? EMPTY_SHEET_HEIGHT : cardHeight + SHEET_CONTROLS_HEIGHT
+      }
       camera={place && { center: { lat: place.lat, lng: place.lng }, zoom: PLACE_ZOOM }}
       onClose={onClose}
     >
@@ -43,7 +49,11 @@ export function SurpriseSheet({ onClose }: { onClose: () => void }): ReactElemen
         isCompact
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={CARD_HEIGHT} />
+            <Card gap="md" style={{ height: cardHeight }}>
+              <SkeletonBlock height={cardHeight - CARD_TEXT_HEIGHT} />
+              <SkeletonBlock width="70%" height={22} />
+              <SkeletonBlock width="45%" height={14} />
+            </Card>
             <SkeletonBlock height={SIZES.button} />
           </Skeleton>
         }
@@ -51,7 +61,7 @@ export function SurpriseSheet({ onClose }: { onClose: () => void }): ReactElemen
         {({ suggestion }) =>
           suggestion ? (
             <>
-              <SuggestionCard suggestion={suggestion} />
+              <SuggestionCard suggestion={suggestion} height={cardHeight} />
               <Row>
                 <Button
                   variant="secondary"

@@ -1,11 +1,11 @@
 import type * as en from '../en/surprise';
 
 export const surprise: typeof en.surprise = {
-  nearYou: 'Một nơi đáng ghé trong vòng {{radius}}',
-  withoutLocation: 'Tính từ trung tâm vì chưa có vị trí của bạn',
+  nearYou: 'Đáng ghé trong vòng {{radius}}',
+  withoutLocation: 'Chưa có vị trí, tính từ trung tâm',
   reasons: {
-    active_one: 'Tuần này có 1 tin, mà bạn chưa ghé lần nào.',
-    active_other: 'Tuần này có {{count}} tin, mà bạn chưa ghé lần nào.',
+    active_one: 'Bạn chưa ghé, tuần này có 1 tin mới.',
+    active_other: 'Bạn chưa ghé, tuần này có {{count}} tin mới.',
     unexplored: 'Một góc yên tĩnh bạn chưa khám phá.',
     random: 'Bạn từng đi ngang đây. Ghé lại lần nữa nhé?',
     repeat: 'Bạn đã xem hết quanh đây rồi. Hay là chọn nơi này?',
