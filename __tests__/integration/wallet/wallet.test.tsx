@@ -60,6 +60,13 @@ it('expires a reward on time without asking the server', async () => {
   expect(screen.getByText('Expired')).toBeOnTheScreen();
 });
 
+it('shows when a reward was redeemed', async () => {
+  const reward = createReward({ state: 'redeemed', redeemedAt: '2021-01-05T11:00:00Z' });
+  renderWallet(() => ({ items: [reward] }));
+
+  expect(await screen.findByText('Hẻm Nhỏ · Tue 5 Jan, 18:00')).toBeOnTheScreen();
+});
+
 it('explains how to earn the first badge', async () => {
   renderWallet(() => ({ items: [] }));
 

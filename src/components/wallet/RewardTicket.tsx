@@ -13,6 +13,8 @@ import { Card, Column } from '../common/Layout';
 import { Text } from '../common/Text';
 
 const NOTCH_SIZE = 22;
+/** A longer offer gets a smaller font, so that the code stays on the first screen. */
+const MAX_LARGE_OFFER_LENGTH = 40;
 
 /** A shop's offer as a ticket. `children` go on the stub, under the perforation. */
 export function RewardTicket({
@@ -27,7 +29,8 @@ export function RewardTicket({
   const { formatDate } = useFormatter();
   const gradientId = useId();
   const gradient = selectVariant(TICKET_GRADIENTS, reward.shopName ?? '');
-  const notch = [styles.notch, { backgroundColor: colors.background }];
+  const isOfferShort = (reward.offer ?? '').length <= MAX_LARGE_OFFER_LENGTH;
+  const notchStyle = [styles.notch, { backgroundColor: colors.background }];
   return (
     <Card isFlush style={styles.ticket}>
       <View style={{ backgroundColor: gradient.end }}>
@@ -56,7 +59,12 @@ export function RewardTicket({
           <Text variant="captionStrong" color="onColor">
             {reward.shopName}
           </Text>
-          <Text role="heading" variant="title" color="onColor" style={styles.offerText}>
+          <Text
+            role="heading"
+            variant={isOfferShort ? 'title' : 'headline'}
+            color="onColor"
+            style={isOfferShort && styles.largeOffer}
+          >
             {reward.offer}
           </Text>
           <Column>
@@ -71,8 +79,8 @@ export function RewardTicket({
         </Column>
       </View>
       <View>
-        <View style={[notch, { left: -NOTCH_SIZE / 2 }]} />
-        <View style={[notch, { right: -NOTCH_SIZE / 2 }]} />
+        <View style={[notchStyle, { left: -NOTCH_SIZE / 2 }]} />
+        <View style={[notchStyle, { right: -NOTCH_SIZE / 2 }]} />
         <Column gap="sm" style={styles.stub}>
           {children}
         </Column>
@@ -84,7 +92,7 @@ export function RewardTicket({
 const styles = StyleSheet.create({
   ticket: { borderRadius: RADII.panel },
   offer: { padding: SPACING.lg, paddingBottom: 20 },
-  offerText: { fontSize: 24, lineHeight: 31, paddingRight: SPACING.xxl },
+  largeOffer: { fontSize: 24, lineHeight: 31 },
   watermark: {
     position: 'absolute',
     right: -SPACING.sm,

@@ -6,10 +6,10 @@ import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { BadgeGrid } from '../../components/wallet/BadgeGrid';
 import { HeldReward } from '../../components/wallet/HeldReward';
 import { PastRewards } from '../../components/wallet/PastRewards';
+import { WalletSkeleton } from '../../components/wallet/WalletSkeleton';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
 import { useNow } from '../../hooks/useNow';
 import { useWalletItems } from '../../hooks/wallet/useWallet';
@@ -77,15 +77,7 @@ function OwnWallet(): ReactElement {
         onChange={setSelectedKind}
       />
       {query.data && <OfflineNotice message={t('wallet.offlineMessage')} />}
-      <QueryView
-        query={query}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock height={300} />
-            <SkeletonBlock height={120} />
-          </Skeleton>
-        }
-      >
+      <QueryView query={query} skeleton={<WalletSkeleton />}>
         {(items) => <WalletItems items={items} kind={kind} />}
       </QueryView>
     </Screen>
