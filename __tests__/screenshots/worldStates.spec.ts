@@ -1,32 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createModerationAction } from '../../src/services/api/generated';
+import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { expect, test } from '../support/screenshots';
 import { createCreatorWorld, openFromMeTab } from '../support/studio';
 import { createPublishedWorld } from '../support/worlds';
-
-const SERVER_ERROR = {
-  status: 500,
-  headers: { 'access-control-allow-origin': '*' },
-  json: { status: 500, code: 'internal_error' },
-};
-
-/** Leaves the requests for `pathname` pending until the returned function fails them. */
-async function delayRequests(page, pathname) {
-  let resolveFailure;
-  const failure = new Promise((resolve) => (resolveFailure = resolve));
-  await page.route(
-    (url) => url.pathname === pathname,
-    async (route) => {
-      await failure;
-      await route.fulfill(SERVER_ERROR);
-    },
-  );
-  return resolveFailure;
-}
-
-function expectSkeleton(app) {
-  return expect(app.page.getByLabel(app.t('common.loading')).last()).toBeVisible();
-}
 
 test('Worlds, the Wallet and My World of a new city', async ({ app, api, captureScreen }) => {
   await api.reset({ isSeeded: false });
@@ -49,16 +26,23 @@ test('Worlds, the Wallet and My World of a new city', async ({ app, api, capture
   await captureScreen('exploration-offline');
 });
 
-test('Worlds that load and fail', async ({ app, page, captureScreen }) => {
-  const failRequests = await delayRequests(page, '/worlds');
-  await app.open();
+test('Worlds and the Wallet that load and fail', async ({ app, api, page, captureScreen }) => {
+  const failWorldRequests = await delayRequests(page, '/worlds');
+  const failWalletRequests = await delayRequests(page, '/wallet');
+  await app.open({ session: await api.createSession() });
   await app.pressTab(app.t('tabs.Worlds'));
   await expectSkeleton(app);
   await captureScreen('worlds-loading');
-
-  failRequests();
+  failWorldRequests();
   await expect(app.getButton(app.t('common.retry'))).toBeVisible();
   await captureScreen('worlds-error');
+
+  await app.pressTab(app.t('tabs.Wallet'));
+  await expectSkeleton(app);
+  await captureScreen('wallet-loading');
+  failWalletRequests();
+  await expect(app.page.getByLabel(app.t('common.loading'))).toBeHidden();
+  await captureScreen('wallet-error');
 });
 
 test('a World that loads and fails', async ({ app, page, captureScreen }) => {

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { advanceTime } from '../../support/interactions';
 import { moveNorth } from '../../support/positions';
 import { createProblem } from '../../support/renderWithApp';
 import {
@@ -34,10 +35,6 @@ async function openCheckpoint({
   return { unlock, moveDevice };
 }
 
-function advanceSeconds(seconds) {
-  return act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
-}
-
 it('waits for better GPS while fixes jump 100 m with an accuracy of 80 m', async () => {
   const { moveDevice } = await openCheckpoint({
     device: { position: { ...moveNorth(100), accuracyM: 80 } },
@@ -50,7 +47,7 @@ it('waits for better GPS while fixes jump 100 m with an accuracy of 80 m', async
 
 it('unlocks with the fix from 30 s ago after drifting 8 m outside the radius', async () => {
   const { unlock, moveDevice } = await openCheckpoint({ device: { position: moveNorth(35) } });
-  await advanceSeconds(30);
+  await advanceTime(30_000);
   moveDevice(moveNorth(48));
 
   await submitOption('Opera');
@@ -63,7 +60,7 @@ it('asks to get closer once the last fix inside the radius is over 60 s old', as
   const { moveDevice } = await openCheckpoint({ device: { position: moveNorth(35) } });
   moveDevice(moveNorth(48));
 
-  await advanceSeconds(61);
+  await advanceTime(61_000);
 
   expect(screen.getByRole('button', { name: 'Get closer to unlock' })).toBeDisabled();
 });
@@ -96,7 +93,7 @@ it.each([
     'distance_exceeded',
     "You're just outside the circle. Walk towards its middle and try again.",
   ],
-])('says what to do after a %i %s', async (status, code, expectedMessage) => {
+])('shows the next step after a %i %s', async (status, code, expectedMessage) => {
   await openCheckpoint({ unlock: jest.fn().mockRejectedValue(createProblem(status, code)) });
 
   await submitOption('Puppets');

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 import { useLocationTracking } from '../../../src/hooks/location/useLocationTracking';
+import { useConnectivityTracking } from '../../../src/hooks/useConnectivityTracking';
 import { worldScreens } from '../../../src/navigation/groups/worldScreens';
 import { Stack } from '../../../src/navigation/Stack';
 import { DEFAULT_CONFIG } from '../../../src/services/api/generated/config.gen';
@@ -60,6 +61,7 @@ export function renderWorld({ routes, routeName = 'World', device = {}, user = T
   runtime.device.state.setState(device);
 
   function EntryScreen({ navigation }) {
+    useConnectivityTracking();
     useLocationTracking();
     useEffect(() => navigation.navigate(routeName, { worldId: 'world-1' }), [navigation]);
     return null;

@@ -8,6 +8,8 @@ it.each([
   ['arrived', { ...moveNorth(39), accuracyM: 50 }],
   ['tooFar', moveNorth(41)],
   ['inaccurate', { ...moveNorth(0), accuracyM: 51 }],
+  ['inaccurate', { ...moveNorth(199), accuracyM: 80 }],
+  ['tooFar', { ...moveNorth(201), accuracyM: 80 }],
 ])('returns %s for the fix %j', (expectedStatus, position) => {
   expect(getFixStatus(position, AREA)).toBe(expectedStatus);
 });

@@ -1,47 +1,24 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLocationGate } from '../../hooks/location/useLocationGate';
+import { View, type ScrollView } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useProximity } from '../../hooks/worlds/useProximity';
 import { useUnlock } from '../../hooks/worlds/useUnlock';
-import type { Checkpoint, PuzzleType, WorldDetail } from '../../services/api/generated';
 import { isAnswerComplete, type EnteredAnswer } from '../../services/worlds/answers';
 import { countUnlockedCheckpoints } from '../../services/worlds/progress';
 import { Button } from '../common/Button';
 import { Column } from '../common/Layout';
-import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
+import type { CheckpointProps } from './checkpointProps';
 import { CheckpointStory } from './CheckpointStory';
 import { HazardWarning } from './HazardWarning';
 import { ProgressSegments } from './ProgressSegments';
 import { ProximityCard } from './ProximityCard';
+import { PuzzleHint } from './PuzzleHint';
 import { PuzzleInput } from './PuzzleInput';
+import { UnlockButton, type UnlockBlocker } from './UnlockButton';
 import { UnlockCelebration } from './UnlockCelebration';
-import { UnlockRefusal } from './UnlockRefusal';
-
-export interface CheckpointProps {
-  world: WorldDetail;
-  checkpoint: Checkpoint;
-  isPreview: boolean;
-}
-
-type Blocker = 'locating' | 'inaccurate' | 'tooFar' | 'offline' | PuzzleType;
-
-function Hint({ text }: { text: string }): ReactElement {
-  const { t } = useTranslation();
-  const [isShown, setIsShown] = useState(false);
-  if (isShown)
-    return <Notice icon="lightbulb-on-outline" title={t('worlds.hint')} message={text} />;
-  return (
-    <Button
-      variant="plain"
-      isCompact
-      icon="lightbulb-outline"
-      label={t('worlds.showHint')}
-      onPress={() => setIsShown(true)}
-    />
-  );
-}
+import { UnlockErrorNotice } from './UnlockErrorNotice';
 
 /** The next checkpoint: the way there, its story and its puzzle, then the celebration. */
 export function CheckpointChallenge(props: CheckpointProps): ReactElement {
@@ -49,16 +26,17 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
   const { order, puzzle, hint } = checkpoint;
   const { t } = useTranslation();
   const isOffline = useIsOffline();
-  const requireLocation = useLocationGate();
   const { status, getUnlockPosition } = useProximity(checkpoint);
   const unlock = useUnlock({ worldId: world.id, isPreview, checkpoint, getUnlockPosition });
   const [answer, setAnswer] = useState<EnteredAnswer | null>(null);
+  const scrollRef = useRef<ScrollView>(null);
+  const [puzzleY, setPuzzleY] = useState(0);
   if (unlock.outcome) return <UnlockCelebration {...props} outcome={unlock.outcome} />;
 
-  function findBlocker(): Blocker | undefined {
+  function findBlocker(): UnlockBlocker | undefined {
     // An unlock whose response was lost is replayed from anywhere.
     const needsArrival = !isPreview && checkpoint.state === 'next';
-    if (needsArrival && status !== 'arrived' && status !== 'noAccess') return status;
+    if (needsArrival && status !== 'arrived') return status;
     if (!isPreview && isOffline) return 'offline';
     return isAnswerComplete(answer) ? undefined : puzzle?.type;
   }
@@ -68,29 +46,20 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
     unlock.clearError();
   }
 
-  const blocker = findBlocker();
   return (
     <Screen
       header="close"
+      scrollRef={scrollRef}
       title={t('worlds.checkpointOfTotal', { order, total: world.checkpointCount })}
       footer={
         <>
-          {unlock.error && <UnlockRefusal error={unlock.error} />}
-          {status === 'noAccess' && !isPreview ? (
-            <Button
-              icon="crosshairs-gps"
-              label={t('worlds.blockers.noAccess')}
-              onPress={() => requireLocation('unlocking')}
-            />
-          ) : (
-            <Button
-              icon={blocker ? 'lock' : 'lock-open-variant'}
-              label={blocker ? t(`worlds.blockers.${blocker}`) : t('worlds.unlock')}
-              isDisabled={blocker !== undefined}
-              isLoading={unlock.isPending}
-              onPress={() => unlock.submitAnswer(answer)}
-            />
-          )}
+          {unlock.error && <UnlockErrorNotice error={unlock.error} />}
+          <UnlockButton
+            blocker={findBlocker()}
+            isLoading={unlock.isPending}
+            onUnlock={() => unlock.submitAnswer(answer)}
+            onShowPuzzle={() => scrollRef.current?.scrollTo({ y: puzzleY })}
+          />
         </>
       }
     >
@@ -104,15 +73,17 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
       </Column>
       <CheckpointStory checkpoint={checkpoint} />
       {puzzle && (
-        <PuzzleInput
-          puzzle={puzzle}
-          answer={answer}
-          onChange={changeAnswer}
-          canTakePhoto={isPreview || status === 'arrived'}
-          uploadProgress={unlock.uploadProgress}
-        />
+        <View onLayout={({ nativeEvent }) => setPuzzleY(nativeEvent.layout.y)}>
+          <PuzzleInput
+            puzzle={puzzle}
+            answer={answer}
+            onChange={changeAnswer}
+            canTakePhoto={isPreview || status === 'arrived'}
+            uploadProgress={unlock.uploadProgress}
+          />
+        </View>
       )}
-      {hint !== null && <Hint text={hint} />}
+      {hint !== null && <PuzzleHint text={hint} onShown={() => scrollRef.current?.scrollToEnd()} />}
       {isPreview && (
         <Button
           variant="plain"

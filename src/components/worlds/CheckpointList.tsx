@@ -6,6 +6,7 @@ import { COLORS, RADII, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useDirectionsText } from '../../hooks/worlds/useWorldText';
 import type { Checkpoint } from '../../services/api/generated';
+import { getCheckpointTitle } from '../../services/worlds/checkpointTitle';
 import { Icon } from '../common/Icon';
 import { Card, Column } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -48,10 +49,16 @@ function Directions({ checkpoint }: { checkpoint: Checkpoint }): ReactElement {
 
 interface CheckpointListProps {
   checkpoints: Checkpoint[];
+  /** When false, only the unlocked checkpoints open. */
+  isPlayable: boolean;
   onPress: (checkpoint: Checkpoint) => void;
 }
 
-export function CheckpointList({ checkpoints, onPress }: CheckpointListProps): ReactElement {
+export function CheckpointList({
+  checkpoints,
+  isPlayable,
+  onPress,
+}: CheckpointListProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getConnectorColor = (from: Checkpoint): string =>
@@ -59,14 +66,15 @@ export function CheckpointList({ checkpoints, onPress }: CheckpointListProps): R
   return (
     <Card isFlush style={styles.card}>
       {checkpoints.map((checkpoint, index) => {
-        const { id, order, state, title, hasReward } = checkpoint;
+        const { id, state, hasReward } = checkpoint;
         const previous = checkpoints[index - 1];
         const isLocked = state === 'locked';
+        const canOpen = state === 'unlocked' || (state === 'next' && isPlayable);
         const isLast = index === checkpoints.length - 1;
         return (
           <Touchable
             key={id}
-            disabled={isLocked}
+            disabled={!canOpen}
             onPress={() => onPress(checkpoint)}
             style={styles.row}
           >
@@ -91,7 +99,7 @@ export function CheckpointList({ checkpoints, onPress }: CheckpointListProps): R
                 color={isLocked ? 'textSecondary' : 'text'}
                 numberOfLines={2}
               >
-                {title ?? t('worlds.checkpointNumber', { order })}
+                {getCheckpointTitle(checkpoint, t)}
               </Text>
               {state === 'next' ? (
                 <Directions checkpoint={checkpoint} />
@@ -102,7 +110,7 @@ export function CheckpointList({ checkpoints, onPress }: CheckpointListProps): R
               )}
             </Column>
             {hasReward && state !== 'unlocked' && <Icon name="gift" hue="amber" />}
-            {!isLocked && <Icon name="chevron-right" size={20} color="textSecondary" />}
+            {canOpen && <Icon name="chevron-right" size={20} color="textSecondary" />}
           </Touchable>
         );
       })}

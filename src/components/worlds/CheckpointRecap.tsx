@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
-import type { CheckpointProps } from './CheckpointChallenge';
+import type { CheckpointProps } from './checkpointProps';
 import { CheckpointStory } from './CheckpointStory';
 import { ProximityCard } from './ProximityCard';
 

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import type { World } from '../../services/api/generated';
+import { countUnlockedCheckpoints } from '../../services/worlds/progress';
 import { joinDetails } from '../../utils/text';
 import { Card, Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
@@ -11,8 +13,16 @@ import { Touchable } from '../common/Touchable';
 import { WorldCover } from './WorldCover';
 import { LengthTags, RewardsTag } from './WorldTags';
 
-/** How much of the next card shows, to invite a swipe. */
+/** The visible width of the next card, which shows that the list scrolls. */
 const PEEK_WIDTH = 24;
+
+function describeProgress(world: World, t: TFunction): string {
+  const { progress, checkpointCount } = world;
+  if (!progress) return t('worlds.checkpointCount', { count: checkpointCount });
+  if (progress.completedAt) return t('worlds.completed');
+  const unlockedCount = countUnlockedCheckpoints(world);
+  return t('worlds.unlockedCount', { unlockedCount, total: checkpointCount });
+}
 
 function FeaturedCard({ world, width }: { world: World; width: number }): ReactElement {
   const { t } = useTranslation();
@@ -30,11 +40,7 @@ function FeaturedCard({ world, width }: { world: World; width: number }): ReactE
         <Column gap="md" style={styles.details}>
           <Column gap="xs">
             <Text variant="captionStrong" color="accent">
-              {joinDetails(
-                t(`worlds.languages.${world.locale}`),
-                t('worlds.checkpointCount', { count: world.checkpointCount }),
-                world.progress?.completedAt && t('worlds.completed'),
-              )}
+              {joinDetails(t(`worlds.languages.${world.locale}`), describeProgress(world, t))}
             </Text>
             <Text variant="title" numberOfLines={2}>
               {world.title}

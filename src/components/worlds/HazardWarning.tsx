@@ -5,7 +5,7 @@ import { CATEGORY_STYLES } from '../../constants/categories';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useMapNavigation } from '../../hooks/map/useMapNavigation';
 import { useNow } from '../../hooks/useNow';
-import type { Point } from '../../models/geo';
+import type { Checkpoint } from '../../services/api/generated';
 import { listHazardsOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { Notice } from '../common/Notice';
 
@@ -13,9 +13,9 @@ const REFETCH_INTERVAL_MS = 60_000;
 
 /** Warns of a live flood, jam or alert close to `checkpoint`. Pressing it opens the pin. */
 export function HazardWarning({
-  checkpoint: { lat, lng },
+  checkpoint: { lat, lng, order },
 }: {
-  checkpoint: Point;
+  checkpoint: Checkpoint;
 }): ReactElement | null {
   const { t } = useTranslation();
   const { client } = useRuntime();
@@ -31,7 +31,7 @@ export function HazardWarning({
     <Notice
       tone="warning"
       icon={CATEGORY_STYLES[pin.category].icon}
-      title={t('worlds.hazardTitle', { category: t(`categories.${pin.category}`) })}
+      title={t('worlds.hazardTitle', { category: t(`categories.${pin.category}`), order })}
       message={pin.title}
       onPress={() => openPinScreen(pin)}
     />

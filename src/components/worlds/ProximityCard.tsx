@@ -8,6 +8,7 @@ import type { ProximityStatus } from '../../hooks/worlds/useProximity';
 import { useDirectionsText } from '../../hooks/worlds/useWorldText';
 import type { IconName } from '../../models/icon';
 import type { Checkpoint } from '../../services/api/generated';
+import { joinDetails } from '../../utils/text';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Card, Column, Row } from '../common/Layout';
@@ -43,6 +44,10 @@ export function ProximityCard({
   const needsAdvice = status === 'locating' || status === 'inaccurate' || status === 'noAccess';
   const accuracy =
     position && t('worlds.gpsAccuracy', { accuracyM: Math.round(position.accuracyM) });
+  const details = joinDetails(
+    !isReached && accuracy,
+    needsAdvice && t(`worlds.proximityAdvice.${status}`),
+  );
   return (
     <Card isFlush>
       <CheckpointMap checkpoint={checkpoint} isReached={isReached} />
@@ -57,13 +62,13 @@ export function ProximityCard({
           >
             {status === 'tooFar' ? directions : t(`worlds.proximity.${status}`)}
           </Text>
-          {!isReached && (
+          {details !== '' && (
             <Text variant="caption" color="textSecondary">
-              {needsAdvice ? t(`worlds.proximityAdvice.${status}`) : accuracy}
+              {details}
             </Text>
           )}
         </Column>
-        {(status === 'arrived' || status === 'inaccurate') && (
+        {status === 'arrived' && (
           <Text variant="caption" color="textSecondary">
             {accuracy}
           </Text>

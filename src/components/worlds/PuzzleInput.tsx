@@ -23,7 +23,7 @@ interface PuzzleInputProps {
   uploadProgress: number | null;
 }
 
-function ChoiceInput({ puzzle, answer, onChange }: PuzzleInputProps): ReactElement {
+function ChoiceAnswerInput({ puzzle, answer, onChange }: PuzzleInputProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Column role="radiogroup" aria-label={puzzle.prompt} gap="sm">
@@ -56,7 +56,7 @@ function ChoiceInput({ puzzle, answer, onChange }: PuzzleInputProps): ReactEleme
   );
 }
 
-function TextInput({ answer, onChange }: PuzzleInputProps): ReactElement {
+function TextAnswerInput({ answer, onChange }: PuzzleInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
@@ -70,7 +70,7 @@ function TextInput({ answer, onChange }: PuzzleInputProps): ReactElement {
   );
 }
 
-function PhotoInput({
+function PhotoAnswerInput({
   answer,
   onChange,
   canTakePhoto,
@@ -98,7 +98,7 @@ function PhotoInput({
       disabled={!canTakePhoto}
       onPress={() => void takePhoto()}
       style={[
-        styles.viewfinder,
+        styles.cameraButton,
         {
           backgroundColor: colors.surface,
           borderColor: canTakePhoto ? colors.accent : colors.separator,
@@ -121,10 +121,14 @@ function PhotoInput({
   );
 }
 
-const INPUTS = { choice: ChoiceInput, text: TextInput, photo: PhotoInput };
+const INPUT_BY_PUZZLE_TYPE = {
+  choice: ChoiceAnswerInput,
+  text: TextAnswerInput,
+  photo: PhotoAnswerInput,
+};
 
 export function PuzzleInput(props: PuzzleInputProps): ReactElement {
-  const Input = INPUTS[props.puzzle.type];
+  const Input = INPUT_BY_PUZZLE_TYPE[props.puzzle.type];
   return (
     <Column gap="sm">
       <Text variant="headline">{props.puzzle.prompt}</Text>
@@ -144,7 +148,7 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: RADII.card,
   },
-  viewfinder: {
+  cameraButton: {
     alignItems: 'center',
     gap: SPACING.xs,
     padding: SPACING.lg,

@@ -5,6 +5,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useInvalidate } from '../../hooks/useInvalidate';
 import { useDirectionsText } from '../../hooks/worlds/useWorldText';
 import type { Checkpoint } from '../../services/api/generated';
+import { getCheckpointTitle } from '../../services/worlds/checkpointTitle';
 import type { UnlockOutcome } from '../../services/worlds/unlockOutcome';
 import { Button } from '../common/Button';
 import { Confetti } from '../common/Confetti';
@@ -19,9 +20,13 @@ import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { BadgeArtwork } from '../wallet/BadgeArtwork';
 import { RewardTicket } from '../wallet/RewardTicket';
-import type { CheckpointProps } from './CheckpointChallenge';
+import type { CheckpointProps } from './checkpointProps';
 import { ProgressSegments } from './ProgressSegments';
 import { UnlockMedallion } from './UnlockMedallion';
+
+const MEDALLION_SIZE = 184;
+/** Leaves room for the reward and the badge on a small phone. */
+const COMPACT_MEDALLION_SIZE = 116;
 
 function NextCheckpointRow({ checkpoint }: { checkpoint: Checkpoint }): ReactElement {
   const { t } = useTranslation();
@@ -30,7 +35,7 @@ function NextCheckpointRow({ checkpoint }: { checkpoint: Checkpoint }): ReactEle
     <ListGroup title={t('worlds.states.next')}>
       <ListRow
         leading={<IconDisc icon="walk" hue="blue" />}
-        title={checkpoint.title ?? t('worlds.checkpointNumber', { order: checkpoint.order })}
+        title={getCheckpointTitle(checkpoint, t)}
         subtitle={directions ?? undefined}
         trailing={checkpoint.hasReward && <Icon name="gift" hue="amber" />}
       />
@@ -49,12 +54,13 @@ export function UnlockCelebration({
   const invalidate = useInvalidate();
   const { reward, rewardOutcome, hasBadge, xpEarned } = outcome;
   const title = t('worlds.unlockedTitle', { order: checkpoint.order });
+  const isRewardMissed = rewardOutcome !== 'issued' && rewardOutcome !== 'none';
   const params = { worldId: world.id, isPreview };
   // `world` can still be the copy from before this unlock.
-  const remaining = world.checkpoints.filter(
+  const remainingCheckpoints = world.checkpoints.filter(
     ({ id, state }) => state !== 'unlocked' && id !== checkpoint.id,
   );
-  const [next] = remaining;
+  const [nextCheckpoint] = remainingCheckpoints;
 
   useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
   // The XP is refetched on leaving, so that a level-up does not cover this screen.
@@ -62,8 +68,8 @@ export function UnlockCelebration({
 
   function openNextStep(): void {
     navigation.dispatch(
-      next
-        ? StackActions.replace('Checkpoint', { ...params, checkpointId: next.id })
+      nextCheckpoint
+        ? StackActions.replace('Checkpoint', { ...params, checkpointId: nextCheckpoint.id })
         : StackActions.replace('WorldFinale', params),
     );
   }
@@ -76,18 +82,22 @@ export function UnlockCelebration({
         footer={
           <Button
             label={
-              next ? t('worlds.nextCheckpoint', { order: next.order }) : t('worlds.readEnding')
+              nextCheckpoint
+                ? t('worlds.nextCheckpoint', { order: nextCheckpoint.order })
+                : t('worlds.readEnding')
             }
             onPress={openNextStep}
           />
         }
       >
         <ProgressSegments
-          unlockedCount={world.checkpointCount - remaining.length}
+          unlockedCount={world.checkpointCount - remainingCheckpoints.length}
           total={world.checkpointCount}
         />
         <Column align="center" justify="center" gap="sm" style={{ flexGrow: 1 }}>
-          <UnlockMedallion size={reward ? 116 : 184} />
+          <UnlockMedallion
+            size={reward || hasBadge || isRewardMissed ? COMPACT_MEDALLION_SIZE : MEDALLION_SIZE}
+          />
           <Column>
             <Text role="heading" variant="title" isCentered>
               {title}
@@ -118,10 +128,10 @@ export function UnlockCelebration({
             />
           </ListGroup>
         )}
-        {rewardOutcome !== 'issued' && rewardOutcome !== 'none' && (
+        {isRewardMissed && (
           <Notice icon="gift-off-outline" title={t(`worlds.rewardOutcomes.${rewardOutcome}`)} />
         )}
-        {next && !reward && <NextCheckpointRow checkpoint={next} />}
+        {nextCheckpoint && !reward && <NextCheckpointRow checkpoint={nextCheckpoint} />}
       </Screen>
       <Confetti />
     </Column>

@@ -12,8 +12,8 @@ import { Screen } from '../common/Screen';
 import { StatRow } from '../common/StatRow';
 import { Text } from '../common/Text';
 import { BadgeArtwork } from '../wallet/BadgeArtwork';
-import { StoryText } from './CheckpointStory';
 import { ShareWorldButton } from './ShareWorldButton';
+import { StoryText } from './StoryText';
 import { WorldCover } from './WorldCover';
 
 const BADGE_SIZE = 116;
@@ -52,7 +52,7 @@ export function WorldFinale({
         )
       }
     >
-      <Column align="center">
+      <Column align="center" gap="xs">
         <View style={styles.badge}>
           <BadgeArtwork worldId={world.id} size={BADGE_SIZE} />
         </View>
@@ -79,5 +79,5 @@ export function WorldFinale({
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 1.55 },
-  badge: { marginTop: -BADGE_SIZE / 2, marginBottom: 4 },
+  badge: { marginTop: -BADGE_SIZE / 2 },
 });

@@ -6,9 +6,9 @@ import type { World } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
 import { Avatar } from '../common/Avatar';
 import { IconDisc } from '../common/IconDisc';
-import { Card, Separator } from '../common/Layout';
+import { Card, Column, Separator } from '../common/Layout';
 import { ListRow } from '../common/ListRow';
-import { Text } from '../common/Text';
+import { StoryText } from './StoryText';
 import { WorldCover } from './WorldCover';
 
 /** The cover, the opening of the story and its creator. */
@@ -21,7 +21,9 @@ export function WorldIntro({ world }: { world: World }): ReactElement {
       <WorldCover world={world} style={styles.cover} />
       {world.description !== '' && (
         <>
-          <Text style={styles.description}>{world.description}</Text>
+          <Column style={styles.description}>
+            <StoryText text={world.description} />
+          </Column>
           <Separator inset={SPACING.lg} />
         </>
       )}
@@ -45,5 +47,5 @@ export function WorldIntro({ world }: { world: World }): ReactElement {
 
 const styles = StyleSheet.create({
   cover: { aspectRatio: 2 },
-  description: { padding: SPACING.lg, lineHeight: 24 },
+  description: { padding: SPACING.lg },
 });

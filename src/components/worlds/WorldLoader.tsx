@@ -1,10 +1,31 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useWorld, type WorldParams, type WorldQuery } from '../../hooks/worlds/useWorld';
 import { getFailureCode } from '../../services/api/errors';
 import type { WorldDetail } from '../../services/api/generated';
-import { ErrorState } from '../common/EmptyState';
+import { EmptyState, ErrorState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { WorldDetailSkeleton } from './WorldSkeletons';
+
+function MissingWorld(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen>
+      <EmptyState
+        icon="flag-variant-off"
+        hue="gray"
+        title={t('errors.not_found')}
+        message={t('worlds.missingMessage')}
+        action={{
+          label: t('worlds.findAnother'),
+          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Worlds' })),
+        }}
+      />
+    </Screen>
+  );
+}
 
 /** The screen of a World's query that is loading or has failed. */
 export function PendingWorld({ query }: { query: WorldQuery }): ReactElement {
@@ -13,12 +34,7 @@ export function PendingWorld({ query }: { query: WorldQuery }): ReactElement {
       {query.error && !query.isFetching ? (
         <ErrorState error={query.error} onRetry={() => void query.refetch()} />
       ) : (
-        <Skeleton>
-          <SkeletonBlock height={200} />
-          <SkeletonBlock height={28} width="70%" />
-          <SkeletonBlock height={20} width="50%" />
-          <SkeletonBlock height={220} />
-        </Skeleton>
+        <WorldDetailSkeleton />
       )}
     </Screen>
   );
@@ -31,6 +47,6 @@ interface WorldLoaderProps extends WorldParams {
 
 export function WorldLoader({ children, ...params }: WorldLoaderProps): ReactElement {
   const query = useWorld(params);
-  const isRemoved = getFailureCode(query.error) === 'not_found';
-  return query.data && !isRemoved ? children(query.data, query) : <PendingWorld query={query} />;
+  if (getFailureCode(query.error) === 'not_found') return <MissingWorld />;
+  return query.data ? children(query.data, query) : <PendingWorld query={query} />;
 }

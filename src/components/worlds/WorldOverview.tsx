@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { usePlayWorld } from '../../hooks/worlds/usePlayWorld';
 import type { Checkpoint, WorldDetail } from '../../services/api/generated';
 import { findNextCheckpoint } from '../../services/worlds/progress';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
+import { OfflineNotice } from '../common/OfflineNotice';
 import { Screen } from '../common/Screen';
 import { CheckpointList } from './CheckpointList';
 import { HazardWarning } from './HazardWarning';
@@ -67,13 +69,17 @@ export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProp
   const params = { worldId: world.id, isPreview };
   const { playWorld, isStarting } = usePlayWorld(params);
   const nextCheckpoint = findNextCheckpoint(world);
+  const isOffline = useIsOffline();
   const isPublic = !isPreview && world.status === 'published';
   const isPlayable = isPreview
     ? world.checkpoints.length > 0
     : isPublic || (world.status === 'draft' && world.progress !== null);
+  const needsConnection = isOffline && !isPreview && world.progress === null;
+  const canPlay = isPlayable && !needsConnection;
 
   function getPlayLabel(): string {
     if (!isPlayable) return t(isPreview ? 'worlds.preview.empty' : 'worlds.unavailable');
+    if (needsConnection) return t('worlds.startOffline');
     if (!nextCheckpoint) return t('worlds.readEnding');
     if (!world.progress) return t(isPreview ? 'worlds.preview.start' : 'worlds.start');
     return t('worlds.continue', { order: nextCheckpoint.order, total: world.checkpointCount });
@@ -95,7 +101,7 @@ export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProp
       footer={
         <Button
           label={getPlayLabel()}
-          isDisabled={!isPlayable}
+          isDisabled={!canPlay}
           isLoading={isStarting}
           onPress={() => playWorld(world)}
         />
@@ -103,12 +109,17 @@ export function WorldOverview({ world, isPreview, onRefresh }: WorldOverviewProp
       onRefresh={onRefresh}
     >
       <WorldHeading world={world} />
+      {!isPreview && <OfflineNotice message={t('worlds.offlineMessage')} />}
       <AvailabilityNotice world={world} isPreview={isPreview} />
       {nextCheckpoint && isPlayable && !isPreview && <HazardWarning checkpoint={nextCheckpoint} />}
-      {/* A newcomer wants the story first, and a player the next checkpoint. */}
+      {/* The intro comes first until the World is started, and then the checkpoints do. */}
       {!world.progress && <WorldIntro world={world} />}
       {world.checkpoints.length > 0 && (
-        <CheckpointList checkpoints={world.checkpoints} onPress={openCheckpoint} />
+        <CheckpointList
+          checkpoints={world.checkpoints}
+          isPlayable={canPlay}
+          onPress={openCheckpoint}
+        />
       )}
       {world.progress && <WorldIntro world={world} />}
       {!isPreview && <WorldActions world={world} />}

@@ -32,6 +32,8 @@ export function usePlayWorld(params: WorldParams): WorldPlayback {
     onSuccess(world) {
       queryClient.setQueryData(getWorldQueryKey(request), world);
       invalidate('listWorlds');
+      // Not a callback of `mutate`: signing in reloads the World, which unmounts this hook's caller.
+      if (navigation.isFocused()) openNextStep(world);
     },
   });
 
@@ -39,7 +41,7 @@ export function usePlayWorld(params: WorldParams): WorldPlayback {
     isStarting: start.isPending,
     playWorld(world) {
       if (params.isPreview || world.progress) openNextStep(world);
-      else requireSignIn(() => start.mutate(undefined, { onSuccess: openNextStep }));
+      else requireSignIn(() => start.mutate());
     },
   };
 }

@@ -10,7 +10,7 @@ import {
 import { getEditorWorldOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { hashAnswer } from '../../services/worlds/answerHash';
 import type { EnteredAnswer } from '../../services/worlds/answers';
-import { judgePreviewAttempt } from '../../services/worlds/preview';
+import { evaluatePreviewAttempt } from '../../services/worlds/preview';
 import type { UnlockOutcome } from '../../services/worlds/unlockOutcome';
 import { worldPreviewStore } from '../../stores/worldPreviewStore';
 import { usePhotoUpload } from '../photos/usePhotoUpload';
@@ -66,7 +66,7 @@ export function useUnlock({
     const world = await queryClient.ensureQueryData(
       getEditorWorldOptions({ client, path: { id: worldId } }),
     );
-    const outcome = judgePreviewAttempt({ world, checkpointId: checkpoint.id, answer, xp });
+    const outcome = evaluatePreviewAttempt({ world, checkpointId: checkpoint.id, answer, xp });
     previewStore.setState({ unlockedCount: checkpoint.order });
     return outcome;
   }

@@ -1,12 +1,15 @@
 import type * as en from '../en/worlds';
 
 export const worlds: typeof en.worlds = {
-  inProgress: 'Đi tiếp nào',
+  inProgress: 'Đang đi dở',
   featuredSection: 'Nổi bật',
   nearbySection: 'Gần bạn',
   emptyTitle: 'Quanh đây chưa có hành trình nào',
-  emptyMessage:
-    'Hành trình là câu chuyện bạn đi bộ qua từng trạm. Hãy viết hành trình đầu tiên nhé.',
+  emptyMessage: 'Hành trình là câu chuyện mở dần qua từng trạm. Bạn viết chuyện đầu tiên nhé?',
+  createFirst: 'Tạo hành trình',
+  offlineMessage: 'Bạn vẫn đọc được, nhưng cần có mạng để mở trạm.',
+  missingMessage: 'Hành trình này đã được gỡ, hoặc liên kết bị thiếu.',
+  findAnother: 'Tìm hành trình khác',
   studioTitle: 'Phố bạn có chuyện hay?',
   studioMessage: 'Hãy kể lại trong Xưởng sáng tạo.',
   languages: { en: 'English', vi: 'Tiếng Việt' },
@@ -21,7 +24,7 @@ export const worlds: typeof en.worlds = {
   aboutDuration: 'Khoảng {{duration}}',
   distanceAway: 'Cách {{distance}}',
   unlockedCount: 'Đã mở {{unlockedCount}}/{{total}} trạm',
-  walkingTime: 'đi bộ {{minutes}} phút',
+  walkingTime: 'đi\u00a0bộ\u00a0{{minutes}}\u00a0phút',
   directions: {
     north: '{{distance}} phía bắc',
     northEast: '{{distance}} phía đông bắc',
@@ -37,6 +40,7 @@ export const worlds: typeof en.worlds = {
   states: { unlocked: 'Đã mở', next: 'Trạm kế tiếp', locked: 'Chưa mở' },
   rewardInside: 'Có quà',
   start: 'Bắt đầu hành trình',
+  startOffline: 'Cần có mạng để bắt đầu',
   continue: 'Đi tiếp · trạm {{order}}/{{total}}',
   unavailable: 'Hiện chưa chơi được',
   readEnding: 'Đọc đoạn kết',
@@ -47,7 +51,7 @@ export const worlds: typeof en.worlds = {
   hiddenMessage: 'Không ai chơi được cho tới khi kiểm duyệt viên mở lại.',
   unpublishedTitle: 'Hành trình này chưa được đăng',
   unpublishedMessage: 'Chỉ những ai đã bắt đầu mới chơi tiếp được.',
-  hazardTitle: '{{category}}: lưu ý gần trạm kế tiếp',
+  hazardTitle: '{{category}} gần trạm {{order}}',
   preview: {
     title: 'Chơi thử',
     message: 'Chơi ở đâu cũng được. Không nhận quà hay XP.',
@@ -62,7 +66,7 @@ export const worlds: typeof en.worlds = {
     unlocked: 'Đã mở',
     arrived: 'Bạn tới nơi rồi',
     locating: 'Đang tìm vị trí…',
-    inaccurate: 'Đang chờ GPS chính xác hơn',
+    inaccurate: 'Đang chờ GPS tốt hơn',
     noAccess: 'Vị trí đang tắt',
   },
   proximityAdvice: {
@@ -70,7 +74,7 @@ export const worlds: typeof en.worlds = {
     inaccurate: 'Ra chỗ thoáng rồi chờ một chút nhé.',
     noAccess: 'Quanh cần vị trí chính xác để biết bạn đã tới nơi.',
   },
-  gpsAccuracy: 'GPS ±{{accuracyM}} m',
+  gpsAccuracy: 'GPS\u00a0±{{accuracyM}}\u00a0m',
   openDirections: 'Chỉ đường',
   answerLabel: 'Câu trả lời của bạn',
   answerHint: 'Viết hoa hay thường, có dấu hay không đều được.',
@@ -79,19 +83,19 @@ export const worlds: typeof en.worlds = {
   photoOnSite: 'Tới nơi là bạn chụp được.',
   showHint: 'Xem gợi ý',
   hint: 'Gợi ý',
-  solvedPuzzle: 'Bạn đã giải',
+  solvedPuzzle: 'Câu đố bạn đã giải',
   unlock: 'Mở trạm',
   blockers: {
     noAccess: 'Bật vị trí để mở trạm',
     locating: 'Đang tìm vị trí…',
-    inaccurate: 'Đang chờ GPS chính xác hơn',
+    inaccurate: 'Đang chờ GPS tốt hơn',
     tooFar: 'Tới gần hơn để mở trạm',
     offline: 'Cần có mạng để mở trạm',
     choice: 'Chọn một đáp án',
     text: 'Nhập câu trả lời',
-    photo: 'Chụp ảnh trước đã',
+    photo: 'Chụp ảnh để mở trạm',
   },
-  refusals: {
+  unlockErrors: {
     throttled: 'Bạn đoán hơi nhiều rồi. Nhìn quanh thêm chút, {{duration}} nữa trả lời lại nhé.',
     tooFar: 'Bạn đang ở ngoài vòng tròn. Đi vào giữa rồi thử lại nhé.',
     noResponse:
@@ -102,7 +106,7 @@ export const worlds: typeof en.worlds = {
   rewardSaved: 'Quà và mã đã nằm trong Ví của bạn.',
   badgeEarned: 'Huy hiệu mới',
   rewardOutcomes: {
-    sold_out: 'Quà ở trạm này vừa hết mất rồi.',
+    sold_out: 'Trạm này vừa hết quà mất rồi.',
     expired: 'Ưu đãi ở trạm này đã kết thúc.',
     paused: 'Quán đang tạm dừng ưu đãi này.',
     withdrawn: 'Trạm này không còn tặng quà nữa.',

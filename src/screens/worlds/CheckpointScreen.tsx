@@ -2,10 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/common/EmptyState';
 import { Screen } from '../../components/common/Screen';
-import {
-  CheckpointChallenge,
-  type CheckpointProps,
-} from '../../components/worlds/CheckpointChallenge';
+import { CheckpointChallenge } from '../../components/worlds/CheckpointChallenge';
+import type { CheckpointProps } from '../../components/worlds/checkpointProps';
 import { CheckpointRecap } from '../../components/worlds/CheckpointRecap';
 import { PendingWorld, WorldLoader } from '../../components/worlds/WorldLoader';
 import type { ScreenProps } from '../../navigation/routes';

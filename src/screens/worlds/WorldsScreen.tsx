@@ -8,11 +8,12 @@ import { IconDisc } from '../../components/common/IconDisc';
 import { Column } from '../../components/common/Layout';
 import { ListGroup, SectionTitle } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
+import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { FeaturedWorlds } from '../../components/worlds/FeaturedWorlds';
 import { WorldRow } from '../../components/worlds/WorldRow';
+import { WorldListSkeleton } from '../../components/worlds/WorldSkeletons';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useNearbyCenter } from '../../hooks/location/usePosition';
 import { useLocale } from '../../hooks/useFormatter';
@@ -48,7 +49,7 @@ function WorldList({
         hue="purple"
         title={t('worlds.emptyTitle')}
         message={t('worlds.emptyMessage')}
-        action={{ label: t('studio.title'), onPress: onOpenStudio }}
+        action={{ label: t('worlds.createFirst'), onPress: onOpenStudio }}
       />
     );
   }
@@ -93,19 +94,8 @@ export function WorldsScreen(): ReactElement {
       }
       onRefresh={query.refetch}
     >
-      <QueryView
-        query={query}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock height={16} width="25%" />
-            <SkeletonBlock height={190} />
-            <SkeletonBlock height={24} width="70%" />
-            <SkeletonBlock height={16} width="90%" />
-            <SkeletonBlock height={96} />
-            <SkeletonBlock height={96} />
-          </Skeleton>
-        }
-      >
+      {query.data && <OfflineNotice message={t('worlds.offlineMessage')} />}
+      <QueryView query={query} skeleton={<WorldListSkeleton />}>
         {(sections) => <WorldList sections={sections} onOpenStudio={openStudio} />}
       </QueryView>
     </Screen>

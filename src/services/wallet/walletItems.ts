@@ -8,10 +8,7 @@ import type { Client } from '../api/generated/client';
 
 const CODE_GROUP_LENGTH = 4;
 
-export type RewardOffer = Pick<
-  WalletItem,
-  'refId' | 'shopName' | 'offer' | 'offeredByName' | 'validUntil'
->;
+export type RewardOffer = Pick<WalletItem, 'shopName' | 'offer' | 'offeredByName' | 'validUntil'>;
 
 export interface WalletGroups {
   /** The one that expires first comes first. */

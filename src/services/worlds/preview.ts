@@ -63,7 +63,7 @@ interface PreviewAttempt {
 }
 
 /** Returns what a player would earn, or throws `IncorrectAnswerError`. */
-export function judgePreviewAttempt({
+export function evaluatePreviewAttempt({
   world,
   checkpointId,
   answer,
@@ -79,14 +79,9 @@ export function judgePreviewAttempt({
   const badgeCheckpoint = world.checkpoints.find((other) => other.reward) ?? lastCheckpoint;
   const isWorldCompleted = checkpoint === lastCheckpoint;
   return {
-    isWorldCompleted,
     xpEarned: xp.checkpoint + (isWorldCompleted ? xp.world : 0),
     rewardOutcome: reward ? 'issued' : 'none',
-    reward: reward && {
-      ...reward,
-      refId: reward.id,
-      offeredByName: world.creator?.displayName ?? null,
-    },
+    reward: reward && { ...reward, offeredByName: world.creator?.displayName ?? null },
     hasBadge: checkpoint === badgeCheckpoint,
   };
 }

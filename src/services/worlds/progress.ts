@@ -8,18 +8,18 @@ export function findNextCheckpoint({ checkpoints }: WorldDetail): Checkpoint | u
   return checkpoints.find(({ state }) => state === 'next');
 }
 
-/** Puts featured Worlds in `locale` first, and drops from `nearby` those that another section shows. */
+/** Puts featured Worlds in `locale` first, and drops from `nearby` those in progress. */
 export function arrangeSections(
   { inProgress, featured, nearby }: WorldSections,
   locale: Locale,
 ): WorldSections {
-  const shownIds = new Set([...inProgress, ...featured].map(({ id }) => id));
+  const inProgressIds = new Set(inProgress.map(({ id }) => id));
   return {
     inProgress,
     featured: [
       ...featured.filter((world) => world.locale === locale),
       ...featured.filter((world) => world.locale !== locale),
     ],
-    nearby: nearby.filter(({ id }) => !shownIds.has(id)),
+    nearby: nearby.filter(({ id }) => !inProgressIds.has(id)),
   };
 }

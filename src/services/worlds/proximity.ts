@@ -10,7 +10,9 @@ import type { DevicePosition } from '../api/generated';
 
 /** How long a fix inside the radius still counts, so that GPS drift cannot undo an arrival. */
 const MAX_ARRIVAL_AGE_MS = 60_000;
-/** Beyond this distance nobody walks to a checkpoint. */
+/** `accuracyM` is a 68% confidence radius, so a fix is rarely off by more than twice that. */
+const MAX_ERROR_FACTOR = 2;
+/** Beyond this distance the walking time is omitted and the map shows only the checkpoint. */
 export const MAX_WALKING_DISTANCE_M = 5000;
 const WALKING_METERS_PER_MINUTE = 70;
 
@@ -41,8 +43,12 @@ export interface Arrival {
 
 export function getFixStatus(position: DevicePosition | null, area: UnlockArea): FixStatus {
   if (!position) return 'locating';
-  if (position.accuracyM > area.maxAccuracyM) return 'inaccurate';
-  return calculateDistanceM(position, area) <= area.radiusM ? 'arrived' : 'tooFar';
+  const distanceM = calculateDistanceM(position, area);
+  if (position.accuracyM <= area.maxAccuracyM)
+    return distanceM <= area.radiusM ? 'arrived' : 'tooFar';
+  // An inaccurate fix far from the checkpoint is still good enough for directions.
+  const maxErrorM = position.accuracyM * MAX_ERROR_FACTOR;
+  return distanceM - maxErrorM > area.radiusM ? 'tooFar' : 'inaccurate';
 }
 
 export function calculateArrivalExpiresAt({ receivedAt }: Arrival): number {

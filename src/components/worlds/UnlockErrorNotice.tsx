@@ -8,7 +8,7 @@ import { IncorrectAnswerError } from '../../services/worlds/preview';
 import { Notice } from '../common/Notice';
 
 /** Why an unlock failed, and what to do next. */
-export function UnlockRefusal({ error }: { error: Error }): ReactElement {
+export function UnlockErrorNotice({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const { wrongAnswerCooldownSeconds } = useConfig().world;
@@ -20,15 +20,19 @@ export function UnlockRefusal({ error }: { error: Error }): ReactElement {
         <Notice
           tone="warning"
           icon="timer-sand"
-          title={t('worlds.refusals.throttled', { duration })}
+          title={t('worlds.unlockErrors.throttled', { duration })}
         />
       );
     }
     case 'distance_exceeded':
-      return <Notice tone="warning" icon="walk" title={t('worlds.refusals.tooFar')} />;
+      return <Notice tone="warning" icon="walk" title={t('worlds.unlockErrors.tooFar')} />;
     case 'network_unavailable':
       return (
-        <Notice tone="warning" icon="cloud-off-outline" title={t('worlds.refusals.noResponse')} />
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          title={t('worlds.unlockErrors.noResponse')}
+        />
       );
     default:
       return <Notice tone="danger" icon="alert-circle-outline" title={t(`errors.${code}`)} />;
