@@ -1,4 +1,5 @@
 import { updateMe } from '../../src/services/api/generated';
+import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { readSignInMail } from '../support/mail';
 import { expect, test } from '../support/screenshots';
 
@@ -58,6 +59,12 @@ test('location help, the Me tab and the settings of a guest', async ({ app, capt
   await captureScreen('account-me-guest');
   await app.pressButton(app.t('settings.title'));
   await captureScreen('account-settings-guest');
+  const failRequests = await delayRequests(app.page, '/legal/privacy');
+  await app.pressButton(app.t('settings.legal.privacy'));
+  await expectSkeleton(app);
+  await captureScreen('account-settings-privacy-notice-loading');
+  failRequests();
+  await app.pressButton(app.t('common.back'));
   await app.setDevice({ isConnected: false });
   await app.pressButton(app.t('settings.legal.terms'));
   await expect(app.getButton(app.t('common.retry'))).toBeVisible();

@@ -150,6 +150,17 @@ describe('creating an account', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/That name isn't allowed/);
   });
 
+  it('returns to the e-mail step for a user whose account has another address', async () => {
+    await renderAccountScreens(
+      createRuntimeWithVerify(rejectWith(404, 'account_not_found')),
+      LINK_ROUTE,
+    );
+
+    await pressButton('I already have an account');
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('');
+  });
+
   it('asks a user who has not chosen about Radar', async () => {
     const user = { ...ACCOUNT_USER, hasChosenVisibility: false };
 

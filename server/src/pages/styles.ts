@@ -19,7 +19,7 @@ body {
   margin: 0 auto; padding: 12px 16px 24px; background: var(--background); color: var(--text);
   font: 400 1rem/1.45 'Be Vietnam Pro', system-ui, sans-serif; overflow-wrap: anywhere;
 }
-h1 { font-size: 1.75rem; line-height: 1.25; letter-spacing: -0.02em; }
+h1 { font-size: 1.75rem; line-height: 1.25; letter-spacing: -0.02em; text-wrap: balance; }
 h2 { font-size: 1.25rem; line-height: 1.33; letter-spacing: -0.01em; }
 a { color: var(--accent); }
 ul, ol { display: grid; gap: 8px; padding-left: 20px; }

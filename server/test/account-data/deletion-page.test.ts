@@ -48,6 +48,12 @@ describe('the deletion page', () => {
     expect(text).toContain('No account to delete');
   });
 
+  it('offers another address when no account exists', async ({ server }) => {
+    const { text } = await submitForm(server, { code: await requestDeletionCode(server) });
+
+    expect(text).toContain('href="?lang=en">Use another address</a>');
+  });
+
   it('refuses a sign-in code', async ({ server }) => {
     await server.createUser({ email: EMAIL });
 

@@ -13,7 +13,7 @@ import { ResendButton } from './ResendButton';
 
 /** Keyboards without Telex, which would turn the "AS" of a code into "Á". */
 const CODE_KEYBOARD = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
-const CODE_PLACEHOLDER = '••••••••';
+const CODE_PLACEHOLDER = '--------';
 
 interface CodeStepProps {
   flow: SignInFlow;

@@ -75,6 +75,12 @@ export function CreateAccountStep({ flow, credential }: CreateAccountStepProps):
         <LegalRow document="terms" />
         <LegalRow document="privacy" />
       </ListGroup>
+      <Button
+        label={t('auth.haveAccount')}
+        variant="plain"
+        isCompact
+        onPress={() => flow.showStep({ name: 'method' })}
+      />
     </Screen>
   );
 }

@@ -53,6 +53,7 @@ export function MethodStep({
         name="email"
         label={t('auth.email')}
         placeholder={t('auth.emailPlaceholder')}
+        minLength={1}
         validate={(text) => (isEmailAddress(text) ? undefined : t('auth.emailInvalid'))}
         inputMode="email"
         autoComplete="email"

@@ -30,7 +30,7 @@ export const account = {
     visible: { title: 'Count me in', message: 'Anonymously, and only in groups of three or more.' },
     invisible: {
       title: 'Stay invisible',
-      message: 'Radar leaves you out. You can still look at it.',
+      message: 'Radar leaves you out. You can still use it.',
     },
     footer: 'You can change this in Settings at any time.',
   },

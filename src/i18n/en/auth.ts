@@ -20,6 +20,7 @@ export const auth = {
   noAccountFor: '{{email}} has no account yet.',
   noAppleAccount: 'Your Apple Account is new to Quanh.',
   createAccount: 'Create account',
+  haveAccount: 'I already have an account',
   termsNote: 'By creating an account you accept the Terms of use.',
   expired: 'That sign-in has expired. Tap to start again.',
 };

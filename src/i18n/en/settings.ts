@@ -17,7 +17,7 @@ export const settings = {
     MyData: 'What Quanh stores about me',
   },
   diagnostics: 'Send error reports',
-  diagnosticsHint: 'Without your location or anything you wrote',
+  diagnosticsHint: 'Never your location or your words',
   about: 'About Quanh',
   legal: { privacy: 'Privacy notice', terms: 'Terms of use', updated: 'Updated {{date}}' },
   contact: 'Contact us',

@@ -22,6 +22,7 @@ export const auth: typeof en.auth = {
   noAccountFor: 'Chưa có tài khoản nào dùng {{email}}.',
   noAppleAccount: 'Tài khoản Apple này chưa dùng Quanh bao giờ.',
   createAccount: 'Tạo tài khoản',
-  termsNote: 'Khi tạo tài khoản, bạn đồng ý với Điều khoản sử dụng.',
+  haveAccount: 'Tôi đã có tài khoản khác',
+  termsNote: 'Khi tạo tài khoản, bạn đồng ý với điều khoản.',
   expired: 'Lượt đăng nhập đã hết hạn. Chạm để làm lại.',
 };

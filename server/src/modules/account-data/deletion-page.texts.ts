@@ -12,6 +12,7 @@ export const DELETION_TEXTS = {
     deleteContent: 'Also delete everything I posted',
     confirm: 'Delete my account',
     restart: 'Ask for a new code',
+    changeEmail: 'Use another address',
     deleted: { title: 'Your account is deleted', body: 'Thank you for exploring with us.' },
     missing: { title: 'No account to delete', body: 'Quanh has no account with this address.' },
     errors: {
@@ -34,6 +35,7 @@ export const DELETION_TEXTS = {
     deleteContent: 'Xóa luôn mọi thứ tôi đã đăng',
     confirm: 'Xóa tài khoản của tôi',
     restart: 'Lấy mã mới',
+    changeEmail: 'Dùng email khác',
     deleted: { title: 'Đã xóa tài khoản', body: 'Cảm ơn bạn đã cùng Quanh khám phá.' },
     missing: {
       title: 'Không có tài khoản để xóa',

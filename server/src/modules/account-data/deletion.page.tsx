@@ -36,13 +36,20 @@ function sendForm(
 }
 
 function sendResult(response: Response, result: 'deleted' | 'missing'): void {
-  const { title, body } = DELETION_TEXTS[getPageLocale(response.req)][result];
+  const locale = getPageLocale(response.req);
+  const texts = DELETION_TEXTS[locale];
+  const { title, body } = texts[result];
   sendPage(response, {
     title,
     content: (
       <section class="card">
         <h1>{title}</h1>
         <p class="secondary">{body}</p>
+        {result === 'missing' && (
+          <a class="button secondary" href={`?lang=${locale}`}>
+            {texts.changeEmail}
+          </a>
+        )}
       </section>
     ),
   });

@@ -7,19 +7,23 @@ import { LEGAL_DOCUMENT_NAMES, type LegalDocument } from './legal.schemas.js';
 import { getLegalDocument } from './legal.service.js';
 
 const TEXTS = {
-  en: { updated: 'Updated', deleteAccount: 'Delete my account' },
-  vi: { updated: 'Cập nhật ngày', deleteAccount: 'Xóa tài khoản của tôi' },
+  en: { dateLocale: 'en-GB', updated: 'Updated', deleteAccount: 'Delete my account' },
+  vi: { dateLocale: 'vi-VN', updated: 'Cập nhật ngày', deleteAccount: 'Xóa tài khoản của tôi' },
 };
 
 function LegalArticle({ document, locale }: { document: LegalDocument; locale: Locale }): VNode {
-  const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
+  const texts = TEXTS[locale];
+  const dateFormat = new Intl.DateTimeFormat(texts.dateLocale, {
+    dateStyle: 'long',
+    timeZone: 'UTC',
+  });
   return (
     <>
       <div class="stack">
         <h1>{document.title}</h1>
         <p>{document.summary}</p>
         <p class="caption">
-          {TEXTS[locale].updated} {dateFormat.format(new Date(document.updatedOn))}
+          {texts.updated} {dateFormat.format(new Date(document.updatedOn))}
         </p>
       </div>
       {document.sections.map(({ heading, paragraphs }) => (
@@ -31,7 +35,7 @@ function LegalArticle({ document, locale }: { document: LegalDocument; locale: L
         </section>
       ))}
       <a class="button secondary" href={`/delete-account?lang=${locale}`}>
-        {TEXTS[locale].deleteAccount}
+        {texts.deleteAccount}
       </a>
     </>
   );
