@@ -30,7 +30,6 @@ function describeError(error: unknown): string {
   if (error instanceof DrizzleQueryError) return describeError(error.cause);
   // Node reports a refused connection to a host with several addresses this way.
   if (error instanceof AggregateError) return error.errors.map(describeError).join('; ');
-  if (error instanceof SyntaxError) return `The file is not valid JSON: ${error.message}`;
   return error instanceof Error ? error.message : String(error);
 }
 

@@ -96,6 +96,12 @@ describe('importPlaces', () => {
     expect(await selectPlaces(server)).toMatchObject([{ name: 'New Market', nameVi: 'Chợ Mới' }]);
   });
 
+  it.for(['name:vi', 'name:en'])('names a place that has only %s', async (key, { server }) => {
+    await importFile(server, buildGeoJson({ [key]: 'An Lạc' }));
+
+    expect(await selectPlaces(server)).toMatchObject([{ name: 'An Lạc', nameVi: null }]);
+  });
+
   it('imports two records of one name with different OpenStreetMap ids', async ({ server }) => {
     const node = { type: 'node', lat: 10.77, lon: 106.69 };
 
@@ -148,7 +154,7 @@ describe('importPlaces', () => {
   it.for([
     ['an empty file', '', 'empty'],
     ['UTF-16', Buffer.from(`\uFEFF${MARKET_CSV}`, 'utf16le'), 'not UTF-8'],
-    ['truncated JSON', buildGeoJson(MARKET_TAGS).slice(0, -3), 'JSON'],
+    ['truncated JSON', buildGeoJson(MARKET_TAGS).slice(0, -3), 'not valid JSON'],
     ['other JSON', '{"places":[]}', 'Expected a GeoJSON FeatureCollection'],
     [
       'a projected CRS',
@@ -161,7 +167,7 @@ describe('importPlaces', () => {
       '{"elements":[],"remark":"runtime error: Query timed out"}',
       'incomplete',
     ],
-    ['CSV without coordinates', 'name,type\nChợ Mới,market', 'No CSV header'],
+    ['CSV without coordinates', 'name,type\nChợ Mới,market', 'no CSV header'],
     ['unquoted decimal commas', `${MARKET_CSV}Hẻm,cafe,10,78,106,7`, 'line 3 has 6 columns'],
     ['an unclosed quote', `${MARKET_CSV}"Hẻm,cafe,10.78,106.7`, 'Quote Not Closed'],
   ])('refuses %s with the cause and writes nothing', async ([, content, cause], { server }) => {

@@ -21,7 +21,7 @@ function findHeader(text: string): { lineNumber: number; delimiter: string } {
     if (delimiter) return { lineNumber: index + 1, delimiter };
   }
   throw new Error(
-    `No CSV header in the first ${MAX_HEADER_LINE} lines: expected the columns name, lat (latitude, Y) and lng (lon, longitude, X)`,
+    `The file is not JSON and has no CSV header in its first ${MAX_HEADER_LINE} lines: expected the columns name, lat (latitude, Y) and lng (lon, longitude, X)`,
   );
 }
 

@@ -99,9 +99,17 @@ function readOverpassRecords({
   });
 }
 
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch (cause) {
+    throw new Error(`The file is not valid JSON. ${String(cause)}`, { cause });
+  }
+}
+
 /** Reads GeoJSON or Overpass JSON. */
 export function readJsonRecords(text: string): SourceRecord[] {
-  const document: unknown = JSON.parse(text);
+  const document = parseJson(text);
   return document instanceof Object && 'elements' in document
     ? readOverpassRecords(parseDocument(overpassSchema, document))
     : readGeoJsonRecords(parseDocument(geoJsonSchema, document));

@@ -1,11 +1,12 @@
 import { sql } from 'drizzle-orm';
+import { acquireAdvisoryLock } from '../../db/advisory-lock.js';
 import type { Executor } from '../../db/database.js';
 import { places } from '../../db/schema/places.js';
 import type { ImportCandidate } from './place-import.rules.js';
 
 /** Makes a second import wait until `transaction` ends, so that it sees the first one's places. */
 export async function lockImports(transaction: Executor): Promise<void> {
-  await transaction.execute(sql`select pg_advisory_xact_lock(hashtext('import_places'))`);
+  await acquireAdvisoryLock(transaction, 'place_import');
 }
 
 export async function selectStoredImportKeys(

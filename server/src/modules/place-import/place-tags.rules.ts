@@ -40,7 +40,7 @@ export function mapPlaceType(tags: Map<string, string>): PlaceType {
 export function mapPlaceNames(
   tags: Map<string, string>,
 ): { name: string; nameVi: string | null } | undefined {
-  const localName = findTag(tags, NAME_KEYS);
+  const localName = findTag(tags, [...NAME_KEYS, ...VIETNAMESE_NAME_KEYS, ...ENGLISH_NAME_KEYS]);
   if (!localName) return undefined;
   const name = findTag(tags, ENGLISH_NAME_KEYS) ?? localName;
   const nameVi = findTag(tags, VIETNAMESE_NAME_KEYS) ?? localName;
