@@ -9,9 +9,9 @@ async function searchFor(app, text) {
 }
 
 test('a search without diacritics leads to the Place page and its pins', async ({ app, api }) => {
-  const neighbour = await api.createSession();
-  await createTestPlace(neighbour, { nameVi: 'Chợ Bến Thành', ...moveNorth(300) });
-  await api.createPin(neighbour, { title: 'Water at the south gate', ...moveNorth(400) });
+  const author = await api.createSession();
+  await createTestPlace(author, { nameVi: 'Chợ Bến Thành', ...moveNorth(300) });
+  await api.createPin(author, { title: 'Water at the south gate', ...moveNorth(400) });
   await app.open();
 
   await searchFor(app, 'cho ben thanh');
@@ -50,7 +50,7 @@ test('a place that search does not find is added after its likely duplicate is s
   await searchFor(app, 'Cà phê Vợt');
   await expect(app.getText('Nothing found for “Cà phê Vợt”')).toBeVisible();
   await app.pressButton('Add a place');
-  await app.pressButton("It's here");
+  await app.pressButton('Use this spot');
   await expect(app.getButton('Xôi Gà 46')).toBeVisible();
   await app.page.getByRole('radio', { name: 'Café' }).click();
   await app.pressButton("It's a different place, add it");

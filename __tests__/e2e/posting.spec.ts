@@ -2,20 +2,7 @@ import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
 import { getMe, getPin, listMyPins } from '../../src/services/api/generated';
 import { expect, test } from '../support/e2e';
 import { moveNorth } from '../support/positions';
-
-const chooseOption = (app, name) => app.page.getByRole('radio', { name }).click();
-
-async function writeFloodReport(app) {
-  await app.pressButton('Drop a pin');
-  await chooseOption(app, 'Flooding');
-  await chooseOption(app, 'Up to the exhaust');
-}
-
-async function attachPhoto(app) {
-  await app.pressButton('Photo');
-  await app.pressButton('Choose from gallery');
-  await expect(app.getButton('Remove photo')).toBeVisible();
-}
+import { attachPhoto, openDropPin, writeFloodReport } from '../support/posting';
 
 async function listOwnPins({ client }) {
   return (await listMyPins({ client })).data.items;
@@ -27,8 +14,7 @@ test('acceptance 1: a flooding pin appears on the map and in Pulse with a 2 h ex
 }) => {
   const session = await api.createSession();
   await app.open({ session });
-  await app.pressButton('Drop a pin');
-  await chooseOption(app, 'Flooding');
+  await openDropPin(app, 'flooding');
   await app.fillField('Title', 'Lê Lợi is under water');
   await expect(app.getText('Stays on the map for 2 h')).toBeVisible();
 
@@ -88,8 +74,8 @@ test('a flood with its depth takes four taps from the map', async ({ app, api })
   await app.open({ session });
 
   await app.pressButton('Drop a pin');
-  await chooseOption(app, 'Flooding');
-  await chooseOption(app, 'Up to the seat');
+  await app.page.getByRole('radio', { name: 'Flooding' }).click();
+  await app.page.getByRole('radio', { name: 'Up to the seat' }).click();
   await app.pressButton('Post pin');
 
   await expect

@@ -1,6 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { MemoryItem } from '../../../src/components/places/MemoryItem';
-import { dialogStore } from '../../../src/stores/dialogStore';
+import { pressButton } from '../../support/interactions';
 import { createTestRuntime, renderWithApp, TEST_USER } from '../../support/renderWithApp';
 
 async function renderMemory(fields = {}) {
@@ -23,14 +23,17 @@ async function renderMemory(fields = {}) {
 }
 
 describe('MemoryItem', () => {
-  it("deletes the user's own memory after a confirmation", async () => {
-    const { stores, requests } = await renderMemory();
+  it.each([
+    ['Delete', 1],
+    ['Cancel', 0],
+  ])('after the answer "%s" sends %i deletion request', async (answer, expectedCount) => {
+    const { requests } = await renderMemory();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Delete this memory' }));
-    await act(async () => stores.get(dialogStore).getState().requests.at(-1).resolve('confirm'));
+    await pressButton('Delete this memory');
+    await pressButton(answer);
 
-    await waitFor(() =>
-      expect(requests.map(({ route }) => route)).toContain('DELETE /memories/memory-1'),
+    expect(requests.filter(({ route }) => route === 'DELETE /memories/memory-1')).toHaveLength(
+      expectedCount,
     );
   });
 

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
+import { addHours } from 'date-fns';
+import { Button } from 'react-native';
 import { DEFAULT_POSITION } from '../../../dev/fakes/FakeDevice';
 import { privateZoneStore } from '../../../src/stores/privateZoneStore';
 import { advanceTime, pressButton } from '../../support/interactions';
@@ -46,14 +48,52 @@ it('clears a suggested title when the category changes', async () => {
   expect(screen.getByLabelText('Title')).toHaveDisplayValue('');
 });
 
-it('offers a retry after 10 s without a fix and keeps the form', async () => {
-  const app = await renderPosting('DropPin', { device: { position: null } });
-  writePin();
-  await advanceTime(10_000);
-  await app.setDevice({ position: DEFAULT_POSITION });
-  await pressButton('Try again');
-  await pressButton('Post pin');
-  expect(app.listBodies('POST /pins')).toMatchObject([{ title: 'New bánh mì cart' }]);
+describe('after 10 s without a fix', () => {
+  async function renderWithoutFix() {
+    const app = await renderPosting('DropPin', { device: { position: null } });
+    writePin();
+    await advanceTime(10_000);
+    return app;
+  }
+
+  it('requests the position again on "Try again"', async () => {
+    await renderWithoutFix();
+    await pressButton('Try again');
+    expect(screen.getByText('Finding you…')).toBeOnTheScreen();
+  });
+
+  it('posts what was written once a fix arrives, without a retry', async () => {
+    const app = await renderWithoutFix();
+    await app.setDevice({ position: DEFAULT_POSITION });
+    await advanceTime(100);
+    await pressButton('Post pin');
+    expect(app.listBodies('POST /pins')).toMatchObject([{ title: 'New bánh mì cart' }]);
+  });
+});
+
+describe('with a start time 5 hours ahead', () => {
+  function DateTimePicker({ label, onChange }) {
+    return <Button title={label} onPress={() => onChange(addHours(Date.now(), 5))} />;
+  }
+
+  async function writeTrafficPin() {
+    await renderPosting('DropPin', { DateTimePicker });
+    writePin('Traffic');
+    await pressButton('Time');
+    await pressButton(/^Starts$/i);
+  }
+
+  it('names the time in the footer of a pin that expires earlier', async () => {
+    await writeTrafficPin();
+    expect(screen.getByText('Check the start time')).toBeOnTheScreen();
+  });
+
+  it('clears the error when the category changes to one that allows the time', async () => {
+    await writeTrafficPin();
+    fireEvent.press(screen.getByText('Event'));
+    await advanceTime(100);
+    expect(screen.queryByText('Check the start time')).toBeNull();
+  });
 });
 
 it('returns to the map and posts later when the connection carries no traffic', async () => {

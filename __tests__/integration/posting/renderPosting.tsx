@@ -3,6 +3,7 @@ import { Text } from 'react-native';
 import { useDraftSync } from '../../../src/hooks/drafts/useDraftSync';
 import { useLocationTracking } from '../../../src/hooks/location/useLocationTracking';
 import { useConnectivityTracking } from '../../../src/hooks/useConnectivityTracking';
+import { discoveryScreens } from '../../../src/navigation/groups/discoveryScreens';
 import { postingScreens } from '../../../src/navigation/groups/postingScreens';
 import { Stack } from '../../../src/navigation/Stack';
 import { draftStore } from '../../../src/stores/draftStore';
@@ -59,6 +60,7 @@ export async function renderPosting(
           }}
         </Stack.Screen>
         {postingScreens}
+        {discoveryScreens}
       </Stack.Navigator>
       <DraftSync />
     </>,

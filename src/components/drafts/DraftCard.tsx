@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { RADII, type HueName } from '../../constants/theme';
+import { RADII, SIZES, type HueName } from '../../constants/theme';
 import { useRefusalMessage } from '../../hooks/drafts/useRefusalMessage';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useConfig } from '../../hooks/useConfig';
@@ -44,7 +44,7 @@ export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
   return (
     <Card gap="md">
       <Row gap="md" align="flex-start">
-        <PinMarker category={category} size={44} />
+        <PinMarker category={category} size={SIZES.touchTarget} />
         <Column isFlexible>
           <Text variant="headline">{title}</Text>
           <Text variant="caption" color="textSecondary">
@@ -54,9 +54,13 @@ export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
             )}
           </Text>
         </Column>
-        {photo && <Photo uri={photo.uri} style={styles.photo} />}
       </Row>
-      {body !== '' && <Text numberOfLines={3}>{body}</Text>}
+      {(photo !== null || body !== '') && (
+        <Row gap="md">
+          {photo && <Photo uri={photo.uri} style={styles.photo} />}
+          <Text numberOfLines={3}>{body}</Text>
+        </Row>
+      )}
       <Separator />
       <Column gap="xs" align="flex-start">
         <Tag {...STATUS_STYLES[displayedStatus]} label={t(`drafts.statuses.${displayedStatus}`)} />
@@ -74,4 +78,6 @@ export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ photo: { width: 56, height: 56, borderRadius: RADII.small } });
+const styles = StyleSheet.create({
+  photo: { width: SIZES.touchTarget, height: SIZES.touchTarget, borderRadius: RADII.small },
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useDeleteMemory } from '../../hooks/places/useMemories';
+import { useDeleteMemory } from '../../hooks/places/useDeleteMemory';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
 import { useSignInGate } from '../../hooks/useSignInGate';

@@ -9,7 +9,7 @@ import { PlacePicture } from './PlacePicture';
 
 const HEIGHT_RATIO = 0.54;
 
-/** A blank frame of the same size stands in while `place` loads. */
+/** Shows a blank frame of the same size while `place` loads. */
 export function PlaceHero({ place }: { place: Place | undefined }): ReactElement {
   const { colors } = useTheme();
   const topInset = useSafeAreaInsets().top;

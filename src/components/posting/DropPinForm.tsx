@@ -19,8 +19,10 @@ import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { FloodDepthPicker } from '../hazards/FloodDepthPicker';
 import { CategoryGrid } from './CategoryGrid';
+import { DraftMarker } from './DraftMarker';
 import { DuplicateOffer } from './DuplicateOffer';
-import { LocatingCard, LocationCard } from './LocationCard';
+import { LocatingCard } from './LocatingCard';
+import { LocationCard } from './LocationCard';
 import { PinContentCard } from './PinContentCard';
 import { PinFormFooter } from './PinFormFooter';
 
@@ -54,7 +56,7 @@ export function DropPinForm({
     if (nextCategory === category) return;
     if (listSuggestedTitles(category, t).includes(getValues('title'))) setValue('title', '');
     setValue('floodDepth', null);
-    setValue('category', nextCategory, { shouldDirty: true });
+    controller.setCategory(nextCategory);
   }
 
   // The depth says enough, so it also fills an empty title.
@@ -75,26 +77,22 @@ export function DropPinForm({
     await submitDraft({ ...values, category, point: pinPoint });
   });
 
-  const footer = (
+  const footer = isPositionMissing ? (
     <>
-      {isPositionMissing && (
-        <Notice
-          tone="warning"
-          icon="crosshairs-question"
-          title={t('posting.locatingFailed')}
-          message={t('posting.locatingHint')}
-        />
-      )}
-      {isPositionMissing ? (
-        <Button label={t('common.retry')} onPress={() => void device.requestPoint()} />
-      ) : (
-        <PinFormFooter
-          control={control}
-          submitLabel={t('posting.post')}
-          onSubmit={() => void submitForm()}
-        />
-      )}
+      <Notice
+        tone="warning"
+        icon="crosshairs-question"
+        title={t('posting.locatingFailed')}
+        message={t('posting.locatingHint')}
+      />
+      <Button label={t('common.retry')} onPress={() => void device.requestPoint()} />
     </>
+  ) : (
+    <PinFormFooter
+      control={control}
+      submitLabel={t('posting.post')}
+      onSubmit={() => void submitForm()}
+    />
   );
 
   return (
@@ -123,7 +121,7 @@ export function DropPinForm({
         {point ? (
           <LocationCard
             point={point}
-            category={category}
+            marker={<DraftMarker category={category} />}
             onMove={() =>
               navigation.navigate('PinLocation', {
                 point,

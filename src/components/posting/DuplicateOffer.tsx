@@ -84,7 +84,7 @@ interface DuplicateOfferProps extends Omit<DuplicateCardProps, 'pin'> {
   point: Point;
 }
 
-/** Offers the nearest live pin of the same category for confirmation. Posting stays possible. */
+/** Offers the newest nearby pin of the same category for confirmation. Posting stays possible. */
 export function DuplicateOffer({
   category,
   point,

@@ -13,6 +13,7 @@ import { Column } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { CategoryGrid } from './CategoryGrid';
+import { DraftMarker } from './DraftMarker';
 import { LocationCard } from './LocationCard';
 import { PinContentCard } from './PinContentCard';
 import { PinFormFooter } from './PinFormFooter';
@@ -29,7 +30,7 @@ export function EditPinForm({ pin, pickedPoint }: EditPinFormProps): ReactElemen
   const controller = usePinForm(convertPinToForm(pin), pickedPoint);
   const { upload, progress } = usePhotoUpload();
   const submitEdit = useSubmitPinEdit(controller, pin, upload);
-  const { control, setValue, handleSubmit } = controller.form;
+  const { control, handleSubmit } = controller.form;
   const [chosenCategory, chosenPoint, chosenEventAt] = useWatch({
     control,
     name: ['category', 'point', 'eventAt'],
@@ -67,13 +68,14 @@ export function EditPinForm({ pin, pickedPoint }: EditPinFormProps): ReactElemen
             message={t('errors.pin_locked')}
           />
         ) : (
-          <CategoryGrid
-            value={category}
-            onChange={(nextCategory) => setValue('category', nextCategory, { shouldDirty: true })}
-          />
+          <CategoryGrid value={category} onChange={controller.setCategory} />
         )}
         <PinContentCard form={controller.form} pin={pin} uploadProgress={progress} />
-        <LocationCard point={point} category={category} onMove={isLocked ? undefined : movePin} />
+        <LocationCard
+          point={point}
+          marker={<DraftMarker category={category} />}
+          onMove={isLocked ? undefined : movePin}
+        />
       </Column>
     </Screen>
   );

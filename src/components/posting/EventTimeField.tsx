@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
@@ -14,12 +14,15 @@ import { Column, Row } from '../common/Layout';
 import { DateTimeField } from './DateTimeField';
 
 interface EventTimeFieldProps {
-  control: Control<PinFormValues>;
+  form: UseFormReturn<PinFormValues>;
   /** The posted pin that the form edits. */
   pin?: Pin;
 }
 
-export function EventTimeField({ control, pin }: EventTimeFieldProps): ReactElement | null {
+export function EventTimeField({
+  form: { control, setValue },
+  pin,
+}: EventTimeFieldProps): ReactElement | null {
   const { t } = useTranslation();
   const { clock } = useRuntime();
   const config = useConfig();
@@ -41,6 +44,9 @@ export function EventTimeField({ control, pin }: EventTimeFieldProps): ReactElem
     name: 'eventAt',
     rules: { validate: (_eventAt, values) => findError(values) },
   });
+  const setEventAt = (eventAt: string | null): void =>
+    setValue('eventAt', eventAt, { shouldDirty: true, shouldValidate: true });
+
   if (field.value === null) return null;
   return (
     <Row gap="xs" align="flex-start" style={styles.row}>
@@ -50,7 +56,7 @@ export function EventTimeField({ control, pin }: EventTimeFieldProps): ReactElem
           mode="datetime"
           value={new Date(field.value)}
           error={fieldState.error?.message}
-          onChange={(date) => field.onChange(date.toISOString())}
+          onChange={(date) => setEventAt(date.toISOString())}
         />
       </Column>
       <IconButton
@@ -58,7 +64,7 @@ export function EventTimeField({ control, pin }: EventTimeFieldProps): ReactElem
         label={t('posting.removeTime')}
         variant="plain"
         color="textSecondary"
-        onPress={() => field.onChange(null)}
+        onPress={() => setEventAt(null)}
       />
     </Row>
   );

@@ -15,7 +15,7 @@ interface MapCardProps {
   children: ReactNode;
 }
 
-/** A still map with a marker at its centre. The margin sets it apart from the screen's ground. */
+/** A static map with a marker at its centre. The margin separates it from the background. */
 export function MapCard({ camera, marker, overlays, children }: MapCardProps): ReactElement {
   return (
     <Card isFlush>

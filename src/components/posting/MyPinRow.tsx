@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMapNavigation } from '../../hooks/map/useMapNavigation';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useNow } from '../../hooks/useNow';
-import { calculateFreshness } from '../../models/pin';
+import { calculateFreshness, isScheduled } from '../../models/pin';
 import type { Pin } from '../../services/api/generated';
 import { joinDetails } from '../../utils/text';
 import { Icon } from '../common/Icon';
@@ -14,18 +14,22 @@ import { PinMarker } from '../pins/PinMarker';
 
 export function MyPinRow({ pin }: { pin: Pin }): ReactElement {
   const { t } = useTranslation();
-  const { formatAge } = useFormatter();
+  const { formatAge, formatDateTime } = useFormatter();
   const { openPinScreen } = useMapNavigation();
   const now = useNow();
   const freshness = calculateFreshness(pin, now);
   const status = pin.status === 'hidden' ? 'hidden' : freshness > 0 ? 'active' : 'expired';
+  const subtitle =
+    status === 'active' && pin.eventAt && isScheduled(pin, now)
+      ? joinDetails(t('posting.statuses.scheduled'), formatDateTime(pin.eventAt, now))
+      : joinDetails(t(`posting.statuses.${status}`), formatAge(pin.createdAt, now));
   return (
     <ListRow
       leading={
         <PinMarker category={pin.category} freshness={freshness} isGreyed={status !== 'active'} />
       }
       title={pin.title}
-      subtitle={joinDetails(t(`posting.statuses.${status}`), formatAge(pin.createdAt, now))}
+      subtitle={subtitle}
       trailing={
         pin.confirmCount > 0 && (
           <Row

@@ -18,7 +18,7 @@ import { CommunityChip } from './CommunityChip';
 import { EventTimeField } from './EventTimeField';
 import { TitleSuggestions } from './TitleSuggestions';
 
-const AS_EDIT = { shouldDirty: true };
+const DIRTY_OPTIONS = { shouldDirty: true };
 
 interface PinContentCardProps {
   form: UseFormReturn<PinFormValues>;
@@ -28,12 +28,9 @@ interface PinContentCardProps {
 }
 
 /** The title, the text, and the optional photo, time and community. */
-export function PinContentCard({
-  form: { control, setValue },
-  pin,
-  uploadProgress,
-}: PinContentCardProps): ReactElement {
+export function PinContentCard({ form, pin, uploadProgress }: PinContentCardProps): ReactElement {
   const { t } = useTranslation();
+  const { control, setValue } = form;
   const { clock } = useRuntime();
   const rules = useConfig().pin;
   const pickPhoto = usePhotoPicker();
@@ -46,12 +43,12 @@ export function PinContentCard({
 
   async function addPhoto(): Promise<void> {
     const pickedPhoto = await pickPhoto();
-    if (pickedPhoto) setValue('photo', pickedPhoto, AS_EDIT);
+    if (pickedPhoto) setValue('photo', pickedPhoto, DIRTY_OPTIONS);
   }
 
   function removePhoto(): void {
-    setValue('photo', null, AS_EDIT);
-    setValue('photoUrl', null, AS_EDIT);
+    setValue('photo', null, DIRTY_OPTIONS);
+    setValue('photoUrl', null, DIRTY_OPTIONS);
   }
 
   return (
@@ -71,7 +68,7 @@ export function PinContentCard({
         category={category}
         title={title}
         onSelect={(suggestion) =>
-          setValue('title', suggestion, { ...AS_EDIT, shouldValidate: true })
+          setValue('title', suggestion, { ...DIRTY_OPTIONS, shouldValidate: true })
         }
       />
       <Separator />
@@ -87,7 +84,7 @@ export function PinContentCard({
       {photoUri && (
         <PhotoAttachment uri={photoUri} progress={uploadProgress} onRemove={removePhoto} />
       )}
-      {isTimeEditable && <EventTimeField control={control} pin={pin} />}
+      {isTimeEditable && <EventTimeField form={form} pin={pin} />}
       <ChipStrip>
         {!photoUri && (
           <Chip icon="camera-outline" label={t('posting.photo')} onPress={() => void addPhoto()} />
@@ -96,13 +93,13 @@ export function PinContentCard({
           <Chip
             icon="clock-outline"
             label={t('posting.time')}
-            onPress={() => setValue('eventAt', suggestEventTime(clock.now()), AS_EDIT)}
+            onPress={() => setValue('eventAt', suggestEventTime(clock.now()), DIRTY_OPTIONS)}
           />
         )}
         {!pin && (
           <CommunityChip
             communityId={communityId}
-            onChange={(id) => setValue('communityId', id, AS_EDIT)}
+            onChange={(id) => setValue('communityId', id, DIRTY_OPTIONS)}
           />
         )}
       </ChipStrip>

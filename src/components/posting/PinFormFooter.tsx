@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormState, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { Pin } from '../../services/api/generated';
 import type { PinFormValues } from '../../services/posting/pinForm';
 import { Button } from '../common/Button';
@@ -20,9 +21,11 @@ export function PinFormFooter({
   submitLabel,
   onSubmit,
 }: PinFormFooterProps): ReactElement {
+  const { t } = useTranslation();
   const { errors, isSubmitting } = useFormState({ control });
   const [category, eventAt] = useWatch({ control, name: ['category', 'eventAt'] });
-  const errorHeading = errors.root?.heading?.message;
+  // An invalid text field takes the focus. The time field cannot, and may be scrolled out of view.
+  const errorHeading = errors.root?.heading?.message ?? (errors.eventAt && t('posting.checkTime'));
   return (
     <>
       {errorHeading ? (

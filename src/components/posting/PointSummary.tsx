@@ -10,8 +10,13 @@ import { getPlaceName } from '../../services/places/placeName';
 import { Column } from '../common/Layout';
 import { Text } from '../common/Text';
 
+interface PointSummaryProps {
+  point: Point;
+  maxTitleLines: number;
+}
+
 /** "Near Ben Thanh Market" over "40 m from you". */
-export function PointSummary({ point }: { point: Point }): ReactElement {
+export function PointSummary({ point, maxTitleLines }: PointSummaryProps): ReactElement {
   const { t } = useTranslation();
   const { client } = useRuntime();
   const locale = useLocale();
@@ -21,7 +26,7 @@ export function PointSummary({ point }: { point: Point }): ReactElement {
   const isAtDevice = distanceM === 0;
   return (
     <Column isFlexible>
-      <Text variant="headline" numberOfLines={1}>
+      <Text variant="rowTitle" numberOfLines={maxTitleLines}>
         {place
           ? t('posting.nearPlace', { name: getPlaceName(place, locale) })
           : t(isAtDevice ? 'posting.yourPosition' : 'posting.chosenSpot')}

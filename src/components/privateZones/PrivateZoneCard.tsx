@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { PrivateZone } from '../../services/privateZones/privateZones';
+import { IconDisc } from '../common/IconDisc';
 import { ListRow } from '../common/ListRow';
 import { CircleOverlay } from '../map/CircleOverlay';
 import { MapCard } from '../posting/MapCard';
@@ -25,6 +26,7 @@ export function PrivateZoneCard({ zone, onPress }: PrivateZoneCardProps): ReactE
       }
     >
       <ListRow
+        leading={<IconDisc icon="shield-home" hue={ZONE_HUE} />}
         title={name}
         subtitle={t('privateZones.radiusValue', { distance: formatDistance(radiusM) })}
         onPress={onPress}

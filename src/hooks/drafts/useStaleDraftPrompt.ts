@@ -39,7 +39,7 @@ export function useStaleDraftPrompt(): () => Promise<void> {
         }),
         options: [
           { value: 'post', label: t('drafts.postStale') },
-          { value: 'discard', label: t('common.discard'), isDestructive: true },
+          { value: 'discard', label: t('drafts.discardStale'), isDestructive: true },
         ],
         cancelLabel: t('drafts.decideLater'),
       });

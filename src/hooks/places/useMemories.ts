@@ -1,11 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
-import { deleteMemory, listMemories, type Memory } from '../../services/api/generated';
+import { listMemories, type Memory } from '../../services/api/generated';
 import { listMemoriesQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
-import { showToast } from '../../utils/toast';
-import { useDialog } from '../useDialog';
-import { useInvalidate } from '../useInvalidate';
 import { usePagedQuery, type PagedQuery } from '../usePagedQuery';
 
 export function useMemories(placeId: string): PagedQuery<Memory> {
@@ -14,28 +9,4 @@ export function useMemories(placeId: string): PagedQuery<Memory> {
     queryKey: listMemoriesQueryKey(request),
     fetchPage: (cursor) => listMemories({ ...request, query: { cursor } }),
   });
-}
-
-/** Returns a function that deletes the memory once the user has confirmed. */
-export function useDeleteMemory(memoryId: string): () => Promise<void> {
-  const { t } = useTranslation();
-  const { client } = useRuntime();
-  const { askConfirmation } = useDialog();
-  const invalidate = useInvalidate();
-  const { mutate } = useMutation({
-    mutationFn: () => deleteMemory({ client, path: { id: memoryId } }),
-    onSuccess() {
-      invalidate('listMemories', 'getPlace');
-      showToast('success', t('places.memories.deleted'));
-    },
-  });
-  return async () => {
-    const isConfirmed = await askConfirmation({
-      title: t('places.memories.deleteTitle'),
-      message: t('places.memories.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) mutate();
-  };
 }

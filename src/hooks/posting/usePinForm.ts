@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '../../models/geo';
+import type { PinCategory } from '../../services/api/generated';
 import type { Refusal } from '../../services/drafts/pinDraft';
 import type { PinFormValues } from '../../services/posting/pinForm';
 import { useRefusalMessage } from '../drafts/useRefusalMessage';
@@ -13,6 +14,8 @@ const FIELDS_WITH_ERRORS = ['title', 'body', 'eventAt'] as const;
 
 export interface PinFormController {
   form: UseFormReturn<PinFormValues>;
+  /** Also validates the event time, whose limits depend on the category. */
+  setCategory: (category: PinCategory) => void;
   /** Call it before leaving after a save. */
   releaseDiscardGuard: () => void;
   /** Shows the reason at the fields that the server named, and under `heading` in the footer. */
@@ -28,7 +31,7 @@ export function usePinForm(
 ): PinFormController {
   const { t } = useTranslation();
   const form = useForm({ defaultValues });
-  const { setValue, setError } = form;
+  const { setValue, setError, trigger } = form;
   const releaseDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const getRefusalMessage = useRefusalMessage();
   const isInPrivateZone = useIsInPrivateZone();
@@ -40,6 +43,10 @@ export function usePinForm(
 
   return {
     form,
+    setCategory(category) {
+      setValue('category', category, { shouldDirty: true });
+      void trigger('eventAt');
+    },
     releaseDiscardGuard,
     showRefusal(heading, refusal) {
       const message = getRefusalMessage(refusal);

@@ -19,6 +19,7 @@ export const drafts = {
   refused: "“{{title}}” wasn't posted. It is in your drafts.",
   staleMessage: 'You wrote “{{title}}” {{age}}, and it has not been posted yet.',
   postStale: 'Yes, post it',
+  discardStale: 'No, discard it',
   decideLater: 'Decide later',
   sendAgain: 'Send again',
   discardTitle: 'Discard this pin?',

@@ -23,6 +23,7 @@ export const posting = {
   time: 'Time',
   startsAt: 'Starts',
   removeTime: 'Remove the time',
+  checkTime: 'Check the start time',
   eventTimeErrors: {
     alreadyOver: 'That is already over. Choose a later time.',
     tooFarAhead: 'Choose a time within the next {{duration}}.',
@@ -60,7 +61,7 @@ export const posting = {
   myPinsEmptyTitle: 'No pins yet',
   myPinsEmptyMessage: 'A flooded street, a good bánh mì: tell your neighbours what you see.',
   myPinsGuestMessage: 'Sign in to post pins and find them here.',
-  statuses: { active: 'Live', expired: 'Expired', hidden: 'Hidden' },
+  statuses: { active: 'Live', scheduled: 'Upcoming', expired: 'Expired', hidden: 'Hidden' },
   confirmCount_one: '{{count}} sees it too',
   confirmCount_other: '{{count}} see it too',
 };

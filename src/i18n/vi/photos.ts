@@ -10,7 +10,7 @@ export const photos: typeof en.photos = {
   uploading: 'Đang gửi ảnh…',
   camera: 'Máy ảnh',
   shutter: 'Bấm chụp',
-  switchCamera: 'Đổi máy ảnh',
+  switchCamera: 'Đổi máy ảnh trước hoặc sau',
   cameraDeniedTitle: 'Quanh cần dùng máy ảnh',
   cameraDeniedMessage: 'Bạn hãy cho phép trong Cài đặt. Máy ảnh chỉ bật khi bạn chụp.',
   cameraFailedTitle: 'Không mở được máy ảnh',

@@ -2,12 +2,12 @@ import type * as en from '../en/privateZones';
 
 export const privateZones: typeof en.privateZones = {
   title: 'Vùng riêng tư',
-  emptyTitle: 'Nhà mình, chỉ mình biết',
+  emptyTitle: 'Giữ kín nhà mình',
   description:
     'Trong vùng riêng tư, bạn không được tính trên Ra-đa, Thế giới của tôi không ghi lại gì, và Quanh sẽ hỏi trước khi bạn đăng.',
   storedLocally: 'Chỉ lưu trên máy bạn, không gửi đi đâu.',
   add: 'Thêm vùng riêng tư',
-  limitReached: 'Bạn có tối đa {{count}} vùng. Xóa bớt một vùng để thêm nhé.',
+  limitReached: 'Bạn đã có đủ {{count}} vùng. Xóa bớt một vùng để thêm nhé.',
   newTitle: 'Vùng riêng tư mới',
   editTitle: 'Sửa vùng riêng tư',
   name: 'Tên',

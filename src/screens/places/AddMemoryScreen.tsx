@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FailureNotice } from '../../components/account/FailureNotice';
 import { Button } from '../../components/common/Button';
 import { FormTextField } from '../../components/common/FormTextField';
 import { IconDisc } from '../../components/common/IconDisc';
 import { Column, Row } from '../../components/common/Layout';
+import { Notice } from '../../components/common/Notice';
 import { Screen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
 import { PhotoAttachment } from '../../components/photos/PhotoAttachment';
@@ -18,7 +18,7 @@ import { useConfig } from '../../hooks/useConfig';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocale } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFailureCode } from '../../services/api/errors';
+import { toRefusal } from '../../services/drafts/pinDraft';
 import { getPlaceName } from '../../services/places/placeName';
 import { showToast } from '../../utils/toast';
 
@@ -29,11 +29,12 @@ export function AddMemoryScreen({ navigation, route }: ScreenProps<'AddMemory'>)
   const { maxMemoryLength } = useConfig().place;
   const pickPhoto = usePhotoPicker();
   const { mutation, uploadProgress } = useCreateMemory(place.id);
-  const { control, handleSubmit, formState, clearErrors } = useForm<NewMemory>({
+  const { control, handleSubmit, formState, setError, clearErrors } = useForm<NewMemory>({
     defaultValues: { text: '', photo: null },
   });
   const { value: photo, onChange: setPhoto } = useController({ control, name: 'photo' }).field;
-  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
+  const failureMessage = formState.errors.root?.message;
 
   async function addPhoto(): Promise<void> {
     const pickedPhoto = await pickPhoto();
@@ -43,13 +44,18 @@ export function AddMemoryScreen({ navigation, route }: ScreenProps<'AddMemory'>)
   }
 
   function closeComposer(): void {
-    releaseGuard();
+    releaseDiscardGuard();
     showToast('success', t('places.composer.shared'));
     navigation.goBack();
   }
 
+  function showFailure(error: Error): void {
+    const { code, fields } = toRefusal(error);
+    setError(fields.includes('text') ? 'text' : 'root', { message: t(`errors.${code}`) });
+  }
+
   const submitMemory = handleSubmit((memory) =>
-    mutation.mutate(memory, { onSuccess: closeComposer }),
+    mutation.mutate(memory, { onSuccess: closeComposer, onError: showFailure }),
   );
 
   return (
@@ -58,7 +64,7 @@ export function AddMemoryScreen({ navigation, route }: ScreenProps<'AddMemory'>)
       title={t('places.composer.title')}
       footer={
         <>
-          {mutation.error && <FailureNotice code={getFailureCode(mutation.error)} />}
+          {failureMessage && <Notice tone="danger" icon="alert-circle" title={failureMessage} />}
           <Button
             label={t('places.composer.submit')}
             isLoading={mutation.isPending}

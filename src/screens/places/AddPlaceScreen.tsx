@@ -1,24 +1,33 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { PlaceDetailsStep, type PlaceDetails } from '../../components/places/PlaceDetailsStep';
-import { PlacePointStep } from '../../components/places/PlacePointStep';
+import { NewPlaceMarker } from '../../components/places/NewPlaceMarker';
+import { PlaceDetailsForm, type PlaceDetails } from '../../components/places/PlaceDetailsForm';
+import { NearbyPointForm } from '../../components/posting/NearbyPointForm';
 import { useCreatePlace } from '../../hooks/places/useCreatePlace';
+import { useInitialPoint } from '../../hooks/posting/useInitialPoint';
+import { useConfig } from '../../hooks/useConfig';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { Point } from '../../models/geo';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Place } from '../../services/api/generated';
+import { toRefusal } from '../../services/drafts/pinDraft';
 import { showToast } from '../../utils/toast';
 
 export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): ReactElement {
   const { t } = useTranslation();
+  const { addRadiusM } = useConfig().place;
+  const initialPoint = useInitialPoint();
   const [point, setPoint] = useState<Point | null>(null);
   const [isMovingPoint, setIsMovingPoint] = useState(false);
-  const { control, handleSubmit, formState } = useForm<PlaceDetails>({
+  const { control, handleSubmit, setError, formState } = useForm<PlaceDetails>({
     defaultValues: { name: route.params.name, type: 'other' },
   });
-  const releaseGuard = useDiscardGuard(formState.isDirty);
-  const { mutate: createPlace, error, isPending } = useCreatePlace();
+  const { mutate: createPlace, isPending } = useCreatePlace();
+  const releaseDiscardGuard = useDiscardGuard(formState.isDirty && !isMovingPoint);
+  // Going back while moving the point returns to the details.
+  usePreventRemove(isMovingPoint, () => setIsMovingPoint(false));
 
   function confirmPoint(confirmedPoint: Point): void {
     setPoint(confirmedPoint);
@@ -26,22 +35,36 @@ export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): 
   }
 
   function openCreatedPlace(place: Place): void {
-    releaseGuard();
+    releaseDiscardGuard();
     showToast('success', t('places.add.added'));
     navigation.replace('Place', { placeId: place.id });
   }
 
-  if (!point || isMovingPoint)
-    return <PlacePointStep initialPoint={point} onConfirm={confirmPoint} />;
+  function showFailure(error: Error): void {
+    const { code, fields } = toRefusal(error);
+    setError(fields.includes('name') ? 'name' : 'root', { message: t(`errors.${code}`) });
+  }
+
+  if (!point || isMovingPoint) {
+    return (
+      <NearbyPointForm
+        header={isMovingPoint ? 'back' : 'close'}
+        title={t('places.add.pointTitle')}
+        marker={<NewPlaceMarker />}
+        initialPoint={point ?? initialPoint}
+        radiusM={addRadiusM}
+        onSubmit={confirmPoint}
+      />
+    );
+  }
 
   const submitPlace = handleSubmit((details) =>
-    createPlace({ ...details, ...point }, { onSuccess: openCreatedPlace }),
+    createPlace({ ...details, ...point }, { onSuccess: openCreatedPlace, onError: showFailure }),
   );
   return (
-    <PlaceDetailsStep
+    <PlaceDetailsForm
       control={control}
       point={point}
-      error={error}
       isSaving={isPending}
       onMovePoint={() => setIsMovingPoint(true)}
       onSubmit={() => void submitPlace()}

@@ -4,26 +4,27 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
-import { FormTextField } from '../../components/common/FormTextField';
 import { IconButton } from '../../components/common/IconButton';
-import { Card, Column, Row, Separator } from '../../components/common/Layout';
+import { Column } from '../../components/common/Layout';
 import { Screen } from '../../components/common/Screen';
-import { Slider } from '../../components/common/Slider';
 import { Text } from '../../components/common/Text';
 import { CircleOverlay } from '../../components/map/CircleOverlay';
 import { MapCamera } from '../../components/map/MapCamera';
 import { PointPicker } from '../../components/map/PointPicker';
+import { PrivateZoneFields } from '../../components/privateZones/PrivateZoneFields';
 import { buildZoneCamera, ZONE_HUE, ZoneMarker } from '../../components/privateZones/ZoneMarker';
 import { SPACING } from '../../constants/theme';
-import { useNearbyCenter } from '../../hooks/location/usePosition';
+import { useInitialPoint } from '../../hooks/posting/useInitialPoint';
 import { useStoreApi } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import { useFormatter } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
 import { PRIVATE_ZONE_RULES, type PrivateZone } from '../../services/privateZones/privateZones';
-import { locationStore } from '../../stores/locationStore';
 import { privateZoneStore } from '../../stores/privateZoneStore';
+import { calculateDistanceM } from '../../utils/geo';
+
+/** The map reports its centre with a rounding error, also when the user has not dragged it. */
+const MIN_MOVE_DISTANCE_M = 5;
 
 export function PrivateZoneEditorScreen({
   navigation,
@@ -31,11 +32,10 @@ export function PrivateZoneEditorScreen({
 }: ScreenProps<'PrivateZoneEditor'>): ReactElement {
   const zone = route.params?.zone;
   const { t } = useTranslation();
-  const { formatDistance } = useFormatter();
   const { askConfirmation } = useDialog();
   const store = useStoreApi(privateZoneStore);
-  const { position } = useStoreApi(locationStore).getState();
-  const nearbyCenter = useNearbyCenter();
+  const initialPoint = useInitialPoint();
+  const initialCenter = zone?.center ?? initialPoint;
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
       name:
@@ -44,9 +44,10 @@ export function PrivateZoneEditorScreen({
     },
   });
   const { field: radius } = useController({ control, name: 'radiusM' });
-  const [center, setCenter] = useState(zone?.center ?? position ?? nearbyCenter);
+  const [center, setCenter] = useState(initialCenter);
   const [camera, setCamera] = useState(() => buildZoneCamera(center, radius.value));
-  const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
+  const isMoved = calculateDistanceM(initialCenter, center) >= MIN_MOVE_DISTANCE_M;
+  const releaseDiscardGuard = useDiscardGuard(formState.isDirty || isMoved);
 
   function closeEditor(): void {
     releaseDiscardGuard();
@@ -59,10 +60,8 @@ export function PrivateZoneEditorScreen({
   }
 
   const saveZone = handleSubmit(({ name, radiusM }) => {
-    const { lat, lng } = center;
-    store
-      .getState()
-      .saveZone({ id: zone?.id ?? randomUUID(), name: name.trim(), center: { lat, lng }, radiusM });
+    const id = zone?.id ?? randomUUID();
+    store.getState().saveZone({ id, name: name.trim(), center, radiusM });
     closeEditor();
   });
 
@@ -107,42 +106,14 @@ export function PrivateZoneEditorScreen({
               hue={ZONE_HUE}
             />
           }
-          onChange={setCenter}
+          onChange={({ lat, lng }) => setCenter({ lat, lng })}
         >
           <MapCamera target={camera} />
         </PointPicker>
         <Text variant="caption" color="textSecondary" isCentered>
           {t('privateZones.dragHint')}
         </Text>
-        <Card gap="xs" style={styles.fields}>
-          <Row gap="md">
-            <Text color="textSecondary">{t('privateZones.name')}</Text>
-            <Column isFlexible>
-              <FormTextField
-                control={control}
-                name="name"
-                label={t('privateZones.name')}
-                placeholder={t('privateZones.namePlaceholder')}
-                minLength={1}
-                maxLength={PRIVATE_ZONE_RULES.maxNameLength}
-                isBare
-              />
-            </Column>
-          </Row>
-          <Separator />
-          <Row justify="space-between" style={styles.radius}>
-            <Text color="textSecondary">{t('privateZones.radius')}</Text>
-            <Text variant="headline">{formatDistance(radius.value)}</Text>
-          </Row>
-          <Slider
-            label={t('privateZones.radius')}
-            value={radius.value}
-            min={PRIVATE_ZONE_RULES.minRadiusM}
-            max={PRIVATE_ZONE_RULES.maxRadiusM}
-            step={PRIVATE_ZONE_RULES.radiusStepM}
-            onChange={changeRadius}
-          />
-        </Card>
+        <PrivateZoneFields control={control} onRadiusChange={changeRadius} />
       </Column>
     </Screen>
   );
@@ -150,6 +121,4 @@ export function PrivateZoneEditorScreen({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
-  fields: { paddingVertical: SPACING.xs },
-  radius: { paddingTop: SPACING.sm },
 });

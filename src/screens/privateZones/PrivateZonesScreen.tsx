@@ -52,7 +52,9 @@ export function PrivateZonesScreen({ navigation }: ScreenProps<'PrivateZones'>):
       {zones.length === 0 ? (
         <EmptyState {...introduction} />
       ) : (
-        <Text color="textSecondary">{introduction.message}</Text>
+        <Text variant="caption" color="textSecondary">
+          {introduction.message}
+        </Text>
       )}
       {zones.map((zone) => (
         <PrivateZoneCard
