@@ -1,16 +1,19 @@
+import { openDropPin } from '../support/posting';
 import { expect, test } from '../support/screenshots';
 
 /** Fills in Drop Pin and opens the choice between camera and gallery. */
 async function startPhotoPin(app, session) {
   await app.open({ session });
-  await app.pressButton(app.t('map.dropPin'));
-  await app.page.getByRole('radio', { name: app.t('categories.property') }).click();
+  await openDropPin(app, 'property');
   await app.fillField(app.t('posting.title'), 'Shophouse to let on Pasteur');
   await app.pressButton(app.t('posting.photo'));
 }
 
 test('a photo from the camera', async ({ app, api, captureScreen }) => {
   await startPhotoPin(app, await api.createSession());
+  await expect(app.getButton(app.t('photos.takePhoto'))).toBeVisible();
+  await captureScreen('photo-source');
+
   await app.pressButton(app.t('photos.takePhoto'));
   await expect(app.getButton(app.t('photos.shutter'))).toBeEnabled();
   await captureScreen('photo-camera');

@@ -74,7 +74,7 @@ test('adding a place', async ({ app, api, captureScreen, page }) => {
   await captureScreen('places-add-point');
 
   await app.panMap({ lat: 10.773, lng: 106.6985 });
-  await app.pressButton(app.t('places.add.confirmPoint'));
+  await app.pressButton(app.t('posting.useSpot'));
   await page.getByRole('radio', { name: app.t('places.types.cafe') }).click();
   await captureScreen('places-add-details');
 
