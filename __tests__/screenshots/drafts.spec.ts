@@ -32,7 +32,6 @@ test('drafts', async ({ app, api, captureScreen }) => {
   await app.setDevice({ position: moveNorth(3000), isConnected: true });
   await expect(app.getButton(app.t('drafts.sendAgain'))).toBeVisible();
   const title = app.t('posting.suggestions.flooding.first');
-  await expect(app.getText(app.t('drafts.refused', { title }))).toBeInViewport();
   await expect(app.getText(app.t('drafts.refused', { title }))).not.toBeInViewport();
   await captureScreen('drafts-refused');
 

@@ -46,27 +46,29 @@ export function DraftButtons({ draft, status, isDisabled }: DraftButtonsProps): 
           isCompact
           isDisabled={isDisabled}
           onPress={() => requireLocation('posting', () => resendDraft(draft))}
-          style={styles.button}
+          style={styles.grow}
         />
       )}
-      <Button
-        label={t('common.edit')}
-        icon="pencil-outline"
-        variant="secondary"
-        isCompact
-        isDisabled={isDisabled}
-        onPress={() => navigation.navigate('EditDraft', { draftId: draft.id })}
-        style={styles.button}
-      />
-      <IconButton
-        icon="trash-can-outline"
-        label={t('common.discard')}
-        color="danger"
-        isDisabled={isDisabled}
-        onPress={() => void confirmDiscard()}
-      />
+      <Row style={styles.grow}>
+        <Button
+          label={t('common.edit')}
+          icon="pencil-outline"
+          variant="secondary"
+          isCompact
+          isDisabled={isDisabled}
+          onPress={() => navigation.navigate('EditDraft', { draftId: draft.id })}
+          style={styles.grow}
+        />
+        <IconButton
+          icon="trash-can-outline"
+          label={t('common.discard')}
+          color="danger"
+          isDisabled={isDisabled}
+          onPress={() => void confirmDiscard()}
+        />
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });

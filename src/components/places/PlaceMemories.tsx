@@ -10,7 +10,8 @@ import { MemoryItem } from './MemoryItem';
 
 interface PlaceMemoriesProps {
   memories: PagedQuery<Memory>;
-  onAddMemory: () => void;
+  /** Left out for a hidden place, which accepts no memory. */
+  onAddMemory?: () => void;
 }
 
 export function PlaceMemories({ memories, onAddMemory }: PlaceMemoriesProps): ReactElement {
@@ -28,8 +29,8 @@ export function PlaceMemories({ memories, onAddMemory }: PlaceMemoriesProps): Re
               icon="image-multiple"
               hue="pink"
               title={t('places.memories.emptyTitle')}
-              message={t('places.memories.emptyMessage')}
-              action={{ label: t('places.memories.addFirst'), onPress: onAddMemory }}
+              message={onAddMemory && t('places.memories.emptyMessage')}
+              action={onAddMemory && { label: t('places.memories.addFirst'), onPress: onAddMemory }}
             />
           </Card>
         }

@@ -70,4 +70,6 @@ export function EventTimeField({
   );
 }
 
-const styles = StyleSheet.create({ row: { marginRight: -SPACING.md, paddingTop: SPACING.xs } });
+const styles = StyleSheet.create({
+  row: { marginRight: -SPACING.md, paddingVertical: SPACING.xs },
+});

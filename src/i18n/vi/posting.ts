@@ -53,7 +53,7 @@ export const posting: typeof en.posting = {
   privateZoneTitle: 'Đăng trong vùng riêng tư?',
   privateZoneMessage: 'Mọi người sẽ thấy chỗ này cùng với tên của bạn.',
   postAnyway: 'Vẫn đăng',
-  notPosted: 'Chưa đăng được. Đã lưu vào bản nháp.',
+  notPosted: 'Chưa đăng được, đã lưu nháp',
   notSaved: 'Chưa lưu được',
   myPinsTitle: 'Ghim của tôi',
   myPinsEmptyTitle: 'Chưa có ghim nào',

@@ -68,19 +68,18 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
     );
   }
 
+  const isVisible = place.status === 'visible';
   const addMemory = (): void => requireSignIn(() => navigation.navigate('AddMemory', { place }));
   return (
     <Screen
       header="floating"
       title={getPlaceName(place, locale)}
       hero={<PlaceHero place={place} />}
-      trailing={
-        place.status === 'visible' && !place.isMine && <ReportPlaceButton placeId={place.id} />
-      }
+      trailing={isVisible && !place.isMine && <ReportPlaceButton placeId={place.id} />}
       onRefresh={refreshPage}
     >
       <PlaceHeading place={place} />
-      {place.status === 'hidden' && (
+      {!isVisible && (
         <Notice
           tone="danger"
           icon="eye-off-outline"
@@ -89,11 +88,11 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
         />
       )}
       <OfflineNotice message={t('places.offlineMessage')} />
-      {place.status === 'visible' && <PlaceActions place={place} onAddMemory={addMemory} />}
+      {isVisible && <PlaceActions place={place} onAddMemory={addMemory} />}
       <PlaceStats place={place} />
       <FloodHistoryCard center={place} />
       <PlacePins pins={pins} />
-      <PlaceMemories memories={memories} onAddMemory={addMemory} />
+      <PlaceMemories memories={memories} onAddMemory={isVisible ? addMemory : undefined} />
     </Screen>
   );
 }
