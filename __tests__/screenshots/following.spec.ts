@@ -150,13 +150,7 @@ test('long names with no pins', async ({ app, api, captureScreen }) => {
 
 test('Following with a failing server', async ({ app, api, page, captureScreen }) => {
   const failFollows = await delayRequests(page, '/follows');
-  await delayRequests(page, '/notifications');
   await app.open({ session: await api.createSession() });
-  await app.pressButton(app.t('notifications.inbox.title'));
-  await expectSkeleton(app);
-  await captureScreen('following-inbox-loading');
-
-  await app.pressButton(app.t('common.back'));
   await app.pressTab(app.t('tabs.Following'));
   await expectSkeleton(app);
   await captureScreen('following-areas-loading');
@@ -164,4 +158,10 @@ test('Following with a failing server', async ({ app, api, page, captureScreen }
   failFollows();
   await expect(app.getButton(app.t('common.retry'))).toBeVisible();
   await captureScreen('following-areas-error');
+
+  await delayRequests(page, '/notifications');
+  await app.pressTab(app.t('tabs.Map'));
+  await app.pressButton(app.t('notifications.inbox.title'));
+  await expectSkeleton(app);
+  await captureScreen('following-inbox-loading');
 });

@@ -45,16 +45,22 @@ test('moderation', async ({ app, api, captureScreen }) => {
   await captureScreen('moderation-history');
 });
 
-test('moderation with no reports', async ({ app, api, page, captureScreen }) => {
+test('moderation with no reports', async ({ app, api, captureScreen }) => {
   await api.reset({ isSeeded: false });
   await openModeration(app, await api.createSession({ role: 'moderator' }));
   await expect(app.getText(app.t('moderation.emptyQueueTitle'))).toBeVisible();
   await captureScreen('moderation-queue-empty');
 
-  await delayRequests(page, '/moderation/actions');
   await app.pressTab(app.t('moderation.tabs.history'));
+  await expect(app.getText(app.t('moderation.emptyHistoryTitle'))).toBeVisible();
+  await captureScreen('moderation-history-empty');
+});
+
+test('moderation while loading', async ({ app, api, page, captureScreen }) => {
+  await delayRequests(page, '/moderation/queue');
+  await openModeration(app, await api.createSession({ role: 'moderator' }));
   await expectSkeleton(app);
-  await captureScreen('moderation-history-loading');
+  await captureScreen('moderation-queue-loading');
 });
 
 test('blocked people', async ({ app, api, captureScreen }) => {

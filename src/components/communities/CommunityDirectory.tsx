@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useCommunityDirectory } from '../../hooks/communities/useCommunityDirectory';
 import { useConfig } from '../../hooks/useConfig';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
-import type { CommunityKind } from '../../services/api/generated';
+import type { Community, CommunityKind } from '../../services/api/generated';
 import { COMMUNITY_KINDS } from '../../services/communities/communityStyle';
 import { truncateCharacters } from '../../utils/text';
 import { Chip } from '../common/Chip';
@@ -25,7 +25,12 @@ export function CommunityDirectory({ onCreate }: { onCreate: () => void }): Reac
   const [kind, setKind] = useState<CommunityKind>();
   const [isSearching, setIsSearching] = useState(false);
   const searchText = useDebouncedValue(truncateCharacters(text, maxNameLength), SEARCH_DELAY_MS);
-  const communities = useCommunityDirectory(kind, searchText);
+  const { query, items } = useCommunityDirectory(kind, searchText);
+  // Joined communities go last, except those joined here: a row must not move when it is tapped.
+  const [newlyJoinedIds, setNewlyJoinedIds] = useState<string[]>([]);
+  const getRank = ({ id, isMember }: Community): number =>
+    isMember && !newlyJoinedIds.includes(id) ? 1 : 0;
+  const communities = [...items].sort((first, second) => getRank(first) - getRank(second));
 
   return (
     <>
@@ -51,8 +56,13 @@ export function CommunityDirectory({ onCreate }: { onCreate: () => void }): Reac
           ))}
         </Row>
         <PagedGroup
-          list={communities}
-          renderItem={(community) => <CommunityRow community={community} />}
+          list={{ query, items: communities }}
+          renderItem={(community) => (
+            <CommunityRow
+              community={community}
+              onJoin={() => setNewlyJoinedIds([...newlyJoinedIds, community.id])}
+            />
+          )}
           empty={
             <EmptyState
               isCompact

@@ -6,6 +6,7 @@ import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
+import { NameHeading } from '../follows/NameHeading';
 
 export function CommunityHeading({ community }: { community: Community }): ReactElement {
   const { t } = useTranslation();
@@ -20,9 +21,7 @@ export function CommunityHeading({ community }: { community: Community }): React
           message={t('communities.hiddenMessage')}
         />
       )}
-      <Text role="heading" variant="display">
-        {name}
-      </Text>
+      <NameHeading name={name} />
       <Row gap="xs" isWrapping>
         <Tag
           icon={COMMUNITY_ICONS[kind]}

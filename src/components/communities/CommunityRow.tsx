@@ -14,7 +14,12 @@ import { Column, Row } from '../common/Layout';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
-export function CommunityRow({ community }: { community: Community }): ReactElement {
+interface CommunityRowProps {
+  community: Community;
+  onJoin: () => void;
+}
+
+export function CommunityRow({ community, onJoin }: CommunityRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { id, name, kind, memberCount, isMember } = community;
@@ -49,7 +54,13 @@ export function CommunityRow({ community }: { community: Community }): ReactElem
           <Icon name="check-circle" color="success" />
         </View>
       ) : (
-        <Chip label={t('communities.join')} onPress={join} />
+        <Chip
+          label={t('communities.join')}
+          onPress={() => {
+            onJoin();
+            join();
+          }}
+        />
       )}
     </Row>
   );

@@ -4,6 +4,7 @@ import { useFollows } from '../../hooks/follows/useFollows';
 import { useOpenNewArea } from '../../hooks/follows/useOpenNewArea';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
 import { EmptyState, GuestState } from '../common/EmptyState';
+import { Card } from '../common/Layout';
 import { OfflineNotice } from '../common/OfflineNotice';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
@@ -11,8 +12,12 @@ import { AreaCard } from './AreaCard';
 
 const SKELETON = (
   <Skeleton>
-    <SkeletonBlock height={380} />
-    <SkeletonBlock height={160} />
+    <Card gap="md">
+      <SkeletonBlock height={200} />
+      <SkeletonBlock height={22} width="40%" />
+      <SkeletonBlock height={12} width="65%" />
+      <SkeletonBlock height={24} width="50%" />
+    </Card>
   </Skeleton>
 );
 

@@ -5,14 +5,19 @@ import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { listModerationQueue } from '../../services/api/generated';
 import { listModerationQueueQueryKey } from '../../services/api/generated/@tanstack/react-query.gen';
 import { EmptyState } from '../common/EmptyState';
+import { Card } from '../common/Layout';
 import { PagedList } from '../common/PagedList';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { QueueCard } from './QueueCard';
 
 const SKELETON = (
   <Skeleton>
-    <SkeletonBlock height={300} />
-    <SkeletonBlock height={300} />
+    <Card gap="md">
+      <SkeletonBlock height={24} width="45%" />
+      <SkeletonBlock height={120} />
+      <SkeletonBlock height={14} width="70%" />
+      <SkeletonBlock height={58} />
+    </Card>
   </Skeleton>
 );
 

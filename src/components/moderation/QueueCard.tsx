@@ -38,7 +38,7 @@ export function QueueCard({ item }: { item: ModerationItem }): ReactElement {
     const action = getActionName(request);
     if (action !== 'hide' && action !== 'suspend') return applyAction(request);
     const isConfirmed = await askConfirmation({
-      title: t(`moderation.questions.${action}.title`),
+      title: t(`moderation.questions.${action}.title`, { name: item.author?.displayName }),
       message: t(`moderation.questions.${action}.message`),
       confirmLabel: t(`moderation.questions.${action}.confirm`),
       isDestructive: true,

@@ -25,4 +25,6 @@ export function InboxSummary(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ summary: { minHeight: SIZES.touchTarget, rowGap: 0 } });
+const styles = StyleSheet.create({
+  summary: { minHeight: SIZES.touchTarget, alignContent: 'center', rowGap: 0 },
+});

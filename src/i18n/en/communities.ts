@@ -16,11 +16,11 @@ export const communities = {
   leave: 'Leave community',
   dropPin: 'Drop a pin for this community',
   emptyTitle: 'No communities yet',
-  noMatch: 'No community by that name',
+  noMatch: 'No community matches',
   emptyMessage: 'Start one for your street, or for the thing you love.',
   feed: 'Latest pins',
   emptyFeedTitle: 'No pins right now',
-  emptyFeedMessage: 'Pins that members tag to this community gather here.',
+  emptyFeedMessage: 'Pins from members gather here.',
   hiddenTitle: 'This community is hidden',
   hiddenMessage: 'Only its founder and moderators can see it.',
   form: {

@@ -38,7 +38,7 @@ export const moderation = {
       confirm: 'Hide it',
     },
     suspend: {
-      title: 'Suspend this person?',
+      title: 'Suspend {{name}}?',
       message: 'They can browse but not post. You can reinstate them from History.',
       confirm: 'Suspend account',
     },

@@ -43,6 +43,6 @@ export const reports = {
     since: 'Since {{date}}',
     footer: "You don't see what these people post. They haven't been told.",
     emptyTitle: "You haven't blocked anyone",
-    emptyMessage: 'To block someone, tap Report on something they posted.',
+    emptyMessage: 'To block someone, tap “Report” on something they posted.',
   },
 };

@@ -9,7 +9,7 @@ export const follows: typeof en.follows = {
   limit: 'Bạn theo dõi được tối đa {{maxFollowCount}} khu vực. Bỏ bớt một nơi để thêm nhé.',
   outdated: 'Thông tin này có thể đã cũ.',
   within: 'Bán kính {{distance}}',
-  muted: 'Đã tắt thông báo',
+  muted: 'Tắt thông báo',
   everything: 'Mọi loại ghim',
   hazardsOnly: 'Sự cố trên đường',
   categoryCount_one: '{{count}} loại ghim',

@@ -40,7 +40,7 @@ export const moderation: typeof en.moderation = {
       confirm: 'Ẩn nội dung',
     },
     suspend: {
-      title: 'Tạm khóa người này?',
+      title: 'Tạm khóa {{name}}?',
       message: 'Họ vẫn xem được nhưng không đăng được. Bạn có thể mở khóa trong Lịch sử.',
       confirm: 'Tạm khóa tài khoản',
     },

@@ -41,10 +41,10 @@ export const reports: typeof en.reports = {
   unblock: { action: 'Bỏ chặn', done: 'Đã bỏ chặn' },
   blocked: {
     title: 'Người đã chặn',
-    authorTitle: 'Bài của một người bạn đã chặn',
+    authorTitle: 'Bạn đã chặn người đăng',
     since: 'Từ {{date}}',
     footer: 'Bạn không thấy bài của những người này. Họ không biết mình bị chặn.',
     emptyTitle: 'Bạn chưa chặn ai',
-    emptyMessage: 'Muốn chặn ai, hãy bấm Báo cáo ở bài của họ.',
+    emptyMessage: 'Muốn chặn ai, hãy bấm “Báo\u00a0cáo” ở bài của họ.',
   },
 };

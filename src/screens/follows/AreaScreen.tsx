@@ -8,11 +8,11 @@ import { Column } from '../../components/common/Layout';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
-import { Text } from '../../components/common/Text';
 import { AreaCaption } from '../../components/follows/AreaCaption';
 import { AreaMap } from '../../components/follows/AreaMap';
 import { AreaNotifyButton } from '../../components/follows/AreaNotifyButton';
 import { AreaStatus } from '../../components/follows/AreaStatus';
+import { NameHeading } from '../../components/follows/NameHeading';
 import { PinFeed } from '../../components/follows/PinFeed';
 import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
 import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
@@ -65,9 +65,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
           <>
             <Column gap="sm">
               <Column>
-                <Text role="heading" variant="display">
-                  {follow.label}
-                </Text>
+                <NameHeading name={follow.label} />
                 <AreaCaption follow={follow} />
               </Column>
               <AreaStatus follow={follow} />
