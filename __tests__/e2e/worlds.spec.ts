@@ -11,6 +11,11 @@ import {
 } from '../support/worlds';
 
 const CORRECT_OPTION = { optionIndex: 1 };
+const TEXT_PUZZLE = {
+  type: 'text',
+  prompt: 'Who stands here?',
+  answerHashes: [hashAnswer('Đức Bà')],
+};
 const LONG_STORY = 'The letter smells of greasepaint. '.repeat(40);
 
 async function createRewardedWorld(api) {
@@ -111,6 +116,18 @@ test('"Choose an answer" scrolls past a long story to the options', async ({ app
   await expect(app.page.getByRole('radio').last()).toBeInViewport({ ratio: 1 });
 });
 
+test('"Type your answer" focuses the answer field', async ({ app, api }) => {
+  const world = await createPublishedWorld(await api.createSession(), {
+    first: { puzzle: TEXT_PUZZLE },
+  });
+  await app.open({ session: await api.createSession(), path: `/w/${world.id}` });
+  await app.pressButton('Start this World');
+
+  await app.pressButton('Type your answer');
+
+  await expect(app.page.getByRole('textbox', { name: 'Your answer' })).toBeFocused();
+});
+
 test('a revealed hint scrolls into view', async ({ app, api }) => {
   const hint = 'Read the posters. '.repeat(10).trim();
   const world = await createPublishedWorld(await api.createSession(), {
@@ -125,8 +142,9 @@ test('a revealed hint scrolls into view', async ({ app, api }) => {
 });
 
 test('a text puzzle accepts the answer without its accents', async ({ app, api }) => {
-  const puzzle = { type: 'text', prompt: 'Who stands here?', answerHashes: [hashAnswer('Đức Bà')] };
-  const world = await createPublishedWorld(await api.createSession(), { first: { puzzle } });
+  const world = await createPublishedWorld(await api.createSession(), {
+    first: { puzzle: TEXT_PUZZLE },
+  });
   await app.open({ session: await api.createSession(), path: `/w/${world.id}` });
   await app.pressButton('Start this World');
 

@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, ScrollView } from 'react-native';
 import { advanceTime } from '../../support/interactions';
 import { moveNorth } from '../../support/positions';
 import { createProblem } from '../../support/renderWithApp';
@@ -83,6 +84,16 @@ it('keeps the camera closed outside the radius', async () => {
   await openCheckpoint({ checkpoint: { puzzle }, device: { position: moveNorth(240) } });
 
   expect(screen.getByRole('button', { name: /The camera opens once you are here/ })).toBeDisabled();
+});
+
+it('scrolls to the puzzle when the keyboard opens', async () => {
+  const puzzle = { type: 'text', prompt: 'Who stands here?', options: [] };
+  await openCheckpoint({ checkpoint: { puzzle } });
+  fireEvent(screen.getByText(puzzle.prompt), 'layout', { nativeEvent: { layout: { y: 900 } } });
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 400 } }));
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 900 });
 });
 
 it.each([

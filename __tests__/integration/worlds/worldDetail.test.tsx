@@ -35,6 +35,17 @@ it('replaces the directions inside the radius of the next checkpoint', async () 
   expect(await screen.findByText("You're here")).toBeOnTheScreen();
 });
 
+it('omits the rewards left from a completed World', async () => {
+  const progress = { unlockedCheckpointIds: [], completedAt: '2027-01-10T11:00:00Z' };
+  renderWorld({
+    routes: { 'GET /worlds/world-1': () => createWorld({ rewardsLeft: 14, progress }) },
+  });
+
+  await screen.findByText('Completed');
+
+  expect(screen.queryByText('14 rewards left')).toBeNull();
+});
+
 it('offers other Worlds in place of a deleted one', async () => {
   renderWorld({
     routes: { 'GET /worlds/world-1': () => Promise.reject(createProblem(404, 'not_found')) },

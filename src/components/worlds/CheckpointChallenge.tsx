@@ -1,8 +1,9 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useProximity } from '../../hooks/worlds/useProximity';
+import { usePuzzleScroll } from '../../hooks/worlds/usePuzzleScroll';
 import { useUnlock } from '../../hooks/worlds/useUnlock';
 import { isAnswerComplete, type EnteredAnswer } from '../../services/worlds/answers';
 import { countUnlockedCheckpoints } from '../../services/worlds/progress';
@@ -29,8 +30,8 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
   const { status, getUnlockPosition } = useProximity(checkpoint);
   const unlock = useUnlock({ worldId: world.id, isPreview, checkpoint, getUnlockPosition });
   const [answer, setAnswer] = useState<EnteredAnswer | null>(null);
-  const scrollRef = useRef<ScrollView>(null);
-  const [puzzleY, setPuzzleY] = useState(0);
+  const { scrollRef, measurePuzzle, scrollToPuzzle } = usePuzzleScroll();
+  const textInputRef = useRef<TextInput>(null);
   if (unlock.outcome) return <UnlockCelebration {...props} outcome={unlock.outcome} />;
 
   function findBlocker(): UnlockBlocker | undefined {
@@ -39,6 +40,11 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
     if (needsArrival && status !== 'arrived') return status;
     if (!isPreview && isOffline) return 'offline';
     return isAnswerComplete(answer) ? undefined : puzzle?.type;
+  }
+
+  function showPuzzle(): void {
+    scrollToPuzzle();
+    textInputRef.current?.focus();
   }
 
   function changeAnswer(enteredAnswer: EnteredAnswer | null): void {
@@ -58,7 +64,7 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
             blocker={findBlocker()}
             isLoading={unlock.isPending}
             onUnlock={() => unlock.submitAnswer(answer)}
-            onShowPuzzle={() => scrollRef.current?.scrollTo({ y: puzzleY })}
+            onShowPuzzle={showPuzzle}
           />
         </>
       }
@@ -73,11 +79,12 @@ export function CheckpointChallenge(props: CheckpointProps): ReactElement {
       </Column>
       <CheckpointStory checkpoint={checkpoint} />
       {puzzle && (
-        <View onLayout={({ nativeEvent }) => setPuzzleY(nativeEvent.layout.y)}>
+        <View onLayout={measurePuzzle}>
           <PuzzleInput
             puzzle={puzzle}
             answer={answer}
             onChange={changeAnswer}
+            textInputRef={textInputRef}
             canTakePhoto={isPreview || status === 'arrived'}
             uploadProgress={unlock.uploadProgress}
           />

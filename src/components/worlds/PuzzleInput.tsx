@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
@@ -18,6 +18,7 @@ interface PuzzleInputProps {
   puzzle: PlayerPuzzle;
   answer: EnteredAnswer | null;
   onChange: (answer: EnteredAnswer | null) => void;
+  textInputRef: Ref<TextInput>;
   /** A puzzle photo must be taken inside the radius. */
   canTakePhoto: boolean;
   uploadProgress: number | null;
@@ -56,10 +57,11 @@ function ChoiceAnswerInput({ puzzle, answer, onChange }: PuzzleInputProps): Reac
   );
 }
 
-function TextAnswerInput({ answer, onChange }: PuzzleInputProps): ReactElement {
+function TextAnswerInput({ answer, onChange, textInputRef }: PuzzleInputProps): ReactElement {
   const { t } = useTranslation();
   return (
     <TextField
+      ref={textInputRef}
       label={t('worlds.answerLabel')}
       hint={t('worlds.answerHint')}
       value={answer && 'text' in answer ? answer.text : ''}

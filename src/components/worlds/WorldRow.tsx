@@ -10,7 +10,6 @@ import type { Point } from '../../models/geo';
 import type { World } from '../../services/api/generated';
 import { countUnlockedCheckpoints } from '../../services/worlds/progress';
 import { joinDetails } from '../../utils/text';
-import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Layout';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
@@ -53,7 +52,7 @@ function WorldSummary({ world }: { world: World }): ReactElement {
       <Text variant="caption" color="textSecondary">
         {joinDetails(t(`worlds.languages.${world.locale}`), duration)}
       </Text>
-      <Row isWrapping>
+      <Row isWrapping style={styles.tags}>
         {progress ? (
           <Tag icon="check" hue="green" label={t('worlds.completed')} />
         ) : (
@@ -80,12 +79,12 @@ export function WorldRow({ world }: { world: World }): ReactElement {
         </Text>
         {isInProgress ? <WorldProgress world={world} /> : <WorldSummary world={world} />}
       </Column>
-      <Icon name="chevron-right" size={20} color="textSecondary" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+  tags: { rowGap: SPACING.xs },
   cover: { width: 72, height: 72, borderRadius: RADII.small + 2 },
 });

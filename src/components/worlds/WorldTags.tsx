@@ -15,9 +15,10 @@ export function LengthTags({ world }: { world: World }): ReactElement {
   );
 }
 
+/** Omitted after completion, when the player can earn no more of them. */
 export function RewardsTag({ world }: { world: World }): ReactElement | null {
   const { t } = useTranslation();
-  if (world.rewardsLeft === 0) return null;
+  if (world.rewardsLeft === 0 || world.progress?.completedAt) return null;
   return (
     <Tag
       icon="gift-outline"

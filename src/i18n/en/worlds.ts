@@ -91,7 +91,7 @@ export const worlds = {
     offline: 'Unlocking needs a connection',
     choice: 'Choose an answer',
     text: 'Type your answer',
-    photo: 'Take the photo to unlock',
+    photo: 'See what to photograph',
   },
   unlockErrors: {
     throttled: 'Too many guesses. Have another look around and answer again in {{duration}}.',

@@ -93,7 +93,7 @@ export const worlds: typeof en.worlds = {
     offline: 'Cần có mạng để mở trạm',
     choice: 'Chọn một đáp án',
     text: 'Nhập câu trả lời',
-    photo: 'Chụp ảnh để mở trạm',
+    photo: 'Xem cần chụp gì',
   },
   unlockErrors: {
     throttled: 'Bạn đoán hơi nhiều rồi. Nhìn quanh thêm chút, {{duration}} nữa trả lời lại nhé.',
