@@ -39,6 +39,8 @@ export class BrowserMap {
   private readonly overlays = new Map<string, MapOverlayProps>();
   private map: MapLibreMap | null = null;
   private deferredTarget: CameraTarget | null = null;
+  /** The last size above zero: a hidden screen has none. */
+  private size: CanvasSize = { width: 0, height: 0 };
   private hasLoadedStyle = false;
   private isStyleUpdateQueued = false;
 
@@ -46,9 +48,10 @@ export class BrowserMap {
 
   mount(container: HTMLElement, bitmaps: MarkerBitmaps): void {
     const target = this.deferredTarget ?? this.props.initialCamera;
+    this.size = measureElement(container);
     const map = new MapLibreMap({
       container,
-      ...calculateCamera(target, measureElement(container), DEFAULT_ZOOM),
+      ...calculateCamera(target, this.size, DEFAULT_ZOOM),
       style: this.composeStyle(),
       minZoom: MIN_ZOOM,
       maxZoom: MAX_ZOOM,
@@ -113,8 +116,8 @@ export class BrowserMap {
       this.deferredTarget = target;
       return;
     }
-    const size = measureElement(this.map.getCanvas());
-    this.map.easeTo({ ...calculateCamera(target, size, this.map.getZoom()), duration: durationMs });
+    const camera = calculateCamera(target, this.size, this.map.getZoom());
+    this.map.easeTo({ ...camera, duration: durationMs });
   }
 
   /** Has no `glyphs`, so that maplibre-gl draws labels with the font from mapAssets.ts. */
@@ -150,6 +153,7 @@ export class BrowserMap {
     const size = measureElement(map.getContainer());
     // A hidden screen has no size and keeps its last viewport.
     if (size.width === 0 || size.height === 0) return;
+    this.size = size;
     const { lat, lng } = map.getCenter();
     const camera = { center: { lat, lng }, zoom: map.getZoom() };
     this.props.onViewportChange?.(calculateViewport(camera, size));
