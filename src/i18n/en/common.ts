@@ -16,7 +16,7 @@ export const common = {
   loading: 'Loading',
   openSettings: 'Open settings',
   formerExplorer: 'Former explorer',
-  level: 'Level {{level}}',
+  level: 'Level\u00a0{{level}}',
   discardTitle: 'Discard what you wrote?',
   discardMessage: 'It has not been saved.',
   discard: 'Discard',

@@ -18,7 +18,7 @@ export const common: typeof en.common = {
   loading: 'Đang tải',
   openSettings: 'Mở cài đặt',
   formerExplorer: 'Cựu thành viên',
-  level: 'Cấp {{level}}',
+  level: 'Cấp\u00a0{{level}}',
   discardTitle: 'Bỏ nội dung vừa nhập?',
   discardMessage: 'Nội dung này chưa được lưu.',
   discard: 'Bỏ',
