@@ -9,6 +9,7 @@ import { explorationStore } from '../../stores/explorationStore';
 import { useStoreApi } from '../useAppStore';
 import { useConfig } from '../useConfig';
 import { useIsSignedIn } from '../useCurrentUser';
+import { useInvalidate } from '../useInvalidate';
 import { useIsForeground } from '../useIsForeground';
 import { useIsOffline } from '../useIsOffline';
 
@@ -31,6 +32,7 @@ function cacheCellIds(queryClient: QueryClient, cellIds: string[]): void {
 export function useCellUpload(): void {
   const { client, queryClient } = useRuntime();
   const store = useStoreApi(explorationStore);
+  const invalidate = useInvalidate();
   const { maxCellsPerRequest } = useConfig().exploration;
   const isSignedIn = useIsSignedIn();
   const isForeground = useIsForeground();
@@ -50,11 +52,7 @@ export function useCellUpload(): void {
           queryClient,
           cells.map(({ cellId }) => cellId),
         );
-        if (gain.newCellCount > 0) {
-          // The first upload runs beside the first `getMe`, which an invalidation would only join.
-          void refetchLatest(queryClient, buildOperationKey('getMe'));
-          void refetchLatest(queryClient, buildOperationKey('getExplorationSummary'));
-        }
+        if (gain.newCellCount > 0) invalidate('getMe', 'getExplorationSummary');
       } catch (error) {
         if (canSucceedLater(error)) return;
       } finally {
@@ -66,5 +64,14 @@ export function useCellUpload(): void {
 
     void sendBatch();
     return store.subscribe(() => void sendBatch());
-  }, [isSignedIn, isForeground, isOffline, store, client, queryClient, maxCellsPerRequest]);
+  }, [
+    isSignedIn,
+    isForeground,
+    isOffline,
+    store,
+    client,
+    queryClient,
+    invalidate,
+    maxCellsPerRequest,
+  ]);
 }
