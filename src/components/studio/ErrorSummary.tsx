@@ -5,7 +5,7 @@ import { useDescribeError } from '../../hooks/studio/useErrorMessages';
 import type { WorldEditor } from '../../hooks/studio/useWorldEditor';
 import { Notice } from '../common/Notice';
 
-/** Names the first thing that stops a save or publishing, and leads to its checkpoint. */
+/** Names the first thing that stops a save or publishing, and leads to where it is fixed. */
 export function ErrorSummary({ editor }: { editor: WorldEditor }): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -24,6 +24,17 @@ export function ErrorSummary({ editor }: { editor: WorldEditor }): ReactElement 
         title={t('studio.errors.checkpoint', { order })}
         message={field === 'point' ? describeError(error) : undefined}
         onPress={() => navigation.navigate('CheckpointEditor', { worldId, checkpointId })}
+      />
+    );
+  }
+  if (error.code === 'checkpoint_count_invalid') {
+    return (
+      <Notice
+        tone="danger"
+        icon="alert-circle"
+        title={describeError(error)}
+        message={t('studio.errors.addCheckpoint')}
+        onPress={() => navigation.navigate('CheckpointLocation', { worldId })}
       />
     );
   }

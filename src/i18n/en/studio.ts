@@ -34,7 +34,7 @@ export const studio = {
     saved: 'All changes saved',
     saving: 'Saving…',
     unpublished: 'Kept on this phone, not shown to players yet',
-    incomplete: 'Kept on this phone until the details are complete',
+    incomplete: 'Kept on this phone until it is complete',
     offline: "Kept on this phone until you're back online",
     failed: 'Not saved yet, but kept on this phone',
   },
@@ -177,6 +177,7 @@ export const studio = {
   errors: {
     checkpoint: 'Checkpoint {{order}} needs another look',
     unfinished: 'Tap to see what needs fixing',
+    addCheckpoint: 'Tap to add one',
     tooClose: 'Less than {{distanceM}} m from another checkpoint',
     outOfRange: 'Enter a whole number from 1 to {{max}}',
     options: 'Fill in every option, or remove the empty ones.',

@@ -181,6 +181,7 @@ export const studio: typeof en.studio = {
   errors: {
     checkpoint: 'Bạn xem lại trạm {{order}} nhé',
     unfinished: 'Chạm để xem chỗ cần sửa',
+    addCheckpoint: 'Chạm để thêm trạm',
     tooClose: 'Cách trạm khác chưa tới {{distanceM}} m',
     outOfRange: 'Nhập số nguyên từ 1 đến {{max}}',
     options: 'Điền đủ các lựa chọn, hoặc bỏ những ô trống.',

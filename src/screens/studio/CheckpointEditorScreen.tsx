@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { ListGroup } from '../../components/common/ListGroup';
 import { ListRow } from '../../components/common/ListRow';
@@ -12,6 +13,7 @@ import { LocationCard } from '../../components/studio/LocationCard';
 import { PuzzleSection } from '../../components/studio/PuzzleSection';
 import { RewardSection } from '../../components/studio/RewardSection';
 import { useFieldErrors } from '../../hooks/studio/useErrorMessages';
+import { useScrollToError } from '../../hooks/studio/useScrollToError';
 import type { WorldEditor } from '../../hooks/studio/useWorldEditor';
 import { useConfig } from '../../hooks/useConfig';
 import { useDialog } from '../../hooks/useDialog';
@@ -29,6 +31,8 @@ function CheckpointForm({
   const rules = useConfig().world;
   const { askConfirmation } = useDialog();
   const getError = useFieldErrors(errors, checkpointId);
+  const firstError = errors.find((error) => error.checkpointId === checkpointId);
+  const { scrollRef, handleSectionLayout } = useScrollToError(firstError?.field);
   const index = draft.checkpoints.findIndex(({ id }) => id === checkpointId);
   const checkpoint = draft.checkpoints[index];
   // After a deletion the screen is still mounted while it slides away.
@@ -53,6 +57,7 @@ function CheckpointForm({
 
   return (
     <Screen
+      scrollRef={scrollRef}
       title={t('worlds.checkpointNumber', { order: index + 1 })}
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
@@ -81,8 +86,12 @@ function CheckpointForm({
         error={getError('story')}
         onChangeText={(story) => onChange({ story })}
       />
-      <PuzzleSection {...fields} />
-      <RewardSection {...fields} savedReward={savedReward} />
+      <View onLayout={(event) => handleSectionLayout('puzzle', event)}>
+        <PuzzleSection {...fields} />
+      </View>
+      <View onLayout={(event) => handleSectionLayout('reward', event)}>
+        <RewardSection {...fields} savedReward={savedReward} />
+      </View>
       <ListGroup>
         <ListRow
           isDestructive
