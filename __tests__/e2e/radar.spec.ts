@@ -26,3 +26,14 @@ test('acceptance 7: Radar counts three users in a cell and excludes the invisibl
     .poll(() => app.getMapFeatures('radar'))
     .toContainEqual(expect.objectContaining({ kind: 'cell', userCount: 3 }));
 });
+
+test('the notice of Invisible mode leads to its switch', async ({ app, api }) => {
+  const session = await api.createSession();
+  await updateMe({ client: session.client, body: { invisible: true } });
+  await app.open({ session });
+  await app.pressButton('Radar');
+
+  await app.pressButton('Invisible mode is on');
+
+  await expect(app.page.getByRole('switch', { name: 'Invisible mode' })).toBeChecked();
+});

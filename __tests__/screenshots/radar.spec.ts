@@ -3,6 +3,7 @@ import { delayRequests, expectSkeleton } from '../support/loadingStates';
 import { readSignInMail } from '../support/mail';
 import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
+import { openFromMeTab } from '../support/studio';
 
 async function openRadar(app, options) {
   await app.open(options);
@@ -51,6 +52,19 @@ test('Radar that fails to load', async ({ app, api, page, captureScreen }) => {
   failRequests();
   await expect(app.getButton(app.t('common.retry'))).toBeVisible();
   await captureScreen('radar-error');
+});
+
+test('Radar in a private zone', async ({ app, api, captureScreen }) => {
+  await app.open({ session: await api.createSession() });
+  await openFromMeTab(app, 'settings.title');
+  await app.pressButton(app.t('privateZones.title'));
+  await app.pressButton(app.t('privateZones.add'));
+  await app.pressButton(app.t('privateZones.save'));
+  await expect(app.getButton(app.t('privateZones.defaultName'))).toBeVisible();
+  await app.restart();
+  await app.pressButton(app.t('map.tools.radar'));
+  await expect(app.getText(app.t('radar.privateZoneTitle'))).toBeVisible();
+  await captureScreen('radar-private-zone');
 });
 
 test('Radar for a guest', async ({ app, captureScreen }) => {

@@ -6,10 +6,13 @@ import { SPACING } from '../../constants/theme';
 import type { StudioItem } from '../../services/studio/studioItems';
 import { joinDetails } from '../../utils/text';
 import { Card, Column, Row } from '../common/Layout';
+import { SkeletonBlock } from '../common/Skeleton';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { WorldCover } from '../worlds/WorldCover';
+
+const COVER_HEIGHT = 132;
 
 export function StudioCard({
   item,
@@ -52,7 +55,20 @@ export function StudioCard({
   );
 }
 
+export function StudioCardSkeleton(): ReactElement {
+  return (
+    <Card isFlush>
+      <SkeletonBlock height={COVER_HEIGHT} radius={0} />
+      <Column gap="md" style={styles.body}>
+        <SkeletonBlock width="70%" height={20} />
+        <SkeletonBlock width="35%" height={12} />
+        <SkeletonBlock width={88} height={24} />
+      </Column>
+    </Card>
+  );
+}
+
 const styles = StyleSheet.create({
-  cover: { height: 132 },
+  cover: { height: COVER_HEIGHT },
   body: { padding: SPACING.lg, paddingTop: SPACING.md },
 });

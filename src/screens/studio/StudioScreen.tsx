@@ -4,14 +4,12 @@ import { Button } from '../../components/common/Button';
 import { OfflineNotice } from '../../components/common/OfflineNotice';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
-import { StudioCard } from '../../components/studio/StudioCard';
+import { Skeleton } from '../../components/common/Skeleton';
+import { StudioCard, StudioCardSkeleton } from '../../components/studio/StudioCard';
 import { StudioGuestView } from '../../components/studio/StudioGuestView';
 import { StudioIntroduction } from '../../components/studio/StudioIntroduction';
 import { useStudio } from '../../hooks/studio/useStudio';
 import { useIsSignedIn } from '../../hooks/useCurrentUser';
-
-const CARD_HEIGHT = 238;
 
 function CreatorStudio(): ReactElement {
   const { t } = useTranslation();
@@ -31,8 +29,8 @@ function CreatorStudio(): ReactElement {
         isCompact={items.length > 0}
         skeleton={
           <Skeleton>
-            <SkeletonBlock height={CARD_HEIGHT} />
-            <SkeletonBlock height={CARD_HEIGHT} />
+            <StudioCardSkeleton />
+            <StudioCardSkeleton />
           </Skeleton>
         }
       >
