@@ -71,16 +71,16 @@ export function CreateAccountStep({ flow, credential }: CreateAccountStepProps):
         failureCode && <FailureNotice code={failureCode} />
       )}
       <DisplayNameField control={control} onSubmit={() => void submitName()} />
-      <ListGroup>
-        <LegalRow document="terms" />
-        <LegalRow document="privacy" />
-      </ListGroup>
       <Button
         label={t('auth.haveAccount')}
         variant="plain"
         isCompact
         onPress={() => flow.showStep({ name: 'method' })}
       />
+      <ListGroup>
+        <LegalRow document="terms" />
+        <LegalRow document="privacy" />
+      </ListGroup>
     </Screen>
   );
 }

@@ -5,8 +5,8 @@ import { Illustration } from '../../components/common/Illustration';
 import { Card, Column } from '../../components/common/Layout';
 import { QueryView } from '../../components/common/QueryView';
 import { Screen } from '../../components/common/Screen';
-import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { Text } from '../../components/common/Text';
+import { LegalSkeleton } from '../../components/settings/LegalSkeleton';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useFormatter, useLocale } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
@@ -25,16 +25,7 @@ export function LegalScreen({ route }: ScreenProps<'Legal'>): ReactElement {
   });
   return (
     <Screen title={t(`settings.legal.${document}`)}>
-      <QueryView
-        query={query}
-        skeleton={
-          <Skeleton>
-            <SkeletonBlock height={180} />
-            <SkeletonBlock height={220} />
-            <SkeletonBlock height={220} />
-          </Skeleton>
-        }
-      >
+      <QueryView query={query} skeleton={<LegalSkeleton />}>
         {({ summary, updatedOn, sections }) => (
           <>
             <Column align="center" gap="sm">
