@@ -44,7 +44,7 @@ describe('GET /p/{id}', () => {
       eventAt: new Date('2027-01-14T17:30:00Z'),
     });
 
-    expect(html).toContain('Starts Jan 15, 00:30');
+    expect(html).toContain('Starts 15 Jan, 00:30');
   });
 
   it('says that a pin has expired', async ({ server }) => {

@@ -5,8 +5,11 @@ import { findNearestCity } from '../config/cities.rules.js';
 import { PIN_PAGE_TEXTS } from './pin-page.texts.js';
 import type { Pin } from './pins.schemas.js';
 
+/** The day precedes the month in both languages, as it does in the app. */
+const DATE_LOCALES: Record<Locale, string> = { en: 'en-GB', vi: 'vi' };
+
 function formatCityTime(time: Date, pin: Pin, locale: Locale): string {
-  return time.toLocaleString(locale, {
+  return time.toLocaleString(DATE_LOCALES[locale], {
     timeZone: findNearestCity(pin).timeZone,
     day: 'numeric',
     month: 'short',
