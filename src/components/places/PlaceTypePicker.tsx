@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { PLACE_STYLES, PLACE_TYPES } from '../../constants/places';
 import type { PlaceType } from '../../services/api/generated';
 import { Card } from '../common/Layout';
 import { IconRadioGrid } from '../posting/IconRadioGrid';
 import { PlacePicture } from './PlacePicture';
 
-const PICTURE_HEIGHT = 140;
+/** Of the window's width. A lower picture crops the roofs. */
+const PICTURE_HEIGHT_RATIO = 0.43;
 
 interface PlaceTypePickerProps {
   value: PlaceType;
@@ -16,6 +18,7 @@ interface PlaceTypePickerProps {
 /** The place types, under the illustration of the selected one. */
 export function PlaceTypePicker({ value, onChange }: PlaceTypePickerProps): ReactElement {
   const { t } = useTranslation();
+  const pictureHeight = Math.round(useWindowDimensions().width * PICTURE_HEIGHT_RATIO);
   const options = PLACE_TYPES.map((type) => ({
     ...PLACE_STYLES[type],
     value: type,
@@ -23,7 +26,7 @@ export function PlaceTypePicker({ value, onChange }: PlaceTypePickerProps): Reac
   }));
   return (
     <Card isFlush>
-      <PlacePicture place={{ type: value, photoUrl: null }} height={PICTURE_HEIGHT} />
+      <PlacePicture place={{ type: value, photoUrl: null }} height={pictureHeight} />
       <IconRadioGrid
         label={t('places.add.type')}
         options={options}
