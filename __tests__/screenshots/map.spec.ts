@@ -39,10 +39,11 @@ test('pulse, heatmap and time machine', async ({ app, api, captureScreen }) => {
   const slider = app.page.getByRole('slider');
   await expect(app.getText(app.t('timeMachine.hint'))).toBeVisible();
   await captureScreen('map-time-machine');
-  await slider.click({ position: { x: 120, y: 22 } });
+  const { width } = await slider.boundingBox();
+  await slider.click({ position: { x: width * 0.38, y: 22 } });
   await expect(app.getText(app.t('timeMachine.viewingPast'))).toBeVisible();
   await captureScreen('map-past');
-  await slider.click({ position: { x: 180, y: 22 } });
+  await slider.click({ position: { x: width * 0.56, y: 22 } });
   await expect(app.getText(app.t('timeMachine.viewingFuture'))).toBeVisible();
   await captureScreen('map-future');
 });
