@@ -26,7 +26,7 @@ export function MapToolbar(): ReactElement {
   const store = useStoreApi(mapStore);
   const isHeatmapVisible = useAppStore(mapStore, (state) => state.isHeatmapVisible);
   return (
-    <Row align="flex-start" gap="xs">
+    <Row align="flex-start" gap="xs" style={styles.toolbar}>
       {TOOLS.map(({ type, icon, hue }) => (
         <Touchable
           key={type}
@@ -55,6 +55,8 @@ export function MapToolbar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Reaches into the panel's padding, so that the English labels fit on one line.
+  toolbar: { marginHorizontal: -SPACING.sm },
   tool: {
     flexGrow: 1,
     flexShrink: 1,

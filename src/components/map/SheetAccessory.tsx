@@ -21,9 +21,11 @@ export function SheetAccessory({
 }: SheetAccessoryProps): ReactElement {
   const { height } = useWindowDimensions();
   const minTop = restingTop ?? height * MIN_TOP_RATIO;
-  const position = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(sheetTop.get(), minTop) }],
-  }));
+  const position = useAnimatedStyle(() => {
+    // Once covered it moves off the screen, or it would show through and beside a glass panel.
+    const isCovered = sheetTop.get() < minTop / 2;
+    return { transform: [{ translateY: isCovered ? 0 : Math.max(sheetTop.get(), minTop) }] };
+  });
   return (
     <Animated.View pointerEvents="box-none" style={[styles.accessory, position]}>
       {children}

@@ -8,6 +8,9 @@ import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
 import { TextField, type TextFieldProps } from '../common/TextField';
 
+/** Above this factor the placeholder is cut off on a phone that is 360 points wide. */
+export const MAX_SEARCH_FONT_SCALE = 1.1;
+
 type SearchInputProps = Pick<TextFieldProps, 'ref' | 'label' | 'value' | 'onFocus' | 'onBlur'> & {
   onChangeText: (text: string) => void;
 };
@@ -24,6 +27,7 @@ export function SearchInput(props: SearchInputProps): ReactElement {
         <TextField
           {...props}
           isBare
+          maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
           placeholder={label}
           autoCapitalize="none"
           autoCorrect={false}

@@ -5,7 +5,7 @@ export const search = {
   places: 'Places',
   pins: 'Live pins',
   startTitle: 'Find a place or a pin',
-  startMessage: 'Try a market, a café or a street. No accents needed.',
+  startMessage: 'Try a market, a café or a park. No accents needed.',
   emptyTitle: 'Nothing found for “{{query}}”',
   emptyMessage: 'Try fewer words, or put it on the map yourself.',
   addPlace: 'Add a place',

@@ -7,7 +7,7 @@ export const search: typeof en.search = {
   places: 'Địa điểm',
   pins: 'Ghim đang hoạt động',
   startTitle: 'Tìm địa điểm hoặc ghim',
-  startMessage: 'Thử tên chợ, quán hay con đường. Gõ không dấu cũng được.',
+  startMessage: 'Thử tên chợ, quán hay công viên. Gõ không dấu cũng được.',
   emptyTitle: 'Không tìm thấy “{{query}}”',
   emptyMessage: 'Thử gõ ngắn hơn, hoặc tự thêm nơi này vào bản đồ.',
   addPlace: 'Thêm địa điểm',
