@@ -18,7 +18,7 @@ export const account: typeof en.account = {
   uploading: 'Đang gửi ảnh',
   addPhoto: 'Thêm ảnh',
   changePhoto: 'Đổi ảnh',
-  removePhoto: 'Gỡ ảnh',
+  removePhoto: 'Bỏ ảnh',
   destinations: {
     MyWorld: { title: 'Thế giới của tôi', subtitle: 'Bản đồ và thành tích' },
     MyPins: { title: 'Ghim của tôi', subtitle: 'Những ghim bạn đã thả' },

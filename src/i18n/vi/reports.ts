@@ -45,6 +45,6 @@ export const reports: typeof en.reports = {
     since: 'Từ {{date}}',
     footer: 'Bạn không thấy bài của những người này. Họ không biết mình bị chặn.',
     emptyTitle: 'Bạn chưa chặn ai',
-    emptyMessage: 'Muốn chặn ai, hãy bấm “Báo\u00a0cáo” ở bài của họ.',
+    emptyMessage: 'Muốn chặn ai, hãy chạm “Báo\u00a0cáo” ở bài của họ.',
   },
 };
