@@ -17,6 +17,7 @@ export const browserPhotos: PhotoService = {
   pickFromGallery: () => Promise.resolve(drawStreetPicture()),
   preparePhoto: (uri) => Promise.resolve({ uri, ...PICTURE_SIZE }),
   persistPhoto: (photo) => Promise.resolve(photo),
+  getUri: ({ uri }) => uri,
   deletePhoto: () => Promise.resolve(),
   createUploadPart: async ({ uri }) => (await fetch(uri)).blob(),
 };

@@ -54,6 +54,8 @@ export const nativePhotos: PhotoService = {
     await source.copy(destination, { overwrite: true });
     return { ...photo, uri: destination.uri, persistedName: source.name };
   },
+  getUri: (photo) => getFile(photo).uri,
+
   deletePhoto(photo) {
     const file = getFile(photo);
     if (file.exists) file.delete();

@@ -71,7 +71,7 @@ it('applies the edit of a draft that the server had already committed', async ()
 });
 
 it('deletes the photo file of a posted draft', async () => {
-  const photos = { deletePhoto: jest.fn() };
+  const photos = { getUri: ({ uri }) => uri, deletePhoto: jest.fn() };
   await renderPosting('Drafts', {
     drafts: [createDraft({ photo: DRAFT_PHOTO, photoId: 'photo-1' })],
     photos,
@@ -107,7 +107,11 @@ describe('after a failed photo upload', () => {
       .mockRejectedValueOnce(createProblem(503, 'service_unavailable'));
     return renderPosting('Drafts', {
       drafts: [createDraft({ photo: DRAFT_PHOTO })],
-      photos: { createUploadPart: async () => new Blob([]), deletePhoto: jest.fn() },
+      photos: {
+        getUri: ({ uri }) => uri,
+        createUploadPart: async () => new Blob([]),
+        deletePhoto: jest.fn(),
+      },
       routes: {
         'POST /photos': postPhoto,
         'GET /pins/draft-1': () => storedPin,

@@ -120,6 +120,12 @@ describe('draft files', () => {
     });
   });
 
+  it('locates a persisted photo in the current document directory', () => {
+    const photo = { uri: 'file:///old-container/photos/a.jpg', persistedName: 'a.jpg' };
+
+    expect(nativePhotos.getUri(photo)).toBe('file:///documents/photos/a.jpg');
+  });
+
   it('deletes the file of a photo', async () => {
     mockFiles.set(CACHED_PHOTO.uri, 100);
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RADII, SIZES, type HueName } from '../../constants/theme';
+import { useRuntime } from '../../contexts/RuntimeContext';
 import { useRefusalMessage } from '../../hooks/drafts/useRefusalMessage';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useConfig } from '../../hooks/useConfig';
@@ -28,6 +29,7 @@ const STATUS_STYLES: Record<DraftStatus | 'sending', { hue: HueName; icon: IconN
 
 export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
   const { t } = useTranslation();
+  const { photos } = useRuntime().services;
   const { formatAge, formatDateTime } = useFormatter();
   const getRefusalMessage = useRefusalMessage();
   const now = useNow();
@@ -57,7 +59,7 @@ export function DraftCard({ draft }: { draft: PinDraft }): ReactElement {
       </Row>
       {(photo !== null || body !== '') && (
         <Row gap="md">
-          {photo && <Photo uri={photo.uri} style={styles.photo} />}
+          {photo && <Photo uri={photos.getUri(photo)} style={styles.photo} />}
           <Text numberOfLines={3}>{body}</Text>
         </Row>
       )}

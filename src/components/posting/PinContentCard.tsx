@@ -31,14 +31,14 @@ interface PinContentCardProps {
 export function PinContentCard({ form, pin, uploadProgress }: PinContentCardProps): ReactElement {
   const { t } = useTranslation();
   const { control, setValue } = form;
-  const { clock } = useRuntime();
+  const { clock, services } = useRuntime();
   const rules = useConfig().pin;
   const pickPhoto = usePhotoPicker();
   const [category, title, photo, photoUrl, eventAt, communityId] = useWatch({
     control,
     name: ['category', 'title', 'photo', 'photoUrl', 'eventAt', 'communityId'],
   });
-  const photoUri = photo?.uri ?? photoUrl;
+  const photoUri = photo ? services.photos.getUri(photo) : photoUrl;
   const isTimeEditable = !pin?.confirmCount;
 
   async function addPhoto(): Promise<void> {

@@ -36,6 +36,8 @@ export interface PhotoService {
   preparePhoto(uri: string, limits: AppConfig['photo']): Promise<LocalPhoto>;
   /** Copies the photo out of the cache, which the system may empty. A persisted photo is kept. */
   persistPhoto(photo: LocalPhoto): Promise<LocalPhoto>;
+  /** Where the photo is now, also after an update has moved it. */
+  getUri(photo: LocalPhoto): string;
   /** Does nothing when the file is already gone. */
   deletePhoto(photo: LocalPhoto): Promise<void>;
   createUploadPart(photo: LocalPhoto): Promise<UploadPart>;
