@@ -65,6 +65,8 @@ test('level-up', async ({ app, api, captureScreen }) => {
   await app.open({ session });
   await openFromMeTab(app, 'exploration.title');
   await expect(app.getText(/^1 XP/)).toBeVisible();
+  await expect(app.getText(app.t('exploration.notices.empty.title'))).toBeVisible();
+  await captureScreen('exploration-empty');
 
   await disableTimers(app.page, LEVEL_UP_DURATION_MS);
   await Promise.all(Array.from({ length: 5 }, () => api.createPin(session)));

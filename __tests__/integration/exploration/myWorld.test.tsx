@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { AchievementGrid } from '../../../src/components/exploration/AchievementGrid';
 import { ExplorationNotice } from '../../../src/components/exploration/ExplorationNotice';
 import { ExplorationSummary } from '../../../src/components/exploration/ExplorationSummary';
 import { LevelUpCelebration } from '../../../src/components/exploration/LevelUpCelebration';
@@ -63,13 +64,33 @@ describe('LevelUpCelebration', () => {
   });
 });
 
+describe('AchievementGrid', () => {
+  it('lists a first pin before a level that a new user has partly reached', async () => {
+    const achievements = [
+      { key: 'level_5', progress: 1, target: 5, unlockedAt: null },
+      { key: 'first_pin', progress: 0, target: 1, unlockedAt: null },
+    ];
+
+    renderWithApp(<AchievementGrid achievements={achievements} />);
+
+    const [firstTile] = await screen.findAllByRole('button');
+    expect(firstTile).toHaveTextContent(/First pin/);
+  });
+});
+
 describe('ExplorationNotice', () => {
+  it('suggests a walk while only the starting cell is explored', async () => {
+    renderWithApp(<ExplorationNotice cellCount={1} />);
+
+    expect(await screen.findByText('Your city is still in the fog')).toBeOnTheScreen();
+  });
+
   it('waits for better GPS when the accuracy is 80 m', async () => {
     const runtime = createTestRuntime({ user: TEST_USER });
     const position = { ...moveNorth(100), accuracyM: 80 };
     runtime.stores.get(locationStore).setState({ access: 'granted', position });
 
-    renderWithApp(<ExplorationNotice hasCells />, runtime);
+    renderWithApp(<ExplorationNotice cellCount={5} />, runtime);
 
     expect(await screen.findByText('Waiting for better GPS')).toBeOnTheScreen();
   });

@@ -53,13 +53,17 @@ function AchievementTile({ achievement }: { achievement: Achievement }): ReactEl
   );
 }
 
-/** Earned achievements come first, then those that are closest to being earned. */
+function countRemaining({ target, progress }: Achievement): number {
+  return target - progress;
+}
+
+/** Earned achievements come first, then those with the lowest remaining count. */
 export function AchievementGrid({ achievements }: { achievements: Achievement[] }): ReactElement {
   const { t } = useTranslation();
   const earned = achievements.filter(({ unlockedAt }) => unlockedAt !== null);
   const locked = achievements
     .filter(({ unlockedAt }) => unlockedAt === null)
-    .sort((a, b) => b.progress / b.target - a.progress / a.target);
+    .sort((a, b) => countRemaining(a) - countRemaining(b));
   return (
     <Card gap="md">
       <Row justify="space-between">

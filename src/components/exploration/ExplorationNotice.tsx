@@ -10,7 +10,7 @@ import { locationStore } from '../../stores/locationStore';
 import { Notice } from '../common/Notice';
 
 /** Says why the fog is not lifting, or how to start lifting it. */
-export function ExplorationNotice({ hasCells }: { hasCells: boolean }): ReactElement | null {
+export function ExplorationNotice({ cellCount }: { cellCount: number }): ReactElement | null {
   const { t } = useTranslation();
   const rules = useConfig().exploration;
   const access = useLocationAccess();
@@ -38,5 +38,6 @@ export function ExplorationNotice({ hasCells }: { hasCells: boolean }): ReactEle
   }
   if (isFixInaccurate) return <Notice icon="crosshairs-question" {...getTexts('inaccurate')} />;
   if (isOffline) return <Notice tone="warning" icon="cloud-off-outline" {...getTexts('offline')} />;
-  return hasCells ? null : <Notice icon="walk" {...getTexts('empty')} />;
+  // The first cell is recorded at sign-in, before the user has moved.
+  return cellCount > 1 ? null : <Notice icon="walk" {...getTexts('empty')} />;
 }

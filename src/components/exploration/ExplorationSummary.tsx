@@ -29,7 +29,7 @@ export function ExplorationSummary(): ReactElement {
     >
       {({ cellCount, exploredKm2, pinCount, completedWorldCount, achievements }) => (
         <>
-          <ExplorationNotice hasCells={cellCount > 0} />
+          <ExplorationNotice cellCount={cellCount} />
           <StatRow
             stats={[
               {

@@ -17,7 +17,7 @@ export const exploration = {
   notices: {
     empty: {
       title: 'Your city is still in the fog',
-      message: 'Take a walk with Quanh open and watch it clear.',
+      message: 'Walk with Quanh open and watch it clear.',
     },
     noLocation: {
       title: 'Turn on location to explore',
