@@ -105,8 +105,8 @@ export class AppDriver {
         },
         [sourceId, point],
       );
-    await expect.poll(findPixel).not.toBeNull();
-    const { x, y } = await findPixel();
-    await this.page.mouse.click(x, y);
+    let pixel;
+    await expect.poll(async () => (pixel = await findPixel())).not.toBeNull();
+    await this.page.mouse.click(pixel.x, pixel.y);
   }
 }
