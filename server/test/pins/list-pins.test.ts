@@ -107,3 +107,27 @@ describe('GET /me/pins', () => {
     expect(getTitles(response).sort()).toEqual(['active', 'expired', 'hidden']);
   });
 });
+
+describe('GET /pins with a timestamp', () => {
+  const EXPIRED_PIN = { title: 'Expired', createdAt: subHours(START_TIME, 2.5) };
+  const PAST_QUERY = { ...SAIGON_BOX, timestamp: subHours(START_TIME, 1).toISOString() };
+
+  it('lists the pins that were live then', async ({ server }) => {
+    await insertTestPin(server, EXPIRED_PIN);
+    await insertTestPin(server, { ...EXPIRED_PIN, status: 'hidden' });
+    await insertTestPin(server, { title: 'Live' });
+
+    expect(getTitles(await server.guest.get('/pins').query(PAST_QUERY))).toEqual(['Expired']);
+  });
+
+  it('does not reveal the author of an expired pin through a block', async ({ server }) => {
+    const viewer = await server.createUser();
+    const author = await server.createUser();
+    await insertTestPin(server, { ...EXPIRED_PIN, authorId: author.id });
+    await viewer.api.put(`/blocks/${author.id}`).expect(204);
+
+    const response = await viewer.api.get('/pins').query(PAST_QUERY);
+
+    expect(response.body.items).toMatchObject([{ title: 'Expired', authorId: null }]);
+  });
+});

@@ -12,7 +12,7 @@ import { PagedGroup } from '../common/PagedGroup';
 import { PinRow } from '../pins/PinRow';
 import { NoPinsState } from './NoPinsState';
 
-/** The live pins in `bounds` that pass the category filter. It is a screen reader's way into the map. */
+/** The pins that the map shows in `bounds`. It is a screen reader's way into the map. */
 export function PinAreaList({
   bounds: { west, south, east, north },
 }: {
@@ -21,10 +21,12 @@ export function PinAreaList({
   const { client } = useRuntime();
   const { openPinSheet } = useMapNavigation();
   const categories = useAppStore(mapStore, (state) => state.categories);
+  const timestamp = useAppStore(mapStore, (state) => state.timestamp);
   const query = {
     southWestGeohash: encode(south, west),
     northEastGeohash: encode(north, east),
     categories,
+    timestamp: timestamp === null ? undefined : new Date(timestamp).toISOString(),
   };
   const list = usePagedQuery({
     queryKey: listPinsQueryKey({ client, query }),

@@ -40,6 +40,10 @@ export function isPublicPin(): SQL {
   return sql`${pins.status} in ('active', 'expired')`;
 }
 
+export function hasCategory(categories: PinFilter['categories']): SQL | undefined {
+  return categories?.length ? inArray(pins.category, categories) : undefined;
+}
+
 export function selectPinViews(
   executor: Executor,
   viewerId: string | undefined,
@@ -80,7 +84,7 @@ export function selectLivePinViews(
     ids && inArray(pins.id, ids),
     bounds && isInCoordinateRanges(pins, bounds),
     circle && isWithinRadius(pins, circle.center, circle.radiusM),
-    categories?.length ? inArray(pins.category, categories) : undefined,
+    hasCategory(categories),
     communityId ? eq(pins.communityId, communityId) : undefined,
   );
   return selectPinViews(executor, viewerId, where, query.limit + 1);

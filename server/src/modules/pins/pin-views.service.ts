@@ -2,8 +2,10 @@ import type { Context } from '../../context.js';
 import type { Executor } from '../../db/database.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
-import type { Point } from '../../utils/geo.js';
+import type { Bounds, Point } from '../../utils/geo.js';
 import { buildPage, buildSinglePage, type Page, type PageRequest } from '../../utils/pagination.js';
+import { calculateCenter } from '../tiles/tile-grid.rules.js';
+import { resolveTimeMachineView } from '../tiles/tiles.rules.js';
 import { decodeGeohashBox } from './geohash-box.rules.js';
 import {
   findPinView,
@@ -15,6 +17,7 @@ import {
 import { toPin } from './pins.mappers.js';
 import { PIN_RULES, type PinCategory } from './pins.rules.js';
 import type { Pin, PinListQuery } from './pins.schemas.js';
+import { selectTimeMachinePinViews } from './time-machine-pins.repository.js';
 
 const MAX_DUPLICATE_COUNT = 5;
 
@@ -73,13 +76,28 @@ export async function listLivePins(
   );
 }
 
-/** Lists the live pins of a geohash box, or those of `ids` in one page. */
+async function listTimeMachinePins(
+  context: Context,
+  viewer: UserRow | null,
+  query: PinListQuery & { bounds: Bounds; timestamp: Date },
+): Promise<Page<Pin>> {
+  const viewerId = viewer?.id;
+  const now = context.clock.now();
+  const view = resolveTimeMachineView(calculateCenter(query.bounds), query.timestamp, now);
+  const rows = await selectTimeMachinePinViews(context.database, { ...query, view, viewerId, now });
+  return buildPage(
+    rows.map((row) => toPin(context, row, viewerId)),
+    query.limit,
+  );
+}
+
+/** Lists the pins of a geohash box, live or at `timestamp`, or the live ones of `ids` in one page. */
 export function listPins(
   context: Context,
   viewer: UserRow | null,
   query: PinListQuery,
 ): Promise<Page<Pin>> {
-  const { southWestGeohash, northEastGeohash, ids } = query;
+  const { southWestGeohash, northEastGeohash, ids, timestamp } = query;
   if (ids) return listLivePins(context, viewer, { ...query, limit: ids.length });
   if (!southWestGeohash || !northEastGeohash) {
     throw new ApiError(
@@ -91,6 +109,7 @@ export function listPins(
     );
   }
   const bounds = decodeGeohashBox(southWestGeohash, northEastGeohash);
+  if (timestamp) return listTimeMachinePins(context, viewer, { ...query, bounds, timestamp });
   return listLivePins(context, viewer, { ...query, bounds });
 }
 

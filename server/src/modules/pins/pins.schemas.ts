@@ -84,6 +84,10 @@ export const pinListQuerySchema = pageQuerySchema.extend({
   northEastGeohash: geohashSchema.optional(),
   ids: createListParameter(idSchema, PIN_RULES.maxPinIdsPerRequest).optional(),
   categories: createListParameter(pinCategorySchema, PIN_CATEGORIES.length).optional(),
+  timestamp: timestampSchema.optional().meta({
+    description:
+      'Lists the pins that the tiles of the box hold at this time, instead of the live ones.',
+  }),
 });
 
 export const duplicateQuerySchema = pointQuerySchema.extend({ category: pinCategorySchema });

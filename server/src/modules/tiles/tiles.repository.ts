@@ -44,7 +44,7 @@ export function selectCellIndex(bounds: Bounds, gridSize: number): SQL<number> {
   return sql`${row} * ${gridSize} + ${column}`;
 }
 
-function isPinInView({ view, now }: TileQuery): SQL | undefined {
+export function isPinInView(view: TileView, now: Date): SQL | undefined {
   switch (view.kind) {
     case 'live':
       return isLivePin(now);
@@ -68,7 +68,7 @@ export async function selectPinGroups(executor: Executor, query: TileQuery): Pro
           then ${selectCellIndex(query.bounds, clusterGridSize)}
           else row_number() over () end as group_index
       from ${pins}
-      where ${isPinInTile(query.bounds)} and ${isPinInView(query)}
+      where ${isPinInTile(query.bounds)} and ${isPinInView(query.view, query.now)}
     ), category_groups as (
       select group_index, category, count(*) as pin_count, sum(lat) as lat_sum, sum(lng) as lng_sum,
         min(expires_at) as expires_at, (array_agg(id))[1] as pin_id
