@@ -1,9 +1,15 @@
 import { addSeconds, differenceInSeconds } from 'date-fns';
-import type { CheckpointRow } from '../../db/schema/worlds.js';
 import { ApiError } from '../../http/api-error.js';
 import { assertWithinRadius, type Point } from '../../utils/geo.js';
 import { WORLD_RULES } from '../worlds/worlds.rules.js';
-import type { UnlockInput } from './progress.schemas.js';
+
+type Answer = { optionIndex: number } | { answerHash: string } | { photoId: string };
+
+interface Solution {
+  puzzleType: string;
+  correctIndex: number;
+  answerHashes: string[];
+}
 
 interface WrongAnswers {
   wrongAnswerCount: number;
@@ -32,8 +38,8 @@ export function assertAtCheckpoint(
 }
 
 export function isAnswerCorrect(
-  { puzzleType, correctIndex, answerHashes }: CheckpointRow,
-  answer: UnlockInput['answer'],
+  { puzzleType, correctIndex, answerHashes }: Solution,
+  answer: Answer,
 ): boolean {
   if ('optionIndex' in answer)
     return puzzleType === 'choice' && answer.optionIndex === correctIndex;
