@@ -61,10 +61,11 @@ it('expires a reward on time without asking the server', async () => {
 });
 
 it('shows when a reward was redeemed', async () => {
-  const reward = createReward({ state: 'redeemed', redeemedAt: '2021-01-05T11:00:00Z' });
+  const redeemedAt = new Date(Date.now() - 330_000).toISOString();
+  const reward = createReward({ state: 'redeemed', redeemedAt });
   renderWallet(() => ({ items: [reward] }));
 
-  expect(await screen.findByText('Hẻm Nhỏ · Tue 5 Jan, 18:00')).toBeOnTheScreen();
+  expect(await screen.findByText('5 min ago')).toBeOnTheScreen();
 });
 
 it('explains how to earn the first badge', async () => {
