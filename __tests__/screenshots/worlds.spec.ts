@@ -53,15 +53,17 @@ test('Worlds and the Wallet', async ({ app, api, captureScreen }) => {
   await captureScreen('worlds-list-offline');
   await app.setDevice({ isConnected: true });
   await app.pressTab(app.t('tabs.Wallet'));
+  await app.pressTab(app.t('wallet.badges'));
+  await expect(app.getText(app.t('wallet.past'))).toBeHidden();
+  await captureScreen('wallet-badges');
+
+  await app.pressTab(app.t('wallet.rewards'));
   await app.pressButton(app.t('wallet.markRedeemed'));
   await expect(app.getText(app.t('wallet.redeemTitle'))).toBeVisible();
   await captureScreen('wallet-redeem');
   await app.pressButton(app.t('wallet.redeemConfirm'));
   await expect(app.getText(app.t('wallet.noRewardsTitle'))).toBeVisible();
   await captureScreen('wallet-redeemed');
-  await app.pressTab(app.t('wallet.badges'));
-  await expect(app.getText(app.t('wallet.past'))).toBeHidden();
-  await captureScreen('wallet-badges');
 });
 
 test('a World and the Wallet as a guest', async ({ app, locale, captureScreen }) => {

@@ -112,6 +112,16 @@ it.each([
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
 
+it('shows the remaining cooldown from the Retry-After header', async () => {
+  const error = createProblem(429, 'rate_limited');
+  error.response.headers['retry-after'] = '100';
+  await openCheckpoint({ unlock: jest.fn().mockRejectedValue(error) });
+
+  await submitOption('Puppets');
+
+  expect(await screen.findByText(/answer again in 2 min/)).toBeOnTheScreen();
+});
+
 it('shows an unlocked checkpoint without its puzzle options', async () => {
   await openCheckpoint({ checkpoint: { state: 'unlocked' } });
 

@@ -16,7 +16,7 @@ import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { MapSheet } from '../map/MapSheet';
 import { SuggestionCard } from './SuggestionCard';
 
-const EMPTY_SHEET_HEIGHT = 320;
+const EMPTY_SHEET_HEIGHT = 336;
 /** The sheet's header and buttons. */
 const SHEET_CONTROLS_HEIGHT = 156;
 const CARD_TEXT_HEIGHT = 104;

@@ -2,7 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useCity } from '../../hooks/useConfig';
-import type { CameraTarget } from '../../services/map/MapRenderer';
+import { buildRouteCamera } from '../../services/worlds/routeCamera';
 import {
   buildRouteFeatures,
   buildRouteLineLayers,
@@ -11,12 +11,9 @@ import {
   ROUTE_SOURCE_ID,
   type RoutePoint,
 } from '../../services/worlds/routeLayers';
-import { calculateBounds } from '../../utils/geo';
 import { MapCamera } from '../map/MapCamera';
 import { MapOverlay, MapView } from '../map/MapView';
 import { PositionOverlay } from '../map/PositionOverlay';
-
-const EDGE_PADDING = 36;
 
 interface RouteOverlayProps {
   /** Memoize it. */
@@ -50,15 +47,7 @@ interface RouteMapProps {
 
 /** A still map fitted to a route. It takes no gestures, so it can sit in a scroll view. */
 export function RouteMap({ points, topInset = 0, style }: RouteMapProps): ReactElement {
-  const { lat, lng } = useCity();
-  const padding = {
-    top: topInset + EDGE_PADDING,
-    right: EDGE_PADDING,
-    bottom: EDGE_PADDING,
-    left: EDGE_PADDING,
-  };
-  const camera: CameraTarget =
-    points.length > 0 ? { bounds: calculateBounds(points), padding } : { center: { lat, lng } };
+  const camera = buildRouteCamera(points, useCity(), topInset);
   return (
     <MapView
       isInteractive={false}

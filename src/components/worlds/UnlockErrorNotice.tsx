@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios';
 import { secondsToMilliseconds } from 'date-fns/secondsToMilliseconds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,6 +8,11 @@ import { getFailureCode } from '../../services/api/errors';
 import { IncorrectAnswerError } from '../../services/worlds/preview';
 import { Notice } from '../common/Notice';
 
+function getRetryAfterSeconds(error: Error): number | undefined {
+  const seconds = isAxiosError(error) ? Number(error.response?.headers['retry-after']) : NaN;
+  return seconds > 0 ? seconds : undefined;
+}
+
 /** Why an unlock failed, and what to do next. */
 export function UnlockErrorNotice({ error }: { error: Error }): ReactElement {
   const { t } = useTranslation();
@@ -15,7 +21,8 @@ export function UnlockErrorNotice({ error }: { error: Error }): ReactElement {
   const code = error instanceof IncorrectAnswerError ? 'answer_incorrect' : getFailureCode(error);
   switch (code) {
     case 'rate_limited': {
-      const duration = formatDuration(secondsToMilliseconds(wrongAnswerCooldownSeconds));
+      const cooldownSeconds = getRetryAfterSeconds(error) ?? wrongAnswerCooldownSeconds;
+      const duration = formatDuration(secondsToMilliseconds(cooldownSeconds));
       return (
         <Notice
           tone="warning"

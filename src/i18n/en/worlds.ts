@@ -5,7 +5,7 @@ export const worlds = {
   emptyTitle: 'No Worlds around here yet',
   emptyMessage: 'A World is a story that you walk, one checkpoint at a time. Write the first one.',
   createFirst: 'Make a World',
-  offlineMessage: 'You can read on, but unlocking needs a connection.',
+  offlineMessage: 'You can read on, but not unlock.',
   missingMessage: 'This World was taken down, or the link is incomplete.',
   findAnother: 'Find another World',
   studioTitle: 'Know a street with a story?',
@@ -69,7 +69,7 @@ export const worlds = {
   },
   proximityAdvice: {
     locating: 'Step outside, where your phone can see the sky.',
-    inaccurate: 'Step into the open and give it a moment.',
+    inaccurate: 'Step into the open and wait.',
     noAccess: 'Quanh needs your precise location to know that you have arrived.',
   },
   gpsAccuracy: 'GPS\u00a0±{{accuracyM}}\u00a0m',

@@ -4,8 +4,8 @@ export const surprise: typeof en.surprise = {
   nearYou: 'Đáng ghé trong vòng {{radius}}',
   withoutLocation: 'Chưa có vị trí, tính từ trung tâm',
   reasons: {
-    active_one: 'Bạn chưa ghé, tuần này có 1 tin mới.',
-    active_other: 'Bạn chưa ghé, tuần này có {{count}} tin mới.',
+    active_one: 'Bạn chưa ghé, tuần này có 1 tin.',
+    active_other: 'Bạn chưa ghé, tuần này có {{count}} tin.',
     unexplored: 'Một góc yên tĩnh bạn chưa khám phá.',
     random: 'Bạn từng đi ngang đây. Ghé lại lần nữa nhé?',
     repeat: 'Bạn đã xem hết quanh đây rồi. Hay là chọn nơi này?',
