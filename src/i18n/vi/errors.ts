@@ -21,7 +21,7 @@ export const errors: typeof en.errors = {
   payload_too_large: 'Dung lượng lớn quá, không gửi được.',
   unsupported_media_type: 'Không đọc được ảnh này. Bạn chọn ảnh khác nhé.',
   distance_exceeded: 'Bạn đang ở xa chỗ đó quá.',
-  accuracy_insufficient: 'Đang chờ GPS chính xác hơn. Bạn ra chỗ thoáng nhé.',
+  accuracy_insufficient: 'Đang chờ GPS tốt hơn. Bạn ra chỗ thoáng nhé.',
   limit_reached: 'Đã đủ số lượng tối đa. Bạn xóa bớt để thêm mới nhé.',
   text_not_allowed: 'Có từ ngữ không phù hợp ở đây.',
   photo_invalid: 'Chưa đính kèm được ảnh. Bạn thêm lại nhé.',

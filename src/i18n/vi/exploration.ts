@@ -26,7 +26,7 @@ export const exploration: typeof en.exploration = {
       message: 'Khi Quanh đang mở, bạn đi tới đâu sương tan tới đó.',
     },
     inaccurate: {
-      title: 'Đang chờ GPS chính xác hơn',
+      title: 'Đang chờ GPS tốt hơn',
       message: 'Bạn ra chỗ thoáng để khám phá tiếp nhé.',
     },
     offline: {
@@ -47,7 +47,7 @@ export const exploration: typeof en.exploration = {
     first_pin: { title: 'Ghim đầu', description: 'Thả chiếc ghim đầu tiên.' },
     first_confirmation: {
       title: 'Nhân chứng',
-      description: 'Bấm "Tôi cũng thấy" trên ghim của hàng xóm.',
+      description: 'Chạm “Tôi cũng thấy” trên ghim của hàng xóm.',
     },
     first_memory: { title: 'Lưu bút', description: 'Để lại một kỷ niệm ở một địa điểm.' },
     memories_10: { title: 'Hồi ký', description: 'Để lại 10 kỷ niệm quanh thành phố.' },

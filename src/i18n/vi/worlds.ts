@@ -89,7 +89,7 @@ export const worlds: typeof en.worlds = {
     noAccess: 'Bật vị trí để mở trạm',
     locating: 'Đang tìm vị trí…',
     inaccurate: 'Đang chờ GPS tốt hơn',
-    tooFar: 'Tới gần hơn để mở trạm',
+    tooFar: 'Đến gần hơn để mở trạm',
     offline: 'Cần có mạng để mở trạm',
     choice: 'Chọn một đáp án',
     text: 'Nhập câu trả lời',
