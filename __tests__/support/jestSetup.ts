@@ -14,6 +14,13 @@ jest.mock('react-native/Libraries/Modal/Modal', () => ({
   default: jest.requireActual('./MockModal').MockModal,
 }));
 
+// react-native-modal 13 uses InteractionManager, whose deprecation notice would fill the output.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated'))
+    printWarning(message, ...details);
+};
+
 // Cache and retry timers would outlive a test. Testing Library advances fake timers while it waits.
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

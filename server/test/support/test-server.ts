@@ -7,6 +7,7 @@ import supertest from 'supertest';
 import { inject, test } from 'vitest';
 import { buildDatabaseUrl, createDatabaseIfMissing, deleteAllRows } from '../../dev/databases.js';
 import { createDevDependencies } from '../../dev/dependencies.js';
+import { createLogger } from '../../src/adapters/logger.js';
 import { buildWorkerOptions } from '../../src/jobs/worker.js';
 import { createSession } from '../../src/modules/sessions/sessions.service.js';
 import { insertUser } from '../../src/modules/users/users.repository.js';
@@ -31,7 +32,9 @@ async function createTestDependencies() {
     LOG_LEVEL: 'error',
     BLOCKED_WORDS: 'scam, lừa đảo',
   };
-  return createDevDependencies(environment, { now: () => START_TIME });
+  // Vitest shows what goes through `console` for failed tests alone.
+  const logger = createLogger('error', { write: (line) => console.error(line) });
+  return { ...createDevDependencies(environment, { now: () => START_TIME }), logger };
 }
 
 async function startServerWith(dependencies) {
