@@ -4,11 +4,13 @@ import type { Checkpoint, World } from '../../services/api/generated';
 import {
   calculateDirection,
   estimateWalkingMinutes,
+  getFixStatus,
   MAX_WALKING_DISTANCE_M,
 } from '../../services/worlds/proximity';
 import { calculateDistanceM } from '../../utils/geo';
 import { joinDetails } from '../../utils/text';
 import { usePosition } from '../location/usePosition';
+import { useConfig } from '../useConfig';
 import { useFormatter } from '../useFormatter';
 
 const DURATION_STEP_MINUTES = 5;
@@ -27,10 +29,14 @@ export function useDurationText({ durationMinutes }: Pick<World, 'durationMinute
 export function useDirectionsText(checkpoint: Checkpoint): string | null {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
+  const { maxAccuracyM } = useConfig().world;
   const position = usePosition();
   if (!position) return null;
   const distanceM = calculateDistanceM(position, checkpoint);
-  if (distanceM <= checkpoint.radiusM) return t('worlds.proximity.arrived');
+  if (distanceM <= checkpoint.radiusM) {
+    const hasArrived = getFixStatus(position, { ...checkpoint, maxAccuracyM }) === 'arrived';
+    return t(hasArrived ? 'worlds.proximity.arrived' : 'worlds.proximity.inaccurate');
+  }
   return joinDetails(
     t(`worlds.directions.${calculateDirection(position, checkpoint)}`, {
       distance: formatDistance(distanceM),
