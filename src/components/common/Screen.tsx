@@ -73,7 +73,7 @@ export function Screen({
       )}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset }]}>
-          {!hasOwnScroll && <EdgeFade height="100%" />}
+          {!hasOwnScroll && <EdgeFade />}
           {footer}
         </View>
       ) : null}
