@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { getFailureCode } from '../../services/api/errors';
+import { isNotFound } from '../../services/api/errors';
 import { ErrorState } from './EmptyState';
 import { ListSkeleton } from './Skeleton';
 
@@ -20,7 +20,7 @@ export function QueryView<Data>({
   isCompact,
   children,
 }: QueryViewProps<Data>): ReactNode {
-  const isRemoved = getFailureCode(query.error) === 'not_found';
+  const isRemoved = isNotFound(query.error);
   if (query.data !== undefined && !isRemoved) return children(query.data);
   if (!query.error || (query.isFetching && !isRemoved)) return skeleton;
   return (

@@ -1,6 +1,7 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
+import { isNotFound } from '../../services/api/errors';
 import type { Pin } from '../../services/api/generated';
 import { getPinOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { getPinPhase, type PinPhase } from '../../services/pins/pinState';
@@ -13,7 +14,9 @@ export function usePin(pinId: string): UseQueryResult<Pin, unknown> {
   const { client } = useRuntime();
   return useQuery({
     ...getPinOptions({ client, path: { id: pinId } }),
-    refetchInterval: PIN_REFETCH_INTERVAL_MS,
+    // A refetch would replace the notice of a removed pin with a skeleton.
+    refetchInterval: ({ state }) => !isNotFound(state.error) && PIN_REFETCH_INTERVAL_MS,
+    refetchOnWindowFocus: ({ state }) => !isNotFound(state.error),
   });
 }
 

@@ -29,3 +29,7 @@ export function getFailureCode(error: unknown): FailureCode {
   // A newer server can send a code that this release has no message for.
   return code && code in errorMessages ? code : 'internal_error';
 }
+
+export function isNotFound(error: unknown): boolean {
+  return getProblem(error)?.code === 'not_found';
+}
