@@ -17,7 +17,7 @@ import { SectionTitle } from '../common/ListGroup';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { InboxButton } from '../notifications/InboxButton';
-import { MAX_SEARCH_FONT_SCALE } from '../search/SearchInput';
+import { MAX_PLACEHOLDER_FONT_SCALE } from '../search/SearchInput';
 import { CategoryChips } from './CategoryChips';
 import { DropPinButton } from './DropPinButton';
 import { LocateButton } from './LocateButton';
@@ -41,7 +41,11 @@ function SearchButton(): ReactElement {
       style={[styles.search, { backgroundColor: colors.fill }]}
     >
       <Icon name="magnify" color="textSecondary" />
-      <Text color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}>
+      <Text
+        color="textSecondary"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_PLACEHOLDER_FONT_SCALE}
+      >
         {t('map.search')}
       </Text>
     </Touchable>

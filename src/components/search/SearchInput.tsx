@@ -6,10 +6,11 @@ import { useTheme } from '../../contexts/ThemeContext';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Layout';
+import { MAX_FONT_SCALE } from '../common/Text';
 import { TextField, type TextFieldProps } from '../common/TextField';
 
 /** Above this factor the placeholder is cut off on a phone that is 360 points wide. */
-export const MAX_SEARCH_FONT_SCALE = 1.1;
+export const MAX_PLACEHOLDER_FONT_SCALE = 1.1;
 
 type SearchInputProps = Pick<TextFieldProps, 'ref' | 'label' | 'value' | 'onFocus' | 'onBlur'> & {
   onChangeText: (text: string) => void;
@@ -27,7 +28,7 @@ export function SearchInput(props: SearchInputProps): ReactElement {
         <TextField
           {...props}
           isBare
-          maxFontSizeMultiplier={MAX_SEARCH_FONT_SCALE}
+          maxFontSizeMultiplier={value === '' ? MAX_PLACEHOLDER_FONT_SCALE : MAX_FONT_SCALE}
           placeholder={label}
           autoCapitalize="none"
           autoCorrect={false}
