@@ -15,8 +15,11 @@ export function recordFatalErrors({
 }: Pick<AppServices, 'storage' | 'appVersion'>): void {
   const defaultHandler = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error: unknown, isFatal) => {
-    if (isFatal) storage.setItem(STORAGE_KEY, JSON.stringify(buildDiagnostic(error, appVersion)));
-    defaultHandler(error, isFatal);
+    try {
+      if (isFatal) storage.setItem(STORAGE_KEY, JSON.stringify(buildDiagnostic(error, appVersion)));
+    } finally {
+      defaultHandler(error, isFatal);
+    }
   });
 }
 
