@@ -14,7 +14,8 @@ const TEXT_SELECTOR = '[dir="auto"]';
 function findMaxScale(element: HTMLElement): number {
   const [, elementFiber] =
     Object.entries(element).find(([key]) => key.startsWith('__reactFiber')) ?? [];
-  let fiber = (elementFiber as Fiber | undefined)?.return;
+  if (!elementFiber) throw new Error('The element has no __reactFiber property');
+  let fiber = (elementFiber as Fiber).return;
   while (fiber && !(fiber.stateNode instanceof Element)) {
     if (fiber.memoizedProps?.allowFontScaling === false) return 1;
     if (fiber.memoizedProps?.maxFontSizeMultiplier)
