@@ -25,11 +25,11 @@ test('followed areas', async ({ app, api, captureScreen }) => {
 
   await app.pressButton(app.t('common.close'));
   await app.setDevice({ isConnected: false });
-  await expect(app.getText(app.t('follows.outdated'))).toBeVisible();
+  await expect(app.getText(app.t('common.outdated'))).toBeVisible();
   await captureScreen('following-area-offline');
 
   await app.pressButton(app.t('common.back'));
-  await app.getText(app.t('follows.outdated')).scrollIntoViewIfNeeded();
+  await app.getText(app.t('common.outdated')).scrollIntoViewIfNeeded();
   await captureScreen('following-areas-offline');
 });
 
@@ -96,7 +96,7 @@ test('inbox', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('notifications.inbox.markAllRead'));
   await expect(app.getText(app.t('notifications.inbox.allRead'))).toBeVisible();
   await app.setDevice({ isConnected: false });
-  await expect(app.getText(app.t('follows.outdated'))).toBeVisible();
+  await expect(app.getText(app.t('common.outdated'))).toBeVisible();
   await captureScreen('following-inbox-offline');
 });
 

@@ -6,7 +6,7 @@ import { Column, Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-import { NameHeading } from '../follows/NameHeading';
+import { NameHeading } from '../common/NameHeading';
 
 export function CommunityHeading({ community }: { community: Community }): ReactElement {
   const { t } = useTranslation();

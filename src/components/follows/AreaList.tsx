@@ -40,7 +40,7 @@ export function AreaList(): ReactElement {
           <EmptyState {...invitation} action={{ label: t('follows.add'), onPress: openNewArea }} />
         ) : (
           <>
-            <OfflineNotice message={t('follows.outdated')} />
+            <OfflineNotice message={t('common.outdated')} />
             {follows.map((follow, index) => (
               <AreaCard key={follow.id} follow={follow} hasMap={index === 0} />
             ))}

@@ -5,10 +5,9 @@ import { useLocale } from '../../hooks/useFormatter';
 import type { Place } from '../../services/api/generated';
 import { getAlternativeName, getPlaceName } from '../../services/places/placeName';
 import { Column, Row } from '../common/Layout';
+import { NameHeading } from '../common/NameHeading';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-
-const MAX_DISPLAY_NAME_LENGTH = 36;
 
 export function PlaceHeading({ place }: { place: Place }): ReactElement {
   const { t } = useTranslation();
@@ -17,9 +16,7 @@ export function PlaceHeading({ place }: { place: Place }): ReactElement {
   const alternativeName = getAlternativeName(place, locale);
   return (
     <Column gap="xs">
-      <Text role="heading" variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}>
-        {name}
-      </Text>
+      <NameHeading name={name} />
       <Row isWrapping>
         <Tag {...PLACE_STYLES[place.type]} label={t(`places.types.${place.type}`)} />
         {alternativeName !== null && (

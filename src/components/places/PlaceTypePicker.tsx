@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { PLACE_STYLES, PLACE_TYPES } from '../../constants/places';
 import type { PlaceType } from '../../services/api/generated';
 import { Card } from '../common/Layout';
-import { IconRadioGrid } from '../posting/IconRadioGrid';
+import { IconRadioGrid } from '../common/IconRadioGrid';
 import { PlacePicture } from './PlacePicture';
 
 /** Of the window's width. A lower picture crops the roofs. */

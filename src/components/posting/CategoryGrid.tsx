@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
 import type { PinCategory } from '../../services/api/generated';
 import { Card } from '../common/Layout';
-import { IconRadioGrid } from './IconRadioGrid';
+import { IconRadioGrid } from '../common/IconRadioGrid';
 
 interface CategoryGridProps {
   value: PinCategory | null;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Refusal } from '../../services/drafts/pinDraft';
+import type { Refusal } from '../../services/api/errors';
 import { useConfig } from '../useConfig';
 import { useFormatter } from '../useFormatter';
 

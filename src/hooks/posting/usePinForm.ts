@@ -3,7 +3,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '../../models/geo';
 import type { PinCategory } from '../../services/api/generated';
-import type { Refusal } from '../../services/drafts/pinDraft';
+import type { Refusal } from '../../services/api/errors';
 import type { PinFormValues } from '../../services/posting/pinForm';
 import { useRefusalMessage } from '../drafts/useRefusalMessage';
 import { useIsInPrivateZone } from '../privateZones/useIsInPrivateZone';

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { updatePin, type Photo, type Pin } from '../../services/api/generated';
-import { toRefusal } from '../../services/drafts/pinDraft';
+import { toRefusal } from '../../services/api/errors';
 import type { LocalPhoto } from '../../services/photos/PhotoService';
 import type { PinContent } from '../../services/posting/pinForm';
 import { showToast } from '../../utils/toast';

@@ -23,6 +23,7 @@ export const common = {
   keepEditing: 'Keep editing',
   errorTitle: "That didn't load",
   offlineTitle: "You're offline",
+  outdated: 'This may be out of date.',
   required: 'Please fill this in',
   tooShort: 'At least {{count}} characters',
   tooLong: 'At most {{count}} characters',

@@ -45,7 +45,7 @@ export const exploration = {
     first_pin: { title: 'First pin', description: 'Drop your first pin.' },
     first_confirmation: {
       title: 'Witness',
-      description: 'Tap "I see it too" on a neighbour\'s pin.',
+      description: "Tap “I see it too” on a neighbour's pin.",
     },
     first_memory: { title: 'Keepsake', description: 'Leave a memory at a place.' },
     memories_10: { title: 'Storyteller', description: 'Leave 10 memories around the city.' },

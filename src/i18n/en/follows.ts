@@ -5,7 +5,6 @@ export const follows = {
   emptyTitle: 'Keep an eye on your streets',
   emptyMessage: 'Follow home, work or the school run, and hear when something happens there.',
   limit: 'You can follow {{maxFollowCount}} areas. Remove one to add another.',
-  outdated: 'This may be out of date.',
   within: 'Within {{distance}}',
   muted: 'Muted',
   everything: 'Everything',

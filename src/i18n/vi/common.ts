@@ -25,6 +25,7 @@ export const common: typeof en.common = {
   keepEditing: 'Viết tiếp',
   errorTitle: 'Chưa tải được',
   offlineTitle: 'Bạn đang mất mạng',
+  outdated: 'Thông tin này có thể đã cũ.',
   required: 'Bạn điền mục này nhé',
   tooShort: 'Cần ít nhất {{count}} ký tự',
   tooLong: 'Tối đa {{count}} ký tự',

@@ -7,7 +7,6 @@ export const follows: typeof en.follows = {
   emptyTitle: 'Để mắt tới phố quen',
   emptyMessage: 'Theo dõi quanh nhà, chỗ làm hay trường học để biết tin sớm nhất.',
   limit: 'Bạn theo dõi được tối đa {{maxFollowCount}} khu vực. Bỏ bớt một nơi để thêm nhé.',
-  outdated: 'Thông tin này có thể đã cũ.',
   within: 'Bán kính {{distance}}',
   muted: 'Tắt thông báo',
   everything: 'Mọi loại ghim',

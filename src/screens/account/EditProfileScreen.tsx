@@ -26,7 +26,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const { control, handleSubmit, typedName, isDirty, showNameError } = useDisplayNameForm(
     user?.displayName ?? '',
   );
-  const releaseGuard = useDiscardGuard(isDirty || photo !== undefined);
+  const releaseDiscardGuard = useDiscardGuard(isDirty || photo !== undefined);
 
   const { mutate, isPending, error } = useMutation({
     // `updateProfile` retries by itself.
@@ -39,7 +39,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
   const failureCode = error ? getFailureCode(error) : null;
 
   function closeScreen(): void {
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.goBack();
   }
 

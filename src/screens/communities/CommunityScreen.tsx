@@ -12,7 +12,7 @@ import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { CommunityCover } from '../../components/communities/CommunityCover';
 import { CommunityHeading } from '../../components/communities/CommunityHeading';
 import { CommunityMenu } from '../../components/communities/CommunityMenu';
-import { PinFeed } from '../../components/follows/PinFeed';
+import { PinFeed } from '../../components/pins/PinFeed';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useMembership } from '../../hooks/communities/useMembership';
 import { useOpenDropPin } from '../../hooks/map/useOpenDropPin';
@@ -75,7 +75,7 @@ export function CommunityScreen({ route }: ScreenProps<'Community'>): ReactEleme
         {(loadedCommunity) => (
           <>
             <CommunityHeading community={loadedCommunity} />
-            <OfflineNotice message={t('follows.outdated')} />
+            <OfflineNotice message={t('common.outdated')} />
             <PinFeed
               title={t('communities.feed')}
               pins={pins}

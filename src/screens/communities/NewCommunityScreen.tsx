@@ -32,11 +32,11 @@ export function NewCommunityScreen({ navigation }: ScreenProps<'NewCommunity'>):
     defaultValues: { id, name: '', kind: 'interest', description: '' },
   });
   const { value: kind, onChange: setKind } = useController({ control, name: 'kind' }).field;
-  const releaseGuard = useDiscardGuard(formState.isDirty);
+  const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
   const creation = useCreateCommunity(setError);
 
   function openCommunity(): void {
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.replace('Community', { communityId: id });
   }
 

@@ -17,20 +17,20 @@ export function AreaEditorScreen({ navigation, route }: ScreenProps<'AreaEditor'
   const { t } = useTranslation();
   const follow = route.params?.follow;
   const form = useForm({ defaultValues: buildAreaFields(follow, useNearbyCenter()) });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const releaseDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const { askConfirmation } = useDialog();
   const offerPush = useOfferPush();
   const save = useSaveFollow(follow?.id);
   const deletion = useDeleteFollow();
 
   function handleSaved({ label, notify }: Follow): void {
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.goBack();
     if (notify) void offerPush(label);
   }
 
   function handleDeleted(): void {
-    releaseGuard();
+    releaseDiscardGuard();
     navigation.popTo('Tabs', { screen: 'Following' });
   }
 

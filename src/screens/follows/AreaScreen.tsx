@@ -12,8 +12,8 @@ import { AreaCaption } from '../../components/follows/AreaCaption';
 import { AreaMap } from '../../components/follows/AreaMap';
 import { AreaNotifyButton } from '../../components/follows/AreaNotifyButton';
 import { AreaStatus } from '../../components/follows/AreaStatus';
-import { NameHeading } from '../../components/follows/NameHeading';
-import { PinFeed } from '../../components/follows/PinFeed';
+import { NameHeading } from '../../components/common/NameHeading';
+import { PinFeed } from '../../components/pins/PinFeed';
 import { FloodHistoryCard } from '../../components/hazards/FloodHistoryCard';
 import { PushPermissionNotice } from '../../components/notifications/PushPermissionNotice';
 import { useRuntime } from '../../contexts/RuntimeContext';
@@ -70,7 +70,7 @@ export function AreaScreen({ navigation, route }: ScreenProps<'Area'>): ReactEle
               </Column>
               <AreaStatus follow={follow} />
             </Column>
-            <OfflineNotice message={t('follows.outdated')} />
+            <OfflineNotice message={t('common.outdated')} />
             {follow.notify && <PushPermissionNotice />}
             <FloodHistoryCard center={follow} radiusM={follow.radiusM} />
             <PinFeed

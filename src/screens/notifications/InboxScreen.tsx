@@ -49,7 +49,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
           header={
             inbox.items.length > 0 ? (
               <Column gap="sm">
-                <OfflineNotice message={t('follows.outdated')} />
+                <OfflineNotice message={t('common.outdated')} />
                 <PushPermissionNotice />
                 <InboxSummary />
               </Column>

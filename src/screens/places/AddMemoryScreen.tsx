@@ -18,7 +18,7 @@ import { useConfig } from '../../hooks/useConfig';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocale } from '../../hooks/useFormatter';
 import type { ScreenProps } from '../../navigation/routes';
-import { toRefusal } from '../../services/drafts/pinDraft';
+import { useFormFailure } from '../../hooks/useFormFailure';
 import { getPlaceName } from '../../services/places/placeName';
 import { showToast } from '../../utils/toast';
 
@@ -33,6 +33,7 @@ export function AddMemoryScreen({ navigation, route }: ScreenProps<'AddMemory'>)
     defaultValues: { text: '', photo: null },
   });
   const { value: photo, onChange: setPhoto } = useController({ control, name: 'photo' }).field;
+  const showFailure = useFormFailure(setError, 'text');
   const releaseDiscardGuard = useDiscardGuard(formState.isDirty);
   const failureMessage = formState.errors.root?.message;
 
@@ -47,11 +48,6 @@ export function AddMemoryScreen({ navigation, route }: ScreenProps<'AddMemory'>)
     releaseDiscardGuard();
     showToast('success', t('places.composer.shared'));
     navigation.goBack();
-  }
-
-  function showFailure(error: Error): void {
-    const { code, fields } = toRefusal(error);
-    setError(fields.includes('text') ? 'text' : 'root', { message: t(`errors.${code}`) });
   }
 
   const submitMemory = handleSubmit((memory) =>

@@ -4,15 +4,15 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NewPlaceMarker } from '../../components/places/NewPlaceMarker';
 import { PlaceDetailsForm, type PlaceDetails } from '../../components/places/PlaceDetailsForm';
-import { NearbyPointForm } from '../../components/posting/NearbyPointForm';
+import { NearbyPointForm } from '../../components/map/NearbyPointForm';
 import { useCreatePlace } from '../../hooks/places/useCreatePlace';
-import { useInitialPoint } from '../../hooks/posting/useInitialPoint';
+import { useInitialPoint } from '../../hooks/location/useInitialPoint';
 import { useConfig } from '../../hooks/useConfig';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import type { Point } from '../../models/geo';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Place } from '../../services/api/generated';
-import { toRefusal } from '../../services/drafts/pinDraft';
+import { useFormFailure } from '../../hooks/useFormFailure';
 import { showToast } from '../../utils/toast';
 
 export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): ReactElement {
@@ -25,6 +25,7 @@ export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): 
     defaultValues: { name: route.params.name, type: 'other' },
   });
   const { mutate: createPlace, isPending } = useCreatePlace();
+  const showFailure = useFormFailure(setError, 'name');
   const releaseDiscardGuard = useDiscardGuard(formState.isDirty && !isMovingPoint);
   // Going back while moving the point returns to the details.
   usePreventRemove(isMovingPoint, () => setIsMovingPoint(false));
@@ -38,11 +39,6 @@ export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): 
     releaseDiscardGuard();
     showToast('success', t('places.add.added'));
     navigation.replace('Place', { placeId: place.id });
-  }
-
-  function showFailure(error: Error): void {
-    const { code, fields } = toRefusal(error);
-    setError(fields.includes('name') ? 'name' : 'root', { message: t(`errors.${code}`) });
   }
 
   if (!point || isMovingPoint) {

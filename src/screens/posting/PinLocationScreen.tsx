@@ -2,7 +2,7 @@ import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DraftMarker } from '../../components/posting/DraftMarker';
-import { NearbyPointForm } from '../../components/posting/NearbyPointForm';
+import { NearbyPointForm } from '../../components/map/NearbyPointForm';
 import { useConfig } from '../../hooks/useConfig';
 import type { ScreenProps } from '../../navigation/routes';
 

@@ -14,7 +14,7 @@ import { PointPicker } from '../../components/map/PointPicker';
 import { PrivateZoneFields } from '../../components/privateZones/PrivateZoneFields';
 import { buildZoneCamera, ZONE_HUE, ZoneMarker } from '../../components/privateZones/ZoneMarker';
 import { SPACING } from '../../constants/theme';
-import { useInitialPoint } from '../../hooks/posting/useInitialPoint';
+import { useInitialPoint } from '../../hooks/location/useInitialPoint';
 import { useStoreApi } from '../../hooks/useAppStore';
 import { useDialog } from '../../hooks/useDialog';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';

@@ -6,6 +6,12 @@ import type { ErrorCode, Problem } from './generated';
 /** The server's error codes, and the failures that happen before it answers. */
 export type FailureCode = ErrorCode | 'network_unavailable' | 'position_unavailable';
 
+export interface Refusal {
+  code: FailureCode;
+  /** The request fields that the server named as the cause. */
+  fields: string[];
+}
+
 export function getProblem(error: unknown): Problem | undefined {
   // A proxy's error page is not a problem document.
   const data = isAxiosError<Partial<Problem> | undefined>(error) ? error.response?.data : undefined;
@@ -32,4 +38,8 @@ export function getFailureCode(error: unknown): FailureCode {
 
 export function isNotFound(error: unknown): boolean {
   return getProblem(error)?.code === 'not_found';
+}
+
+export function toRefusal(error: unknown): Refusal {
+  return { code: getFailureCode(error), fields: getProblem(error)?.fields ?? [] };
 }

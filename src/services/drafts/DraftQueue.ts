@@ -2,10 +2,10 @@ import { isCancel } from 'axios';
 import type { StoreApi } from 'zustand';
 import type { DraftActivity } from '../../stores/draftActivityStore';
 import type { DraftState } from '../../stores/draftStore';
-import { getFailureCode, isRetryable } from '../api/errors';
+import { getFailureCode, isRetryable, toRefusal, type Refusal } from '../api/errors';
 import type { Pin } from '../api/generated';
 import type { LocalPhoto } from '../photos/PhotoService';
-import { toRefusal, type DraftStatus, type PinDraft, type Refusal } from './pinDraft';
+import type { DraftStatus, PinDraft } from './pinDraft';
 import type { PinFollowUp } from './pinFollowUp';
 
 const FIRST_RETRY_DELAY_MS = 2000;

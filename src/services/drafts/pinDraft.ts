@@ -1,17 +1,11 @@
 import { minutesToMilliseconds } from 'date-fns/minutesToMilliseconds';
 import type { Point } from '../../models/geo';
-import { getFailureCode, getProblem, type FailureCode } from '../api/errors';
+import type { Refusal } from '../api/errors';
 import type { AppConfig, FloodDepth, PinCategory } from '../api/generated';
 import type { LocalPhoto } from '../photos/PhotoService';
 
 export const MAX_DRAFT_COUNT = 20;
 const MAX_HAZARD_AGE_MS = minutesToMilliseconds(30);
-
-export interface Refusal {
-  code: FailureCode;
-  /** The request fields that the server named as the cause. */
-  fields: string[];
-}
 
 /** A pin that the server has not acknowledged yet. */
 export interface PinDraft {
@@ -43,8 +37,4 @@ export function getDraftStatus(draft: PinDraft, config: AppConfig, now: number):
     ? MAX_HAZARD_AGE_MS
     : config.pinBaseSpanMs[draft.category];
   return now - draft.savedAt > maxAgeMs ? 'stale' : 'pending';
-}
-
-export function toRefusal(error: unknown): Refusal {
-  return { code: getFailureCode(error), fields: getProblem(error)?.fields ?? [] };
 }

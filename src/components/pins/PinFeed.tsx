@@ -5,7 +5,7 @@ import type { Pin } from '../../services/api/generated';
 import { Column } from '../common/Layout';
 import { SectionTitle } from '../common/ListGroup';
 import { PagedGroup } from '../common/PagedGroup';
-import { PinRow } from '../pins/PinRow';
+import { PinRow } from './PinRow';
 
 interface PinFeedProps {
   title: string;

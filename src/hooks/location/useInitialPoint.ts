@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Point } from '../../models/geo';
 import { locationStore } from '../../stores/locationStore';
-import { useNearbyCenter } from '../location/usePosition';
+import { useNearbyCenter } from './usePosition';
 import { useStoreApi } from '../useAppStore';
 
 /** Where a point picker starts: the device's point at mount, or `useNearbyCenter` without a fix. */

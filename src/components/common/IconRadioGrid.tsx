@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { FONTS, RADII, SPACING, type HueName } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import type { IconName } from '../../models/icon';
-import { IconDisc } from '../common/IconDisc';
-import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 const DISC_SIZE = 46;
 
