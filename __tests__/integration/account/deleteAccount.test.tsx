@@ -66,7 +66,14 @@ describe('Delete account', () => {
 
     await confirmDeletion();
 
-    expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
     expect(runtime.sessionStore.getState().session).not.toBeNull();
+  });
+
+  it('says why the request failed', async () => {
+    await renderAccountScreens(createSignedInRuntime(), ROUTE);
+
+    await confirmDeletion();
+
+    expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
   });
 });

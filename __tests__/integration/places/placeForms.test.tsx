@@ -33,10 +33,15 @@ describe('Add a place', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Xôi Gà 48');
   });
 
-  it('shows the reason for a refused name until the name changes', async () => {
+  it('shows the reason for a refused name', async () => {
     await renderDetails({ 'POST /places': () => rejectBlockedWord('name') });
     await pressButton('Add place');
     expect(screen.getByText(BLOCKED_WORD_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('clears the reason when the name changes', async () => {
+    await renderDetails({ 'POST /places': () => rejectBlockedWord('name') });
+    await pressButton('Add place');
     await changeField('Name', 'Xôi Gà 48');
     expect(screen.queryByText(BLOCKED_WORD_MESSAGE)).toBeNull();
   });
@@ -60,9 +65,13 @@ describe('Add a memory', () => {
     await pressButton('Share memory');
   }
 
-  it('shows the reason for a refused text until the text changes', async () => {
+  it('shows the reason for a refused text', async () => {
     await submitMemory(() => rejectBlockedWord('text'));
     expect(screen.getByText(BLOCKED_WORD_MESSAGE)).toBeOnTheScreen();
+  });
+
+  it('clears the reason when the text changes', async () => {
+    await submitMemory(() => rejectBlockedWord('text'));
     await changeField('Your memory', 'My second bowl of chè');
     expect(screen.queryByText(BLOCKED_WORD_MESSAGE)).toBeNull();
   });
