@@ -120,6 +120,23 @@ describe('GET /pins with a timestamp', () => {
     expect(getTitles(await server.guest.get('/pins').query(PAST_QUERY))).toEqual(['Expired']);
   });
 
+  it("leaves out a blocked user's pin that is still live", async ({ server }) => {
+    const viewer = await server.createUser();
+    const author = await server.createUser();
+    await insertTestPin(server, { createdAt: subHours(START_TIME, 1.5), authorId: author.id });
+    await viewer.api.put(`/blocks/${author.id}`).expect(204);
+
+    expect(getTitles(await viewer.api.get('/pins').query(PAST_QUERY))).toEqual([]);
+  });
+
+  it('refuses a timestamp beyond 30 days', async ({ server }) => {
+    const query = { ...SAIGON_BOX, timestamp: subHours(START_TIME, 31 * 24).toISOString() };
+
+    const response = await server.guest.get('/pins').query(query);
+
+    expect(response.body).toMatchObject({ status: 400, fields: ['timestamp'] });
+  });
+
   it('does not reveal the author of an expired pin through a block', async ({ server }) => {
     const viewer = await server.createUser();
     const author = await server.createUser();

@@ -12,7 +12,8 @@ export const pinViewRoutes = [
   defineRoute(
     {
       operationId: 'listPins',
-      summary: 'List the live pins of a geohash box, or those with the given ids',
+      summary:
+        'List the pins of a geohash box, live or at a timestamp, or the live pins with the given ids',
       method: 'get',
       path: '/pins',
       access: 'optional',

@@ -1,5 +1,6 @@
 import { tz } from '@date-fns/tz';
-import { addDays, startOfDay } from 'date-fns';
+import { addDays, differenceInDays, startOfDay } from 'date-fns';
+import { ApiError } from '../../http/api-error.js';
 import type { Point } from '../../utils/geo.js';
 import { findNearestCity } from '../config/cities.rules.js';
 
@@ -29,6 +30,15 @@ export function calculateDayStart(point: Point, time: Date, dayOffset: number): 
 }
 
 export function resolveTimeMachineView(point: Point, timestamp: Date, now: Date): TileView {
+  const { timeMachineRangeDays } = TILE_RULES;
+  // Counts whole days, so that a slider left at its end stays valid while time passes.
+  if (Math.abs(differenceInDays(timestamp, now)) > timeMachineRangeDays) {
+    throw new ApiError(
+      'validation_failed',
+      `timestamp is more than timeMachineRangeDays=${timeMachineRangeDays} from now`,
+      { fields: ['timestamp'] },
+    );
+  }
   if (timestamp <= now) return { kind: 'past', timestamp };
   return {
     kind: 'future',

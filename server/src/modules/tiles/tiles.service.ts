@@ -1,25 +1,14 @@
-import { differenceInDays } from 'date-fns';
 import type { Context } from '../../context.js';
 import type { Executor } from '../../db/database.js';
-import { ApiError } from '../../http/api-error.js';
 import { compressJson, type CompressedBody } from '../../http/compressed-body.js';
 import type { BuiltValue } from './tile-cache.js';
 import { calculateCenter, calculateTileBounds, type TileAddress } from './tile-grid.rules.js';
 import { toTile } from './tiles.mappers.js';
 import { selectPinGroups, type TileQuery } from './tiles.repository.js';
-import { resolveTimeMachineView, TILE_RULES, type TileView } from './tiles.rules.js';
+import { resolveTimeMachineView, type TileView } from './tiles.rules.js';
 
 function resolveView(tile: TileAddress, timestamp: Date | undefined, now: Date): TileView {
   if (!timestamp) return { kind: 'live' };
-  const { timeMachineRangeDays } = TILE_RULES;
-  // Counts whole days, so that a slider left at its end stays valid while time passes.
-  if (Math.abs(differenceInDays(timestamp, now)) > timeMachineRangeDays) {
-    throw new ApiError(
-      'validation_failed',
-      `timestamp is more than timeMachineRangeDays=${timeMachineRangeDays} from now`,
-      { fields: ['timestamp'] },
-    );
-  }
   return resolveTimeMachineView(calculateCenter(calculateTileBounds(tile)), timestamp, now);
 }
 
