@@ -72,7 +72,7 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .meta({ minLength, maxLength });
 }
 
-const cursorSchema = z
+export const cursorSchema = z
   .string()
   .transform((cursor) => {
     const [createdAt = '', id = ''] = cursor.split(CURSOR_SEPARATOR);

@@ -54,6 +54,23 @@ it('pages through communities by size, then newest first', async ({ server }) =>
   ]);
 });
 
+it("skips no community when a page's last one loses a member", async ({ server }) => {
+  const member = await server.createUser();
+  for (const name of ['Older', 'Newer']) {
+    server.clock.advance(1000);
+    const { id } = (await postCommunity(server, name)).body;
+    await member.api.put(`/communities/${id}/membership`).expect(200);
+  }
+  const { body: firstPage } = await server.guest.get('/communities').query({ limit: 1 });
+  await member.api.delete(`/communities/${firstPage.items[0].id}/membership`).expect(204);
+
+  const { body } = await server.guest
+    .get('/communities')
+    .query({ limit: 1, cursor: firstPage.nextCursor });
+
+  expect(body.items).toMatchObject([{ name: 'Older' }]);
+});
+
 it("lists a user's 100 communities in one page", async ({ server }) => {
   const user = await server.createUser();
   await insertMemberships(server, user, 100);

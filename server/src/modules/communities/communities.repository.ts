@@ -1,13 +1,11 @@
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { Executor } from '../../db/database.js';
 import { orderByNewest } from '../../db/keyset.js';
 import { communities, memberships, type CommunityRow } from '../../db/schema/communities.js';
 import { pins } from '../../db/schema/pins.js';
-import type { Cursor } from '../../utils/pagination.js';
 import { isAuthorNotBlocked } from '../blocks/blocks.repository.js';
 import { isLivePin } from '../pins/pin-views.repository.js';
-import type { Community, CommunityQuery } from './communities.schemas.js';
+import type { Community, CommunityCursor, CommunityQuery } from './communities.schemas.js';
 
 interface ViewRequest {
   viewerId: string | undefined;
@@ -27,16 +25,16 @@ function containsText(text: string): SQL {
   return sql`strpos(lower(unaccent(${communities.name} || ' ' || ${communities.description})), lower(unaccent(${text}))) > 0`;
 }
 
-function selectMemberCount(communityId: PgColumn | string): SQL<number> {
-  return sql`(select count(*) from ${memberships} where ${eq(memberships.communityId, communityId)})`.mapWith(
+function selectMemberCount(): SQL<number> {
+  return sql`(select count(*) from ${memberships} where ${eq(memberships.communityId, communities.id)})`.mapWith(
     Number,
   );
 }
 
-/** Selects the communities that follow `cursor` by size, and among equal sizes by age. */
-function isAfterCommunity(cursor: Cursor): SQL {
-  const sortKey = sql`(${selectMemberCount(communities.id)}, ${communities.createdAt}, ${communities.id})`;
-  return sql`${sortKey} < (${selectMemberCount(cursor.id)}, ${cursor.createdAt}, ${cursor.id})`;
+/** Selects the communities that follow the cursor by size, and among equal sizes by age. */
+function isAfterCommunity({ memberCount, position }: CommunityCursor): SQL {
+  const sortKey = sql`(${selectMemberCount()}, ${communities.createdAt}, ${communities.id})`;
+  return sql`${sortKey} < (${memberCount}, ${position.createdAt}, ${position.id})`;
 }
 
 function selectViews(
@@ -53,7 +51,7 @@ function selectViews(
   return executor
     .select({
       ...getTableColumns(communities),
-      memberCount: selectMemberCount(communities.id).as('member_count'),
+      memberCount: selectMemberCount().as('member_count'),
       pinCount: executor.$count(pins, isTaggedPin),
       isMember: isJoinedBy(viewerId),
       isMine: sql<boolean>`coalesce(${communities.creatorId} = ${viewerId ?? null}, false)`,

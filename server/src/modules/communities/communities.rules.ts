@@ -6,6 +6,6 @@ export const COMMUNITY_RULES = {
   maxDescriptionLength: 300,
   maxCreatedCount: 10,
   maxMembershipCount: 100,
-  /** The default page size. At least `maxMembershipCount`, so that `scope=mine` is one page. */
+  /** The length of a page. At least `maxMembershipCount`, so that `scope=mine` is one page. */
   maxListLength: 100,
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema, pageQuerySchema } from '../../http/schemas.js';
+import { createTextSchema, cursorSchema, idSchema, pageQuerySchema } from '../../http/schemas.js';
+import { CURSOR_SEPARATOR } from '../../utils/pagination.js';
 import { COMMUNITY_KINDS, COMMUNITY_RULES } from './communities.rules.js';
 
 const communityKindSchema = z.enum(COMMUNITY_KINDS).meta({ id: 'CommunityKind' });
@@ -11,7 +12,25 @@ export const createCommunitySchema = z.object({
   description: createTextSchema(0, COMMUNITY_RULES.maxDescriptionLength).default(''),
 });
 
+/** The usual cursor, after the member count that the page's last community had. */
+const communityCursorSchema = z
+  .string()
+  .transform((cursor) => {
+    const [memberCount = '', ...position] = cursor.split(CURSOR_SEPARATOR);
+    return { memberCount, position: position.join(CURSOR_SEPARATOR) };
+  })
+  .pipe(
+    z.object({
+      memberCount: z
+        .string()
+        .regex(/^\d{1,9}$/)
+        .transform(Number),
+      position: cursorSchema,
+    }),
+  );
+
 export const communityQuerySchema = pageQuerySchema.extend({
+  cursor: communityCursorSchema.optional(),
   limit: pageQuerySchema.shape.limit.unwrap().default(COMMUNITY_RULES.maxListLength),
   kind: communityKindSchema.optional(),
   query: createTextSchema(0, COMMUNITY_RULES.maxNameLength).optional(),
@@ -34,5 +53,6 @@ export const communitySchema = z
   .meta({ id: 'Community' });
 
 export type CreateCommunityRequest = z.output<typeof createCommunitySchema>;
+export type CommunityCursor = z.output<typeof communityCursorSchema>;
 export type CommunityQuery = z.output<typeof communityQuerySchema>;
 export type Community = z.output<typeof communitySchema>;

@@ -3,7 +3,12 @@ import type { Executor } from '../../db/database.js';
 import type { UserRow } from '../../db/schema/users.js';
 import { ApiError, assertFound } from '../../http/api-error.js';
 import { assertOwnReplay, type Creation } from '../../utils/idempotency.js';
-import { buildPage, type Page, type PageRequest } from '../../utils/pagination.js';
+import {
+  buildPage,
+  CURSOR_SEPARATOR,
+  type Page,
+  type PageRequest,
+} from '../../utils/pagination.js';
 import { assertTextAllowed } from '../moderation/word-filter.rules.js';
 import { listLivePins } from '../pins/pin-views.service.js';
 import type { Pin } from '../pins/pins.schemas.js';
@@ -63,7 +68,11 @@ export async function listCommunities(
   query: CommunityQuery,
 ): Promise<Page<Community>> {
   const request = { ...query, viewerId: viewer?.id, now: clock.now() };
-  return buildPage(await selectCommunities(database, request), query.limit);
+  const { items, nextCursor } = buildPage(await selectCommunities(database, request), query.limit);
+  return {
+    items,
+    nextCursor: nextCursor && [items.at(-1)?.memberCount, nextCursor].join(CURSOR_SEPARATOR),
+  };
 }
 
 export async function getCommunity(
