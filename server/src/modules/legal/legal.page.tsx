@@ -1,29 +1,26 @@
 import { Router } from 'express';
 import type { VNode } from 'preact';
 import type { Context } from '../../context.js';
+import { formatDate } from '../../pages/dates.js';
 import { getPageLocale, sendPage } from '../../pages/layout.js';
 import type { Locale } from '../../utils/locales.js';
 import { LEGAL_DOCUMENT_NAMES, type LegalDocument } from './legal.schemas.js';
 import { getLegalDocument } from './legal.service.js';
 
 const TEXTS = {
-  en: { dateLocale: 'en-GB', updated: 'Updated', deleteAccount: 'Delete my account' },
-  vi: { dateLocale: 'vi-VN', updated: 'Cập nhật ngày', deleteAccount: 'Xóa tài khoản của tôi' },
+  en: { updated: 'Updated', deleteAccount: 'Delete my account' },
+  vi: { updated: 'Cập nhật ngày', deleteAccount: 'Xóa tài khoản của tôi' },
 };
 
 function LegalArticle({ document, locale }: { document: LegalDocument; locale: Locale }): VNode {
   const texts = TEXTS[locale];
-  const dateFormat = new Intl.DateTimeFormat(texts.dateLocale, {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
   return (
     <>
       <div class="stack">
         <h1>{document.title}</h1>
         <p>{document.summary}</p>
         <p class="caption">
-          {texts.updated} {dateFormat.format(new Date(document.updatedOn))}
+          {texts.updated} {formatDate(document.updatedOn, locale)}
         </p>
       </div>
       {document.sections.map(({ heading, paragraphs }) => (

@@ -1,22 +1,13 @@
 import { compact } from 'es-toolkit';
+import { formatDateTime } from '../../pages/dates.js';
 import { OpenAppButton, type Page } from '../../pages/layout.js';
 import type { Locale } from '../../utils/locales.js';
 import { findNearestCity } from '../config/cities.rules.js';
 import { PIN_PAGE_TEXTS } from './pin-page.texts.js';
 import type { Pin } from './pins.schemas.js';
 
-/** The day precedes the month in both languages, as it does in the app. */
-const DATE_LOCALES: Record<Locale, string> = { en: 'en-GB', vi: 'vi' };
-
 function formatCityTime(time: Date, pin: Pin, locale: Locale): string {
-  return time.toLocaleString(DATE_LOCALES[locale], {
-    timeZone: findNearestCity(pin).timeZone,
-    day: 'numeric',
-    month: 'short',
-    hour: '2-digit',
-    minute: '2-digit',
-    hourCycle: 'h23',
-  });
+  return formatDateTime(time, locale, findNearestCity(pin).timeZone);
 }
 
 /** The one fact that a reader needs first, so that an old link is not mistaken for a current one. */

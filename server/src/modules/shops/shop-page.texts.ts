@@ -1,7 +1,6 @@
 import type { Locale } from '../../utils/locales.js';
 
 const en = {
-  datePattern: 'd MMMM yyyy',
   describeCreator: (name = 'a former explorer'): string => `Offered by ${name}`,
   codeLabel: 'Customer’s code',
   codeHelp: '8 characters, from their Quanh Wallet.',
@@ -40,7 +39,6 @@ const en = {
 };
 
 const vi: typeof en = {
-  datePattern: 'd/M/yyyy',
   describeCreator: (name = 'một cựu thành viên') => `Do ${name} tặng`,
   codeLabel: 'Mã của khách',
   codeHelp: 'Gồm 8 ký tự, nằm trong Ví Quanh của khách.',

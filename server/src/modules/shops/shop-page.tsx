@@ -1,6 +1,5 @@
-import { tz } from '@date-fns/tz';
-import { format, parseISO } from 'date-fns';
 import type { VNode } from 'preact';
+import { formatDate, formatTime } from '../../pages/dates.js';
 import type { Locale } from '../../utils/locales.js';
 import { CITIES } from '../config/cities.rules.js';
 import type { RewardView } from '../rewards/rewards.repository.js';
@@ -21,18 +20,17 @@ interface ShopPageProps {
 const ICON_PATHS = { success: 'M14 25l7 7 13-15', danger: 'M16 16l16 16M32 16L16 32' };
 
 function describeValidity(validUntil: string, locale: Locale): string {
-  const texts = SHOP_TEXTS[locale];
-  return texts.describeValidity(format(parseISO(validUntil), texts.datePattern));
+  return SHOP_TEXTS[locale].describeValidity(formatDate(validUntil, locale));
 }
 
 function describeItemDate({ redeemedAt, validUntil }: WalletItem, locale: Locale): string | null {
   if (!redeemedAt) return validUntil && describeValidity(validUntil, locale);
   const texts = SHOP_TEXTS[locale];
   // Every city shares one time zone.
-  const options = { in: tz(CITIES[0].timeZone) };
+  const { timeZone } = CITIES[0];
   return texts.describeRedemption(
-    format(redeemedAt, 'HH:mm', options),
-    format(redeemedAt, texts.datePattern, options),
+    formatTime(redeemedAt, timeZone),
+    formatDate(redeemedAt, locale, timeZone),
   );
 }
 
