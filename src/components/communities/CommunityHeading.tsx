@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { Community } from '../../services/api/generated';
 import { COMMUNITY_ICONS, getCommunityHue } from '../../services/communities/communityStyle';
 import { Column, Row } from '../common/Layout';
+import { NameHeading } from '../common/NameHeading';
 import { Notice } from '../common/Notice';
 import { Tag } from '../common/Tag';
 import { Text } from '../common/Text';
-import { NameHeading } from '../common/NameHeading';
 
 export function CommunityHeading({ community }: { community: Community }): ReactElement {
   const { t } = useTranslation();

@@ -10,10 +10,10 @@ import { Button } from '../common/Button';
 import { Card, Row } from '../common/Layout';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
-import { CircleOverlay } from './CircleOverlay';
-import { PointPicker } from './PointPicker';
 import { STREET_ZOOM } from '../posting/LocationCard';
 import { PointSummary } from '../posting/PointSummary';
+import { CircleOverlay } from './CircleOverlay';
+import { PointPicker } from './PointPicker';
 
 interface NearbyPointFormProps {
   header: 'back' | 'close';

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useMemo, type ReactElement } from 'react';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useNow } from '../../hooks/useNow';
-import { getFailureCode } from '../../services/api/errors';
+import { isNotFound } from '../../services/api/errors';
 import { getPinOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { toPinMarker, type Marker } from '../../services/map/markers';
 import { getPinPhase, isOpenPhase } from '../../services/pins/pinState';
@@ -27,7 +27,7 @@ export function SelectedPinOverlay({
     ...getPinOptions({ client, path: { id: pinId ?? '' } }),
     enabled: pinId !== undefined,
   });
-  const pin = getFailureCode(error) === 'not_found' ? undefined : data;
+  const pin = isNotFound(error) ? undefined : data;
   const markers = useMemo(() => {
     const marker = tileMarker ?? (pin && toPinMarker(pin, now));
     return marker ? [{ ...marker, isSelected: true }] : [];

@@ -5,7 +5,7 @@ import { useBlockedUserIds } from '../../hooks/moderation/useBlockedUserIds';
 import { useConfirmPin } from '../../hooks/pins/useConfirmPin';
 import { usePin } from '../../hooks/pins/usePin';
 import type { Point } from '../../models/geo';
-import { getFailureCode } from '../../services/api/errors';
+import { isNotFound } from '../../services/api/errors';
 import type { CameraTarget } from '../../services/map/MapRenderer';
 import { EmptyState } from '../common/EmptyState';
 import { QueryView } from '../common/QueryView';
@@ -68,7 +68,7 @@ export function PinDetailSheet({
   const blockedUserIds = useBlockedUserIds();
   // Held here, because a sign-in reloads the pin and mounts `PinDetail` again.
   const confirmation = useConfirmPin();
-  if (getFailureCode(query.error) === 'not_found') return <RemovedPinSheet onClose={onClose} />;
+  if (isNotFound(query.error)) return <RemovedPinSheet onClose={onClose} />;
   return (
     <MapSheet
       header={query.data && <PinTags pin={query.data} />}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { PLACE_STYLES, PLACE_TYPES } from '../../constants/places';
 import type { PlaceType } from '../../services/api/generated';
-import { Card } from '../common/Layout';
 import { IconRadioGrid } from '../common/IconRadioGrid';
+import { Card } from '../common/Layout';
 import { PlacePicture } from './PlacePicture';
 
 /** Of the window's width. A lower picture crops the roofs. */

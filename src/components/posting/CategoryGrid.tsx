@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CATEGORIES, CATEGORY_STYLES } from '../../constants/categories';
 import type { PinCategory } from '../../services/api/generated';
-import { Card } from '../common/Layout';
 import { IconRadioGrid } from '../common/IconRadioGrid';
+import { Card } from '../common/Layout';
 
 interface CategoryGridProps {
   value: PinCategory | null;

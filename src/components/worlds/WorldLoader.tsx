@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWorld, type WorldParams, type WorldQuery } from '../../hooks/worlds/useWorld';
-import { getFailureCode } from '../../services/api/errors';
+import { isNotFound } from '../../services/api/errors';
 import type { WorldDetail } from '../../services/api/generated';
 import { EmptyState, ErrorState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
@@ -47,6 +47,6 @@ interface WorldLoaderProps extends WorldParams {
 
 export function WorldLoader({ children, ...params }: WorldLoaderProps): ReactElement {
   const query = useWorld(params);
-  if (getFailureCode(query.error) === 'not_found') return <MissingWorld />;
+  if (isNotFound(query.error)) return <MissingWorld />;
   return query.data ? children(query.data, query) : <PendingWorld query={query} />;
 }

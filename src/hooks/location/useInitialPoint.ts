@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { Point } from '../../models/geo';
 import { locationStore } from '../../stores/locationStore';
-import { useNearbyCenter } from './usePosition';
 import { useStoreApi } from '../useAppStore';
+import { useNearbyCenter } from './usePosition';
 
 /** Where a point picker starts: the device's point at mount, or `useNearbyCenter` without a fix. */
 export function useInitialPoint(): Point {

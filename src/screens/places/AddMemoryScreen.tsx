@@ -17,8 +17,8 @@ import { useCreateMemory, type NewMemory } from '../../hooks/places/useCreateMem
 import { useConfig } from '../../hooks/useConfig';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useLocale } from '../../hooks/useFormatter';
-import type { ScreenProps } from '../../navigation/routes';
 import { useFormFailure } from '../../hooks/useFormFailure';
+import type { ScreenProps } from '../../navigation/routes';
 import { getPlaceName } from '../../services/places/placeName';
 import { showToast } from '../../utils/toast';
 

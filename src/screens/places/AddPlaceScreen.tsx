@@ -2,17 +2,17 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { NearbyPointForm } from '../../components/map/NearbyPointForm';
 import { NewPlaceMarker } from '../../components/places/NewPlaceMarker';
 import { PlaceDetailsForm, type PlaceDetails } from '../../components/places/PlaceDetailsForm';
-import { NearbyPointForm } from '../../components/map/NearbyPointForm';
-import { useCreatePlace } from '../../hooks/places/useCreatePlace';
 import { useInitialPoint } from '../../hooks/location/useInitialPoint';
+import { useCreatePlace } from '../../hooks/places/useCreatePlace';
 import { useConfig } from '../../hooks/useConfig';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useFormFailure } from '../../hooks/useFormFailure';
 import type { Point } from '../../models/geo';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Place } from '../../services/api/generated';
-import { useFormFailure } from '../../hooks/useFormFailure';
 import { showToast } from '../../utils/toast';
 
 export function AddPlaceScreen({ navigation, route }: ScreenProps<'AddPlace'>): ReactElement {

@@ -20,7 +20,7 @@ import { usePlacePins } from '../../hooks/places/usePlacePins';
 import { useLocale } from '../../hooks/useFormatter';
 import { useSignInGate } from '../../hooks/useSignInGate';
 import type { ScreenProps } from '../../navigation/routes';
-import { getFailureCode } from '../../services/api/errors';
+import { isNotFound } from '../../services/api/errors';
 import { getPlaceOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { getPlaceName } from '../../services/places/placeName';
 
@@ -53,7 +53,7 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>): ReactE
   const refreshPage = (): Promise<unknown> =>
     Promise.all([refetch(), pins.query.refetch(), memories.query.refetch()]);
 
-  if (error && (!place || getFailureCode(error) === 'not_found')) {
+  if (error && (!place || isNotFound(error))) {
     return (
       <Screen>
         <ErrorState error={error} onRetry={() => void refreshPage()} />

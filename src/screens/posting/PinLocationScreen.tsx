@@ -1,8 +1,8 @@
 import { StackActions } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DraftMarker } from '../../components/posting/DraftMarker';
 import { NearbyPointForm } from '../../components/map/NearbyPointForm';
+import { DraftMarker } from '../../components/posting/DraftMarker';
 import { useConfig } from '../../hooks/useConfig';
 import type { ScreenProps } from '../../navigation/routes';
 
