@@ -80,6 +80,9 @@ test('my own pin', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('pins.end.action'));
   await app.pressButton(app.t('pins.end.confirm'));
   await expect(app.getButton(app.t('pins.confirmStates.expired'))).toBeVisible();
+  // Reopened, because Playwright scrolls the sheet's container to reach a button below the window.
+  await app.restart(`/p/${pin.id}`);
+  await expect(app.getButton(app.t('pins.confirmStates.expired'))).toBeVisible();
   await captureScreen('pin-expired');
 });
 

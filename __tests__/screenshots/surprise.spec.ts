@@ -1,5 +1,4 @@
 import { delayRequests, expectSkeleton } from '../support/loadingStates';
-import { moveNorth } from '../support/positions';
 import { expect, test } from '../support/screenshots';
 
 test('Surprise Me', async ({ app, api, captureScreen }) => {
@@ -7,9 +6,12 @@ test('Surprise Me', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('map.tools.surprise'));
   await expect.poll(() => app.getMapFeatures('suggested-place')).toHaveLength(1);
   await captureScreen('surprise-card');
+});
 
-  await app.setDevice({ position: moveNorth(30_000) });
-  await app.pressButton(app.t('surprise.another'));
+test('Surprise Me with nothing nearby', async ({ app, api, captureScreen }) => {
+  await api.reset({ isSeeded: false });
+  await app.open();
+  await app.pressButton(app.t('map.tools.surprise'));
   await expect(app.getText(app.t('surprise.empty'))).toBeVisible();
   await captureScreen('surprise-empty');
 });
