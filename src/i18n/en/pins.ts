@@ -2,7 +2,7 @@ export const pins = {
   anonymousAuthor: 'An explorer',
   you: 'You',
   ownTitle: 'This is your pin',
-  ownMessage: 'It stays longer when neighbours confirm it.',
+  ownMessage: 'Confirmations keep it up longer.',
   edited: 'edited',
   phases: { scheduled: 'Upcoming', expired: 'Expired', hidden: 'Hidden' },
   untilExpiry: 'until it expires',

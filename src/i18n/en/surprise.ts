@@ -1,6 +1,6 @@
 export const surprise = {
   nearYou: 'Worth a visit within {{radius}}',
-  withoutLocation: 'No location, so from the city centre',
+  withoutLocation: 'Near the city centre · no location',
   reasons: {
     active_one: 'New to you, with 1 update this week.',
     active_other: 'New to you, with {{count}} updates this week.',

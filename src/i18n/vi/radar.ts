@@ -17,7 +17,7 @@ export const radar: typeof en.radar = {
   noPins: 'Quanh đây chưa có ghim nào.',
   groupNote: 'Chỉ hiện nhóm từ {{count}} người trở lên',
   quietTitle: 'Quanh đây đang vắng',
-  quietMessage: 'Chưa đủ người ở gần nhau để hiển thị. Lát nữa bạn xem lại nhé.',
+  quietMessage: 'Chưa đủ người ở gần nhau. Lát nữa bạn xem lại nhé.',
   guestTitle: 'Phố bạn hôm nay thế nào?',
   guestMessage: 'Đăng nhập để xem quanh bạn đông hay vắng. Không ai bị lộ vị trí.',
   noLocationTitle: 'Ra-đa cần vị trí của bạn',
@@ -35,5 +35,5 @@ export const radar: typeof en.radar = {
   privateZoneTitle: 'Bạn đang ở vùng riêng tư',
   privateZoneMessage: 'Ở đây Ra-đa không tính bạn.',
   offlineTitle: 'Số liệu có thể đã cũ',
-  offlineMessage: 'Ra-đa sẽ cập nhật khi có mạng lại.',
+  offlineMessage: 'Sẽ cập nhật khi có mạng.',
 };
