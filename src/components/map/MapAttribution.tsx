@@ -30,7 +30,7 @@ export function MapAttribution(): ReactElement {
     <Touchable
       onPress={() => void openLink()}
       hitSlop={SPACING.lg}
-      style={[styles.plate, { backgroundColor: `${MAP_COLORS[scheme].land}CC` }]}
+      style={[styles.plate, { backgroundColor: `${MAP_COLORS[scheme].land}F2` }]}
     >
       <Text color="textSecondary" allowFontScaling={false} style={styles.text}>
         {links.map(({ label }) => label).join('  ')}

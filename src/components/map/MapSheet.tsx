@@ -20,6 +20,8 @@ import { MapCamera } from './MapCamera';
 import { SheetAccessory } from './SheetAccessory';
 import { SheetHandle } from './SheetHandle';
 
+/** Fits the header and a compact empty or error state. */
+export const MESSAGE_SHEET_HEIGHT = 352;
 const DEFAULT_HEIGHT = 520;
 /** At rest a sheet leaves at least a quarter of the window to the map. */
 const MAX_RESTING_RATIO = 0.75;

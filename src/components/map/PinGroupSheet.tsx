@@ -6,10 +6,14 @@ import { useMapNavigation } from '../../hooks/map/useMapNavigation';
 import { getPinOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { ListGroup } from '../common/ListGroup';
 import { QueryView } from '../common/QueryView';
+import { ListSkeleton } from '../common/Skeleton';
 import { PinRow } from '../pins/PinRow';
-import { MapSheet } from './MapSheet';
+import { MapSheet, MESSAGE_SHEET_HEIGHT } from './MapSheet';
 
-const SHEET_HEIGHT = 420;
+const HEADER_HEIGHT = 72;
+/** Between the heights of a row with a one-line and a two-line title. */
+const ROW_HEIGHT = 72;
+const MAX_VISIBLE_ROW_COUNT = 5;
 
 /** The pins under one marker. They are fetched by id, because in Time Machine they have expired. */
 export function PinGroupSheet({
@@ -33,14 +37,15 @@ export function PinGroupSheet({
     isFetching: queries.some((query) => query.isFetching),
     refetch: () => Promise.all(queries.map((query) => query.refetch())),
   };
+  const rowCount = Math.min(pinIds.length, MAX_VISIBLE_ROW_COUNT);
   return (
     <MapSheet
       title={t('map.pinsHere', { count: pinIds.length })}
-      height={SHEET_HEIGHT}
+      height={groupQuery.error ? MESSAGE_SHEET_HEIGHT : HEADER_HEIGHT + rowCount * ROW_HEIGHT}
       camera={firstPin && { center: { lat: firstPin.lat, lng: firstPin.lng } }}
       onClose={onClose}
     >
-      <QueryView query={groupQuery} isCompact>
+      <QueryView query={groupQuery} skeleton={<ListSkeleton rowCount={rowCount} />} isCompact>
         {() => (
           <ListGroup>
             {pins.map((pin) => (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RADII } from '../../constants/theme';
+import { RADII, SIZES } from '../../constants/theme';
 import { useBlockedUserIds } from '../../hooks/moderation/useBlockedUserIds';
 import { useConfirmPin } from '../../hooks/pins/useConfirmPin';
 import { usePin } from '../../hooks/pins/usePin';
@@ -8,15 +8,15 @@ import type { Point } from '../../models/geo';
 import { isNotFound } from '../../services/api/errors';
 import type { CameraTarget } from '../../services/map/MapRenderer';
 import { EmptyState } from '../common/EmptyState';
+import { Card, Column, Row } from '../common/Layout';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
-import { MapSheet } from '../map/MapSheet';
+import { MapSheet, MESSAGE_SHEET_HEIGHT } from '../map/MapSheet';
 import { BlockedAuthorState } from '../moderation/BlockedAuthorState';
 import { PinDetail } from './PinDetail';
 import { PinTags } from './PinTags';
 
 const SHEET_HEIGHT = 540;
-const REMOVED_SHEET_HEIGHT = 340;
 const PIN_ZOOM = 16;
 
 export function buildPinCamera({ lat, lng }: Point): CameraTarget {
@@ -28,9 +28,25 @@ function PinDetailSkeleton(): ReactElement {
     <Skeleton>
       <SkeletonBlock width="80%" height={24} radius={RADII.small} />
       <SkeletonBlock width="50%" height={14} />
-      <SkeletonBlock height={64} />
-      <SkeletonBlock height={110} />
-      <SkeletonBlock height={52} />
+      <Card>
+        <Row justify="space-between">
+          <SkeletonBlock width="28%" height={32} radius={RADII.small} />
+          <SkeletonBlock width="28%" height={32} radius={RADII.small} />
+          <SkeletonBlock width="28%" height={32} radius={RADII.small} />
+        </Row>
+      </Card>
+      <Card gap="md">
+        <Row gap="md">
+          <SkeletonBlock width={48} height={48} radius={RADII.small} />
+          <Column isFlexible gap="sm">
+            <SkeletonBlock width="60%" height={14} />
+            <SkeletonBlock width="85%" height={10} />
+          </Column>
+        </Row>
+        <SkeletonBlock height={14} />
+        <SkeletonBlock width="70%" height={14} />
+      </Card>
+      <SkeletonBlock height={SIZES.button} />
       <SkeletonBlock height={58} />
     </Skeleton>
   );
@@ -39,7 +55,7 @@ function PinDetailSkeleton(): ReactElement {
 function RemovedPinSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <MapSheet height={REMOVED_SHEET_HEIGHT} onClose={onClose}>
+    <MapSheet height={MESSAGE_SHEET_HEIGHT} onClose={onClose}>
       <EmptyState
         isCompact
         icon="map-marker-off"
@@ -72,7 +88,7 @@ export function PinDetailSheet({
   return (
     <MapSheet
       header={query.data && <PinTags pin={query.data} />}
-      height={SHEET_HEIGHT}
+      height={query.isLoadingError ? MESSAGE_SHEET_HEIGHT : SHEET_HEIGHT}
       camera={query.data && buildPinCamera(query.data)}
       onClose={onClose}
     >

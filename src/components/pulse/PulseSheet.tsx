@@ -12,7 +12,8 @@ import type { PulseItem } from '../../services/api/generated';
 import { listPulseOptions } from '../../services/api/generated/@tanstack/react-query.gen';
 import { ListGroup } from '../common/ListGroup';
 import { QueryView } from '../common/QueryView';
-import { MapSheet } from '../map/MapSheet';
+import { ListSkeleton } from '../common/Skeleton';
+import { MapSheet, MESSAGE_SHEET_HEIGHT } from '../map/MapSheet';
 import { NoPinsState } from '../map/NoPinsState';
 import { PinRow } from '../pins/PinRow';
 
@@ -59,15 +60,17 @@ export function PulseSheet({ onClose }: { onClose: () => void }): ReactElement {
     refetchInterval: REFETCH_INTERVAL_MS,
     placeholderData: keepPreviousData,
   });
+  // `isError` is false during each periodic refetch, which would make the sheet's height alternate.
+  const hasMessage = query.data ? query.data.items.length === 0 : query.errorUpdateCount > 0;
   return (
     <MapSheet
       title={t('map.tools.pulse')}
       subtitle={t('pulse.subtitle', { radius: formatDistance(pulseRadiusM) })}
-      height={SHEET_HEIGHT}
+      height={hasMessage ? MESSAGE_SHEET_HEIGHT : SHEET_HEIGHT}
       camera={{ center }}
       onClose={onClose}
     >
-      <QueryView query={query} isCompact>
+      <QueryView query={query} skeleton={<ListSkeleton rowCount={6} />} isCompact>
         {({ items }) => <PulseList items={items} />}
       </QueryView>
     </MapSheet>

@@ -10,9 +10,9 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Layout';
 import { Notice } from '../common/Notice';
 import { QueryView } from '../common/QueryView';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Text } from '../common/Text';
 import { MoodPicker } from './MoodPicker';
+import { RadarSkeleton } from './RadarSkeleton';
 import { RadarSummary } from './RadarSummary';
 import { TopCategories } from './TopCategories';
 
@@ -59,17 +59,7 @@ export function RadarReadings({ query }: { query: UseQueryResult<Radar, unknown>
   const { t } = useTranslation();
   const { minUsersPerCell } = useConfig().radar;
   return (
-    <QueryView
-      query={query}
-      isCompact
-      skeleton={
-        <Skeleton>
-          <SkeletonBlock height={80} />
-          <SkeletonBlock height={104} />
-          <SkeletonBlock height={60} />
-        </Skeleton>
-      }
-    >
+    <QueryView query={query} isCompact skeleton={<RadarSkeleton />}>
       {(radar) => (
         <>
           <RadarSummary radar={radar} />

@@ -78,5 +78,5 @@ export function RadarSummary({ radar }: { radar: Radar }): ReactElement {
 const styles = StyleSheet.create({
   // Sized by content, so that a long mood name takes width from the count.
   tile: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
-  figure: { minHeight: TYPOGRAPHY.display.lineHeight },
+  figure: { flexGrow: 1, minHeight: TYPOGRAPHY.display.lineHeight },
 });

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { useLocationGate } from '../../hooks/location/useLocationGate';
 import { useLocationAccess } from '../../hooks/location/usePosition';
@@ -39,7 +41,7 @@ export function RadarUnavailable(): ReactElement {
   if (status === 'undecided') {
     return (
       <>
-        <Column>
+        <Column style={styles.question}>
           <Text role="heading" variant="headline">
             {t('account.visibility.title')}
           </Text>
@@ -72,3 +74,5 @@ export function RadarUnavailable(): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({ question: { paddingTop: SPACING.xs } });

@@ -13,10 +13,9 @@ import { EmptyState } from '../common/EmptyState';
 import { Card, Row } from '../common/Layout';
 import { QueryView } from '../common/QueryView';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
-import { MapSheet } from '../map/MapSheet';
+import { MapSheet, MESSAGE_SHEET_HEIGHT } from '../map/MapSheet';
 import { SuggestionCard } from './SuggestionCard';
 
-const EMPTY_SHEET_HEIGHT = 336;
 /** The sheet's header and buttons. */
 const SHEET_CONTROLS_HEIGHT = 156;
 const CARD_TEXT_HEIGHT = 104;
@@ -33,14 +32,13 @@ export function SurpriseSheet({ onClose }: { onClose: () => void }): ReactElemen
   const place = query.data?.suggestion?.place;
   const cardWidth = useWindowDimensions().width - 2 * SPACING.lg;
   const cardHeight = Math.round(cardWidth / PICTURE_ASPECT_RATIO) + CARD_TEXT_HEIGHT;
+  const hasMessage = query.isLoadingError || query.data?.suggestion === null;
 
   return (
     <MapSheet
       title={t('map.tools.surprise')}
       subtitle={t(hasAccess ? 'surprise.nearYou' : 'surprise.withoutLocation', { radius })}
-      height={
-        query.data?.suggestion === null ? EMPTY_SHEET_HEIGHT : cardHeight + SHEET_CONTROLS_HEIGHT
-      }
+      height={hasMessage ? MESSAGE_SHEET_HEIGHT : cardHeight + SHEET_CONTROLS_HEIGHT}
       camera={place && { center: { lat: place.lat, lng: place.lng }, zoom: PLACE_ZOOM }}
       onClose={onClose}
     >

@@ -62,7 +62,6 @@ export function CommentsScreen({ route, navigation }: ScreenProps<'Comments'>): 
             icon="comment-text-outline"
             title={t('pins.comments.emptyTitle')}
             message={t('pins.comments.emptyMessage')}
-            isCompact
           />
         }
       />
