@@ -1,7 +1,10 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { defineConfig, type Project } from '@playwright/test';
 
 const EXPORT_URL = 'http://localhost:8082';
+/** Each worker's API opens up to 17 of the 100 connections that PostgreSQL allows by default. */
+const MAX_WORKER_COUNT = 4;
 
 const chromiumPath =
   process.env.CHROMIUM_PATH ??
@@ -53,6 +56,7 @@ export default defineConfig({
   outputDir: 'artifacts/test-results',
   reporter: 'list',
   fullyParallel: true,
+  workers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 20_000 },

@@ -1,9 +1,14 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+
+/** A test's server opens up to 17 of the 100 connections that PostgreSQL allows by default. */
+const MAX_WORKER_COUNT = 3;
 
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
+    maxWorkers: Math.min(MAX_WORKER_COUNT, availableParallelism()),
     silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 120_000,
