@@ -75,6 +75,7 @@ export function TimeMachineSheet({ onClose }: { onClose: () => void }): ReactEle
         <Button
           variant="secondary"
           label={t('timeMachine.backToNow')}
+          isDisabled={offsetHours === 0}
           onPress={() => setOffsetHours(0)}
           style={styles.reset}
         />
