@@ -9,16 +9,17 @@ interface LevelRingProps {
   level: number;
   /** Towards the next level, from 0 to 1. */
   progress: number;
+  isCompact?: boolean;
 }
 
-export function LevelRing({ level, progress }: LevelRingProps): ReactElement {
+export function LevelRing({ level, progress, isCompact }: LevelRingProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
     <View accessible role="img" aria-label={t('common.level', { level })}>
       <CircularProgress
-        size={72}
-        width={6}
+        size={isCompact ? 52 : 72}
+        width={isCompact ? 4 : 6}
         rotation={0}
         lineCap="round"
         fill={progress * 100}
@@ -26,7 +27,7 @@ export function LevelRing({ level, progress }: LevelRingProps): ReactElement {
         backgroundColor={colors.fill}
       >
         {() => (
-          <Text variant="display" allowFontScaling={false}>
+          <Text variant={isCompact ? 'title' : 'display'} allowFontScaling={false}>
             {level}
           </Text>
         )}

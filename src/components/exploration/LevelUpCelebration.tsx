@@ -38,9 +38,9 @@ function LevelCard({ level }: { level: number }): ReactElement {
         entrance,
       ]}
     >
-      <LevelRing level={level} progress={1} />
+      <LevelRing level={level} progress={1} isCompact />
       <Column style={styles.texts}>
-        <Text variant="title">{title}</Text>
+        <Text variant="headline">{title}</Text>
         <Text variant="caption" color="textSecondary">
           {t('exploration.levelUp.message')}
         </Text>
@@ -68,11 +68,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md,
+    padding: SPACING.sm,
     paddingRight: SPACING.xl,
-    borderRadius: RADII.sheet,
+    borderRadius: RADII.round,
     borderWidth: 1,
-    borderCurve: 'continuous',
     boxShadow: SHADOWS.raised,
   },
   texts: { flexShrink: 1 },

@@ -21,7 +21,7 @@ export const exploration = {
     },
     noLocation: {
       title: 'Turn on location to explore',
-      message: 'The fog lifts wherever you take Quanh.',
+      message: 'The fog lifts wherever you walk.',
     },
     inaccurate: {
       title: 'Waiting for better GPS',
@@ -29,7 +29,7 @@ export const exploration = {
     },
     offline: {
       title: "You're offline",
-      message: "Keep exploring. It all counts once you're back online.",
+      message: 'Keep exploring. It all still counts.',
     },
   },
   erase: {

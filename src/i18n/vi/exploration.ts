@@ -13,17 +13,17 @@ export const exploration: typeof en.exploration = {
   earnedOn: 'Đạt được ngày {{date}}',
   privacy: 'Chỉ mình bạn thấy bản đồ này. Quanh chỉ lưu ngày bạn đến mỗi ô, không lưu giờ.',
   guest: {
-    title: 'Vén màn sương trên thành phố',
-    message: 'Đăng nhập để những con đường bạn đi qua hiện lên trên bản đồ của riêng bạn.',
+    title: 'Vén màn sương thành phố',
+    message: 'Đăng nhập để lưu những phố đã qua lên bản đồ của riêng bạn.',
   },
   notices: {
     empty: {
       title: 'Thành phố còn chìm trong sương',
-      message: 'Mở Quanh và đi dạo một vòng, sương sẽ tan dần.',
+      message: 'Mở Quanh rồi đi dạo, sương sẽ tan dần.',
     },
     noLocation: {
       title: 'Bật vị trí để khám phá',
-      message: 'Khi Quanh đang mở, bạn đi tới đâu sương tan tới đó.',
+      message: 'Bạn đi tới đâu, sương tan tới đó.',
     },
     inaccurate: {
       title: 'Đang chờ GPS tốt hơn',
@@ -31,7 +31,7 @@ export const exploration: typeof en.exploration = {
     },
     offline: {
       title: 'Bạn đang mất mạng',
-      message: 'Cứ đi tiếp nhé. Có mạng lại là Quanh ghi nhận hết.',
+      message: 'Cứ đi tiếp nhé, Quanh vẫn ghi nhận hết.',
     },
   },
   erase: {

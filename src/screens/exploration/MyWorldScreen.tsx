@@ -16,7 +16,8 @@ import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { Point } from '../../models/geo';
 import { calculateCircleBounds, calculateDistanceM } from '../../utils/geo';
 
-const SHEET_HEIGHT = 350;
+/** Fits the level header and a compact error state at a text scale of 1.3. */
+const SHEET_HEIGHT = 368;
 const CAMERA_RADIUS_M = 950;
 const RECENTER_DISTANCE_M = 700;
 
