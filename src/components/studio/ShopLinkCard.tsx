@@ -47,7 +47,7 @@ export function ShopLinkCard({ reward }: { reward: Reward }): ReactElement {
           <Button
             isCompact
             variant="secondary"
-            icon={canShareLink ? 'share-variant' : 'autorenew'}
+            icon={canShareLink ? 'export-variant' : 'autorenew'}
             label={t(canShareLink ? 'studio.shopLink.share' : 'studio.shopLink.renew.label')}
             isLoading={isCreating}
             onPress={canShareLink ? shareLink : () => void renewLink()}

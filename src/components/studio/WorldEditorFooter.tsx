@@ -51,7 +51,7 @@ export function WorldEditorFooter({ editor }: { editor: WorldEditor }): ReactEle
         )}
         {savedWorld?.status === 'published' && !isDirty && (
           <Button
-            icon="share-variant"
+            icon="export-variant"
             label={t('common.share')}
             onPress={() => void system.shareLink({ title: draft.title, url: savedWorld.shareUrl })}
             style={styles.button}

@@ -3,7 +3,7 @@ export const studio = {
   newWorld: 'New World',
   untitledWorld: 'Untitled World',
   guestMessage: 'Sign in to turn the streets you love into a story that others can walk.',
-  offlineMessage: 'Keep writing. Your work stays on this phone.',
+  offlineMessage: 'Keep writing. It stays on this phone.',
   localChanges: 'Changes on this phone',
   playerCount_one: '{{count}} player',
   playerCount_other: '{{count}} players',
@@ -130,7 +130,7 @@ export const studio = {
     remove: 'Remove {{label}}',
     photoTitle: 'Nobody judges the photo',
     photoMessage:
-      'Any photo taken inside the circle unlocks the checkpoint. Only its owner sees it.',
+      'Any photo taken inside the circle unlocks the checkpoint. Only the player sees it.',
     hint: 'Hint (optional)',
     hintPlaceholder: 'A nudge for anyone who is stuck',
   },

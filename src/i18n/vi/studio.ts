@@ -6,7 +6,7 @@ export const studio: typeof en.studio = {
   untitledWorld: 'Hành trình chưa đặt tên',
   guestMessage:
     'Đăng nhập để biến những con phố bạn thương thành câu chuyện cho mọi người cùng đi.',
-  offlineMessage: 'Bạn cứ viết tiếp. Nội dung vẫn được giữ trên máy.',
+  offlineMessage: 'Cứ viết tiếp nhé, máy vẫn lưu đủ.',
   localChanges: 'Có thay đổi trên máy',
   playerCount_one: '{{count}} người chơi',
   playerCount_other: '{{count}} người chơi',

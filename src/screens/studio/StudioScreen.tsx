@@ -14,11 +14,20 @@ import { useIsSignedIn } from '../../hooks/useCurrentUser';
 function CreatorStudio(): ReactElement {
   const { t } = useTranslation();
   const { query, items, openWorld, startWorld } = useStudio();
+  // The error state's retry button is then the primary action.
+  const hasOnlyError = query.isError && query.data === undefined && items.length === 0;
   return (
     <Screen
       title={t('studio.title')}
       onRefresh={query.refetch}
-      footer={<Button icon="plus" label={t('studio.newWorld')} onPress={startWorld} />}
+      footer={
+        <Button
+          variant={hasOnlyError ? 'secondary' : 'primary'}
+          icon="plus"
+          label={t('studio.newWorld')}
+          onPress={startWorld}
+        />
+      }
     >
       {query.data !== undefined && <OfflineNotice message={t('studio.offlineMessage')} />}
       {items.map((item) => (
