@@ -59,7 +59,7 @@ test('a World that loads and fails', async ({ app, page, captureScreen }) => {
 
 test('a deleted World', async ({ app, captureScreen }) => {
   await app.open({ path: `/w/${randomUUID()}` });
-  await expect(app.getText(app.t('errors.not_found'))).toBeVisible();
+  await expect(app.getText(app.t('worlds.missingTitle'))).toBeVisible();
   await captureScreen('worlds-detail-deleted');
 });
 

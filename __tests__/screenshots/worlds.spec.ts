@@ -176,6 +176,7 @@ test('a sold-out reward and a long offer', async ({ app, api, captureScreen }) =
   await app.pressButton(app.t('worlds.readEnding'));
   await app.pressButton(app.t('worlds.finale.openWallet'));
   await expect(app.getText(reward.offer)).toBeVisible();
+  await app.getText(app.t('exploration.levelUp.title', { level: 2 })).waitFor({ state: 'hidden' });
   await captureScreen('wallet-long');
 });
 

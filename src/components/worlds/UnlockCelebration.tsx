@@ -95,9 +95,7 @@ export function UnlockCelebration({
           total={world.checkpointCount}
         />
         <Column align="center" justify="center" gap="sm" style={{ flexGrow: 1 }}>
-          <UnlockMedallion
-            size={reward || hasBadge || isRewardMissed ? COMPACT_MEDALLION_SIZE : MEDALLION_SIZE}
-          />
+          <UnlockMedallion size={reward || hasBadge ? COMPACT_MEDALLION_SIZE : MEDALLION_SIZE} />
           <Column>
             <Text role="heading" variant="title" isCentered>
               {title}
@@ -106,11 +104,7 @@ export function UnlockCelebration({
               {checkpoint.title}
             </Text>
           </Column>
-          <Tag
-            icon="star-four-points"
-            hue="purple"
-            label={t('worlds.xpEarned', { xp: xpEarned })}
-          />
+          <Tag icon="star" hue="purple" label={t('worlds.xpEarned', { xp: xpEarned })} />
         </Column>
         {reward && (
           <RewardTicket reward={reward}>

@@ -16,7 +16,7 @@ function MissingWorld(): ReactElement {
       <EmptyState
         icon="flag-variant-off"
         hue="gray"
-        title={t('errors.not_found')}
+        title={t('worlds.missingTitle')}
         message={t('worlds.missingMessage')}
         action={{
           label: t('worlds.findAnother'),
