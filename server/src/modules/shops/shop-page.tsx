@@ -19,6 +19,22 @@ interface ShopPageProps {
 
 const ICON_PATHS = { success: 'M14 25l7 7 13-15', danger: 'M16 16l16 16M32 16L16 32' };
 
+function ResultIcon({ tone }: { tone: keyof typeof ICON_PATHS }): VNode {
+  return (
+    <svg width="48" height="48" viewBox="0 0 48 48" aria-hidden="true">
+      <circle cx="24" cy="24" r="24" fill="currentColor" />
+      <path
+        d={ICON_PATHS[tone]}
+        fill="none"
+        stroke="var(--surface)"
+        stroke-width="4"
+        stroke-linecap="round"
+        stroke-linejoin="round"
+      />
+    </svg>
+  );
+}
+
 function describeValidity(validUntil: string, locale: Locale): string {
   return SHOP_TEXTS[locale].describeValidity(formatDate(validUntil, locale));
 }
@@ -98,17 +114,7 @@ function CodeResult({
   return (
     <form class="card" method="post">
       <div class={`result ${tone}`}>
-        <svg width="48" height="48" viewBox="0 0 48 48" aria-hidden="true">
-          <circle cx="24" cy="24" r="24" fill="currentColor" />
-          <path
-            d={ICON_PATHS[tone]}
-            fill="none"
-            stroke="var(--surface)"
-            stroke-width="4"
-            stroke-linecap="round"
-            stroke-linejoin="round"
-          />
-        </svg>
+        <ResultIcon tone={tone} />
         <div>
           <h2>{texts.results[result].title}</h2>
           <p>{texts.results[result].advice}</p>
@@ -201,6 +207,10 @@ export function ShopPage({ locale, reward, check, typedCode, now }: ShopPageProp
 export function RevokedLinkCard({ locale }: { locale: Locale }): VNode {
   return (
     <section class="card">
+      <style dangerouslySetInnerHTML={{ __html: SHOP_STYLES }} />
+      <div class="result danger">
+        <ResultIcon tone="danger" />
+      </div>
       <h1>{SHOP_TEXTS[locale].revokedTitle}</h1>
       <p class="secondary">{SHOP_TEXTS[locale].revokedBody}</p>
     </section>
