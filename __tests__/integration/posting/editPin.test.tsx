@@ -39,6 +39,12 @@ it('saves a new title without a fix and keeps the photo', async () => {
   });
 });
 
+it('replaces a line break in the title with a space', async () => {
+  const app = await renderEditPin();
+  await saveTitle('Water is\ngoing down');
+  expect(app.listBodies('PATCH /pins/pin-1')[0].title).toBe('Water is going down');
+});
+
 it('removes the photo on request', async () => {
   const app = await renderEditPin({
     photoId: 'photo-1',

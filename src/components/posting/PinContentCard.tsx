@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { FONTS, SPACING } from '../../constants/theme';
+import { FONTS, SIZES, SPACING } from '../../constants/theme';
 import { useRuntime } from '../../contexts/RuntimeContext';
 import { usePhotoPicker } from '../../hooks/photos/usePhotoPicker';
 import { useConfig } from '../../hooks/useConfig';
@@ -60,7 +60,9 @@ export function PinContentCard({ form, pin, uploadProgress }: PinContentCardProp
         placeholder={t('posting.titlePlaceholder')}
         minLength={rules.minTitleLength}
         maxLength={rules.maxTitleLength}
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
         isBare
         style={styles.title}
       />
@@ -81,10 +83,10 @@ export function PinContentCard({ form, pin, uploadProgress }: PinContentCardProp
         multiline
         isBare
       />
+      {isTimeEditable && <EventTimeField form={form} pin={pin} />}
       {photoUri && (
         <PhotoAttachment uri={photoUri} progress={uploadProgress} onRemove={removePhoto} />
       )}
-      {isTimeEditable && <EventTimeField form={form} pin={pin} />}
       <ChipStrip>
         {!photoUri && (
           <Chip icon="camera-outline" label={t('posting.photo')} onPress={() => void addPhoto()} />
@@ -109,5 +111,5 @@ export function PinContentCard({ form, pin, uploadProgress }: PinContentCardProp
 
 const styles = StyleSheet.create({
   card: { paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
-  title: { fontFamily: FONTS.semibold },
+  title: { minHeight: SIZES.touchTarget, fontFamily: FONTS.semibold },
 });

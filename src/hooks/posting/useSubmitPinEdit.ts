@@ -5,7 +5,7 @@ import { useRuntime } from '../../contexts/RuntimeContext';
 import { toRefusal } from '../../services/api/errors';
 import { updatePin, type Photo, type Pin } from '../../services/api/generated';
 import type { LocalPhoto } from '../../services/photos/PhotoService';
-import type { PinContent } from '../../services/posting/pinForm';
+import { normalizeTitle, type PinContent } from '../../services/posting/pinForm';
 import { showToast } from '../../utils/toast';
 import { useFreshPosition } from '../location/usePosition';
 import { usePinCache } from '../pins/usePinCache';
@@ -36,7 +36,7 @@ export function useSubmitPinEdit(
       return updatePin({
         client,
         path: { id: pin.id },
-        body: { category, title, body, eventAt, photoId, ...move },
+        body: { category, title: normalizeTitle(title), body, eventAt, photoId, ...move },
       });
     },
     meta: { isErrorHandled: true },

@@ -49,6 +49,11 @@ export function convertPinToForm({
   return { ...EMPTY_PIN_FORM, category, title, body, point: { lat, lng }, eventAt, photoUrl };
 }
 
+/** The title field is multiline so that it wraps, and therefore accepts pasted line breaks. */
+export function normalizeTitle(title: string): string {
+  return title.trim().replace(/\s+/g, ' ');
+}
+
 /** `previousDraft` is the stored version of the same draft, if there is one. */
 export function buildDraft(
   content: PinContent,
@@ -59,7 +64,7 @@ export function buildDraft(
   return {
     id,
     category,
-    title: title.trim(),
+    title: normalizeTitle(title),
     body: body.trim(),
     point,
     eventAt,
