@@ -11,7 +11,7 @@ export const places = {
   following: 'Following',
   addMemory: 'Add memory',
   hiddenTitle: 'This place is hidden',
-  hiddenMessage: "It was reported, so your neighbours can't see it.",
+  hiddenMessage: "It was reported, so others can't see it.",
   offlineMessage: 'This page may be out of date.',
   pins: {
     title: 'Live around this place',
@@ -46,9 +46,9 @@ export const places = {
     type: 'Type of place',
     otherType: 'Other',
     publicNote: 'Everyone will see it, so leave out private homes.',
-    duplicatesTitle: 'Is it one of these?',
+    duplicatesTitle: 'Is it already on the map?',
     submit: 'Add place',
     submitAnyway: "It's a different place, add it",
-    added: "It's on the map. Thank you!",
+    added: 'Place added',
   },
 };

@@ -45,7 +45,7 @@ export const posting = {
   locatingHint: 'Step into the open. Your text is safe.',
   locationTitle: 'Move the pin',
   locationHint: 'Drag the map, up to {{distance}} from you.',
-  tooFar: 'Too far away. Stay within {{distance}} of you.',
+  tooFar: 'Too far. Choose a spot within {{distance}}.',
   useSpot: 'Use this spot',
   staysFor: 'Stays on the map for {{duration}}',
   staysUntil: 'On the map until {{time}}',

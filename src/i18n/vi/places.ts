@@ -54,9 +54,9 @@ export const places: typeof en.places = {
     type: 'Loại địa điểm',
     otherType: 'Khác',
     publicNote: 'Ai cũng thấy, nên bạn đừng thêm nhà riêng nhé.',
-    duplicatesTitle: 'Có phải một trong những nơi này?',
+    duplicatesTitle: 'Nơi này đã có trên bản đồ chưa?',
     submit: 'Thêm địa điểm',
     submitAnyway: 'Đây là nơi khác, vẫn thêm',
-    added: 'Đã lên bản đồ. Cảm ơn bạn!',
+    added: 'Đã lên bản đồ',
   },
 };

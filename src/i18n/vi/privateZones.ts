@@ -4,7 +4,7 @@ export const privateZones: typeof en.privateZones = {
   title: 'Vùng riêng tư',
   emptyTitle: 'Giữ kín nhà mình',
   description:
-    'Trong vùng riêng tư, bạn không được tính trên Ra-đa, Thế giới của tôi không ghi lại gì, và Quanh sẽ hỏi trước khi bạn đăng.',
+    'Trong vùng riêng tư, Ra-đa không tính bạn, Thế giới của tôi không ghi lại gì, và Quanh sẽ hỏi trước khi bạn đăng.',
   storedLocally: 'Chỉ lưu trên máy bạn, không gửi đi đâu.',
   add: 'Thêm vùng riêng tư',
   limitReached: 'Bạn đã có đủ {{count}} vùng. Xóa bớt một vùng để thêm nhé.',
