@@ -23,6 +23,14 @@ test('a photo from the camera', async ({ app, api, captureScreen }) => {
   await captureScreen('photo-attachment');
 });
 
+test('a denied camera permission', async ({ app, api, captureScreen }) => {
+  await startPhotoPin(app, await api.createSession());
+  await app.setDevice({ hasCameraAccess: false });
+  await app.pressButton(app.t('photos.takePhoto'));
+  await expect(app.getText(app.t('photos.cameraDeniedTitle'))).toBeVisible();
+  await captureScreen('photo-camera-denied');
+});
+
 test('a photo from the gallery on a pin', async ({ app, api, page, captureScreen }) => {
   await startPhotoPin(app, await api.createSession());
   await app.pressButton(app.t('photos.chooseFromGallery'));

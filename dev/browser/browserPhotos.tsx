@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { useImperativeHandle, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { CameraPreviewProps, PhotoService } from '../../src/services/photos/PhotoService';
+import type { FakeDevice } from '../fakes/FakeDevice';
 import { drawStreetPicture, PICTURE_SIZE } from './drawStreetPicture';
 
 function BrowserCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
@@ -11,13 +12,15 @@ function BrowserCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElemen
 }
 
 /** The camera and the gallery yield a drawn picture. A data URL needs no file to persist. */
-export const browserPhotos: PhotoService = {
-  CameraPreview: BrowserCameraPreview,
-  requestCameraAccess: () => Promise.resolve(true),
-  pickFromGallery: () => Promise.resolve(drawStreetPicture()),
-  preparePhoto: (uri) => Promise.resolve({ uri, ...PICTURE_SIZE }),
-  persistPhoto: (photo) => Promise.resolve(photo),
-  getUri: ({ uri }) => uri,
-  deletePhoto: () => Promise.resolve(),
-  createUploadPart: async ({ uri }) => (await fetch(uri)).blob(),
-};
+export function createBrowserPhotos(device: FakeDevice): PhotoService {
+  return {
+    CameraPreview: BrowserCameraPreview,
+    requestCameraAccess: () => Promise.resolve(device.state.getState().hasCameraAccess),
+    pickFromGallery: () => Promise.resolve(drawStreetPicture()),
+    preparePhoto: (uri) => Promise.resolve({ uri, ...PICTURE_SIZE }),
+    persistPhoto: (photo) => Promise.resolve(photo),
+    getUri: ({ uri }) => uri,
+    deletePhoto: () => Promise.resolve(),
+    createUploadPart: async ({ uri }) => (await fetch(uri)).blob(),
+  };
+}

@@ -4,7 +4,7 @@ import type { AppServices } from '../../src/services/AppServices';
 import { getDevBasemap } from '../devBasemap';
 import { createFakeAppleSignIn } from '../fakes/fakeAppleSignIn';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { browserPhotos } from './browserPhotos';
+import { createBrowserPhotos } from './browserPhotos';
 import { browserStorages } from './browserStorage';
 import { browserMapRenderer } from './map/browserMapRenderer';
 import { getApiUrl, type PreviewControls } from './previewOptions';
@@ -28,7 +28,7 @@ export function createBrowserServices({ device, system, push }: PreviewControls)
     system,
     push,
     appleSignIn: createFakeAppleSignIn(apiUrl),
-    photos: browserPhotos,
+    photos: createBrowserPhotos(device),
     DateTimePicker: BrowserDateTimePicker,
   };
 }

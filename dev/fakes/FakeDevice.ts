@@ -7,6 +7,7 @@ export interface DeviceState {
   /** Null makes position requests hang, as they can indoors. */
   position: DevicePosition | null;
   locationAccess: LocationAccess;
+  hasCameraAccess: boolean;
   isConnected: boolean;
 }
 
@@ -18,6 +19,7 @@ export class FakeDevice {
   readonly state = createStore<DeviceState>(() => ({
     position: DEFAULT_POSITION,
     locationAccess: 'granted',
+    hasCameraAccess: true,
     isConnected: true,
   }));
 
