@@ -2,7 +2,7 @@ import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
 import { getMe, getPin, listMyPins } from '../../src/services/api/generated';
 import { expect, test } from '../support/e2e';
 import { moveNorth } from '../support/positions';
-import { attachPhoto, openDropPin, writeFloodReport } from '../support/posting';
+import { attachPhoto, openDropPin, queueDraft, writeFloodReport } from '../support/posting';
 
 async function listOwnPins({ client }) {
   return (await listMyPins({ client })).data.items;
@@ -126,7 +126,7 @@ test('a draft refused for distance is moved and posted', async ({ app, api }) =>
   const session = await api.createSession();
   await app.open({ session, device: { isConnected: false } });
   await writeFloodReport(app);
-  await app.pressButton('Post pin');
+  await queueDraft(app);
   await app.pressMapFeature('drafts', DEFAULT_POSITION);
   await app.setDevice({ position: moveNorth(2500), isConnected: true });
   await expect(app.getText('more than 2 km from this spot')).toBeVisible();

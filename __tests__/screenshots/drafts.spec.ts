@@ -1,6 +1,11 @@
 import { DEFAULT_POSITION } from '../../dev/fakes/FakeDevice';
 import { moveNorth } from '../support/positions';
-import { attachPhoto, writeFloodReport } from '../support/posting';
+import {
+  attachPhoto,
+  queueDraft,
+  waitForToastDismissal,
+  writeFloodReport,
+} from '../support/posting';
 import { expect, test } from '../support/screenshots';
 
 const STALE_DRAFT_AGE_MS = 40 * 60_000;
@@ -12,9 +17,8 @@ test('drafts', async ({ app, api, captureScreen }) => {
   await writeFloodReport(app, 'seat');
   await app.fillField(app.t('posting.body'), 'Làn phải ngập nặng nhất. Lê Thánh Tôn vẫn khô.');
   await attachPhoto(app);
-  await app.pressButton(app.t('posting.post'));
+  await queueDraft(app);
   await expect.poll(() => app.getMapFeatures('drafts')).not.toEqual([]);
-  await expect(app.getText(app.t('drafts.queued'))).not.toBeInViewport();
   await captureScreen('drafts-map');
 
   await app.pressMapFeature('drafts', DEFAULT_POSITION);
@@ -30,9 +34,9 @@ test('drafts', async ({ app, api, captureScreen }) => {
   await app.pressButton(app.t('common.back'));
   await app.pressButton(app.t('drafts.title'));
   await app.setDevice({ position: moveNorth(3000), isConnected: true });
-  await expect(app.getButton(app.t('drafts.sendAgain'))).toBeVisible();
   const title = app.t('posting.suggestions.flooding.first');
-  await expect(app.getText(app.t('drafts.refused', { title }))).not.toBeInViewport();
+  await waitForToastDismissal(app, app.t('drafts.refused', { title }));
+  await expect(app.getButton(app.t('drafts.sendAgain'))).toBeVisible();
   await captureScreen('drafts-refused');
 
   await app.pressButton(app.t('common.edit'));
@@ -51,10 +55,9 @@ test('drafts', async ({ app, api, captureScreen }) => {
 test('a stale draft', async ({ app, api, captureScreen }) => {
   await app.open({ session: await api.createSession(), device: { isConnected: false } });
   await writeFloodReport(app, 'seat');
-  await app.pressButton(app.t('posting.post'));
+  await queueDraft(app);
   await app.pressMapFeature('drafts', DEFAULT_POSITION);
   await expect(app.getText(app.t('drafts.pendingHint'))).toBeVisible();
-  await expect(app.getText(app.t('drafts.queued'))).not.toBeInViewport();
   await api.setClockOffset(STALE_DRAFT_AGE_MS);
   await app.page.clock.setSystemTime(Date.now() + STALE_DRAFT_AGE_MS);
   await app.setDevice({ isConnected: true });

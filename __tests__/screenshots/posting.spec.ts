@@ -36,7 +36,7 @@ test('drop pin', async ({ app, api, page, captureScreen }) => {
   await app.pressButton(app.t('posting.move'));
   await expect(app.getButton(app.t('posting.useSpot'))).toBeVisible();
   await captureScreen('posting-location');
-  await app.panMap(moveNorth(2200, BEN_THANH_GATE), 13);
+  await app.panMap(moveNorth(2200, BEN_THANH_GATE), 13.5);
   await expect(app.getButton(app.t('posting.useSpot'))).toBeDisabled();
   await captureScreen('posting-location-too-far');
   await app.pressButton(app.t('common.back'));

@@ -21,3 +21,15 @@ export async function attachPhoto(app) {
   await app.pressButton(app.t('photos.chooseFromGallery'));
   await expect(app.getButton(app.t('photos.remove'))).toBeVisible();
 }
+
+/** Waits until the toast `message` has slid in and out again. */
+export async function waitForToastDismissal(app, message) {
+  await expect(app.getText(message)).toBeInViewport();
+  await expect(app.getText(message)).not.toBeInViewport();
+}
+
+/** Posts the form while offline and waits for the map, whose layout and camera change on return. */
+export async function queueDraft(app) {
+  await app.pressButton(app.t('posting.post'));
+  await waitForToastDismissal(app, app.t('drafts.queued'));
+}
