@@ -12,6 +12,7 @@ export function BlockedAuthorState(): ReactElement {
       icon="account-cancel"
       hue="gray"
       title={t('reports.blocked.authorTitle')}
+      message={t('reports.blocked.authorMessage')}
       action={{
         label: t('reports.blocked.title'),
         onPress: () => navigation.navigate('BlockedUsers'),

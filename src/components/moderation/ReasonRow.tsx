@@ -13,18 +13,18 @@ export function ReasonRow({
 }): ReactElement {
   const { t } = useTranslation();
   const { reason, reportCount, reporterAccountAgesDays: agesDays } = summary;
-  // Only the last age carries the unit, as in "3, 28, 228 days". Deleted accounts have no age.
-  const ages = agesDays.map((days, index) =>
-    index === agesDays.length - 1 ? t('units.days', { count: days }) : days,
-  );
+  // Deleted accounts have no age, so `agesDays` can be empty.
+  const otherAges = agesDays.slice(0, -1).join(', ');
+  const lastAge = t('units.days', { count: agesDays.at(-1) ?? 0 });
+  const ages = agesDays.length > 1 ? t('moderation.ageList', { otherAges, lastAge }) : lastAge;
   return (
     <Row accessible gap="md">
       <IconDisc {...REASON_STYLES[reason]} size={32} isSquare />
       <Column isFlexible>
         <Text variant="control">{t(`reports.reasons.${reason}.title`)}</Text>
-        {ages.length > 0 && (
+        {agesDays.length > 0 && (
           <Text variant="caption" color="textSecondary">
-            {t('moderation.reporterAges', { count: ages.length, ages: ages.join(', ') })}
+            {t('moderation.reporterAges', { count: agesDays.length, ages })}
           </Text>
         )}
       </Column>

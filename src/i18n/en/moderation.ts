@@ -5,11 +5,12 @@ export const moderation = {
   emptyQueueTitle: 'All clear',
   emptyQueueMessage: 'No reports are waiting.',
   emptyHistoryTitle: 'No decisions yet',
-  emptyHistoryMessage: 'What moderators decide is recorded here.',
+  emptyHistoryMessage: 'Every decision is recorded here.',
   reportCount_one: '{{count}} report',
   reportCount_other: '{{count}} reports',
   reporterAges_one: 'Reporter joined {{ages}} ago',
   reporterAges_other: 'Reporters joined {{ages}} ago',
+  ageList: '{{otherAges}} and {{lastAge}}',
   authorSuspended: 'Author suspended',
   noAuthor: 'No author',
   targets: {
@@ -51,6 +52,6 @@ export const moderation = {
     unsuspend: 'Suspension lifted',
     feature: 'Featured',
     unfeature: 'No longer featured',
-    auto_hide: 'Hidden automatically',
+    auto_hide: 'Auto-hidden',
   },
 };

@@ -12,7 +12,7 @@ export const reports = {
   anonymity: 'Your report is anonymous.',
   reasons: {
     false_information: { title: 'Not true', detail: 'Made up or misleading' },
-    spam: { title: 'Spam or scam', detail: 'Adverts, fraud or the same post again' },
+    spam: { title: 'Spam or scam', detail: 'Adverts, fraud or repeat posts' },
     harassment: { title: 'Harassment', detail: 'Insults, threats or hate' },
     private_information: {
       title: 'Private information',
@@ -31,7 +31,7 @@ export const reports = {
     action: 'Block this person',
     hint: 'Stop seeing what they post',
     question: 'Block this person?',
-    message: "You won't see what they post or get notifications about it. They won't be told.",
+    message: "You won't see or hear about their posts. They won't be told.",
     confirm: 'Block',
     done: 'Blocked',
     undoHint: 'You can undo this in Settings',
@@ -40,6 +40,7 @@ export const reports = {
   blocked: {
     title: 'Blocked people',
     authorTitle: 'Posted by someone you blocked',
+    authorMessage: 'Unblock them to see it again.',
     since: 'Since {{date}}',
     footer: "You don't see what these people post. They haven't been told.",
     emptyTitle: "You haven't blocked anyone",

@@ -97,7 +97,7 @@ export const myData: typeof en.myData = {
       title: 'Máy nhận thông báo',
       detail: 'Một tên ngẫu nhiên cho mỗi máy, và máy đó là iPhone hay Android.',
     },
-    blocks: { title: 'Người đã chặn', detail: 'Họ không được báo về việc này.' },
+    blocks: { title: 'Danh sách chặn', detail: 'Họ không được báo về việc này.' },
     reports: { title: 'Báo cáo bạn gửi', detail: 'Bạn đã báo cáo gì, vì lý do nào.' },
     moderationActions: {
       title: 'Quyết định kiểm duyệt',

@@ -40,8 +40,9 @@ export const reports: typeof en.reports = {
   },
   unblock: { action: 'Bỏ chặn', done: 'Đã bỏ chặn' },
   blocked: {
-    title: 'Người đã chặn',
+    title: 'Danh sách chặn',
     authorTitle: 'Bạn đã chặn người đăng',
+    authorMessage: 'Bỏ chặn họ để xem lại bài này.',
     since: 'Từ {{date}}',
     footer: 'Bạn không thấy bài của những người này. Họ không biết mình bị chặn.',
     emptyTitle: 'Bạn chưa chặn ai',
