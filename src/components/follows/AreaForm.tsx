@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useConfig } from '../../hooks/useConfig';
 import type { AreaFields } from '../../services/follows/areaFields';
 import { Chip } from '../common/Chip';
+import { EdgeFade } from '../common/EdgeFade';
 import { FormTextField } from '../common/FormTextField';
 import { Column, Row } from '../common/Layout';
 import { ListGroup } from '../common/ListGroup';
@@ -90,6 +91,7 @@ export function AreaForm({ form: { control, setValue }, children }: AreaFormProp
         </ListGroup>
         {children}
       </ScrollView>
+      <EdgeFade height={StyleSheet.hairlineWidth} />
     </>
   );
 }

@@ -21,6 +21,6 @@ export const auth = {
   noAppleAccount: 'Your Apple Account is new to Quanh.',
   createAccount: 'Create account',
   haveAccount: 'I already have an account',
-  termsNote: 'By creating an account you accept the Terms of use.',
+  termsNote: 'By joining, you accept the Terms of use.',
   expired: 'That sign-in has expired. Tap to start again.',
 };

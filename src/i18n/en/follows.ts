@@ -3,7 +3,7 @@ export const follows = {
   add: 'Follow an area',
   edit: 'Edit area',
   emptyTitle: 'Keep an eye on your streets',
-  emptyMessage: 'Follow home, work or the school run, and hear when something happens there.',
+  emptyMessage: 'Follow home, work or the school run, and be the first to know.',
   limit: 'You can follow {{maxFollowCount}} areas. Remove one to add another.',
   within: 'Within {{distance}}',
   muted: 'Muted',
@@ -22,7 +22,7 @@ export const follows = {
   mute: 'Mute this area',
   currentPins: 'Here right now',
   quietTitle: 'All quiet here',
-  quietMessage: 'New pins show up here as neighbours drop them.',
+  quietMessage: 'New pins from neighbours show up here.',
   editor: {
     radius: 'Radius',
     dragHint: 'Drag the map to move the centre',

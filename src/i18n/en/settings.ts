@@ -17,7 +17,7 @@ export const settings = {
     MyData: 'What Quanh stores about me',
   },
   diagnostics: 'Send error reports',
-  diagnosticsHint: 'Never your location or your words',
+  diagnosticsHint: 'Never your location or text',
   about: 'About Quanh',
   legal: { privacy: 'Privacy notice', terms: 'Terms of use', updated: 'Updated {{date}}' },
   contact: 'Contact us',

@@ -24,7 +24,7 @@ export const follows: typeof en.follows = {
   mute: 'Tắt thông báo khu vực này',
   currentPins: 'Đang diễn ra',
   quietTitle: 'Ở đây đang yên ắng',
-  quietMessage: 'Khi hàng xóm thả ghim mới, bạn sẽ thấy ngay ở đây.',
+  quietMessage: 'Ghim mới của hàng xóm sẽ hiện ở đây.',
   editor: {
     radius: 'Bán kính',
     dragHint: 'Kéo bản đồ để dời tâm',

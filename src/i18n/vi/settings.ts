@@ -15,11 +15,11 @@ export const settings: typeof en.settings = {
   destinations: {
     NotificationSettings: 'Thông báo',
     PrivateZones: 'Vùng riêng tư',
-    BlockedUsers: 'Người đã chặn',
+    BlockedUsers: 'Danh sách chặn',
     MyData: 'Quanh lưu gì về tôi',
   },
   diagnostics: 'Gửi báo cáo lỗi',
-  diagnosticsHint: 'Không kèm vị trí hay nội dung bạn viết',
+  diagnosticsHint: 'Không kèm vị trí, bài viết',
   about: 'Về Quanh',
   legal: {
     privacy: 'Quyền riêng tư',
@@ -37,7 +37,7 @@ export const settings: typeof en.settings = {
   version: 'Phiên bản {{appVersion}}',
   account: 'Tài khoản',
   signOut: 'Đăng xuất',
-  signOutTitle: 'Bạn muốn đăng xuất?',
+  signOutTitle: 'Đăng xuất nhé?',
   signOutMessage: 'Bản nháp vẫn nằm trên máy, chờ bạn đăng nhập lại.',
   crash: {
     title: 'Quanh vừa vấp ổ gà',

@@ -37,7 +37,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactElement 
       hasOwnScroll
       trailing={
         <IconButton
-          icon="cog-outline"
+          icon="cog"
           label={t('notifications.settings.open')}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
