@@ -42,7 +42,7 @@ test('Following for a guest', async ({ app, captureScreen }) => {
   await app.setDevice({ isConnected: false });
   await app.pressTab(app.t('communities.title'));
   await expect(app.getButton(app.t('common.retry'))).toBeVisible();
-  await captureScreen('following-communities-error');
+  await captureScreen('following-communities-offline');
 });
 
 test('communities', async ({ app, api, captureScreen }) => {
@@ -127,7 +127,7 @@ test('long names with no pins', async ({ app, api, captureScreen }) => {
   const { client } = session;
   const label = 'Đường từ nhà ông bà ngoại tới trường tiểu học của bé Na';
   const name = 'Cư dân chung cư Nguyễn Thiện Thuật, lô A đến lô K';
-  const area = { lat: 10.8, lng: 106.74, radiusM: 300, categories: [], notify: false };
+  const area = { lat: 10.7835, lng: 106.6745, radiusM: 300, categories: [], notify: false };
   await createFollow({ client, body: { id: randomUUID(), label, ...area } });
   const founder = await api.createSession();
   const community = { id: randomUUID(), name, kind: 'neighborhood' };

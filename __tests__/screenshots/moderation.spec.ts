@@ -1,5 +1,6 @@
 import { blockUser } from '../../src/services/api/generated';
 import { delayRequests, expectSkeleton } from '../support/loadingStates';
+import { waitForToastDismissal } from '../support/posting';
 import { expect, test } from '../support/screenshots';
 
 async function openModeration(app, session) {
@@ -27,6 +28,7 @@ test('report', async ({ app, api, page, captureScreen }) => {
   await expect(app.getText(app.t('reports.block.undoHint'))).toBeVisible();
   await app.pressButton(app.t('common.done'));
   await expect(app.getText(app.t('reports.blocked.authorTitle'))).toBeVisible();
+  await expect(page.getByText(app.t('reports.block.done'), { exact: true })).not.toBeInViewport();
   await captureScreen('blocked-author');
 });
 
@@ -75,6 +77,7 @@ test('blocked people', async ({ app, api, captureScreen }) => {
   await captureScreen('blocked-list');
 
   await app.pressButton(app.t('reports.unblock.action'));
+  await waitForToastDismissal(app, app.t('reports.unblock.done'));
   await expect(app.getText(app.t('reports.blocked.emptyTitle'))).toBeVisible();
   await captureScreen('blocked-empty');
 });
