@@ -85,16 +85,18 @@ export function PinDetailSheet({
   // Held here, because a sign-in reloads the pin and mounts `PinDetail` again.
   const confirmation = useConfirmPin();
   if (isNotFound(query.error)) return <RemovedPinSheet onClose={onClose} />;
+  const authorId = query.data?.authorId;
+  const isAuthorBlocked = !!authorId && blockedUserIds.has(authorId);
   return (
     <MapSheet
       header={query.data && <PinTags pin={query.data} />}
-      height={query.isLoadingError ? MESSAGE_SHEET_HEIGHT : SHEET_HEIGHT}
+      height={query.isLoadingError || isAuthorBlocked ? MESSAGE_SHEET_HEIGHT : SHEET_HEIGHT}
       camera={query.data && buildPinCamera(query.data)}
       onClose={onClose}
     >
       <QueryView query={query} skeleton={<PinDetailSkeleton />} isCompact>
         {(pin) =>
-          pin.authorId !== null && blockedUserIds.has(pin.authorId) ? (
+          isAuthorBlocked ? (
             <BlockedAuthorState />
           ) : (
             <PinDetail
