@@ -10,6 +10,7 @@ async function renderRow(reporterAccountAgesDays) {
 }
 
 it.each([
+  [[0], 'Reporter joined less than a day ago'],
   [[1], 'Reporter joined 1 day ago'],
   [[3, 103], 'Reporters joined 3 and 103 days ago'],
   [[3, 28, 228], 'Reporters joined 3, 28 and 228 days ago'],

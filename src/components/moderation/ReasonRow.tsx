@@ -17,6 +17,7 @@ export function ReasonRow({
   const otherAges = agesDays.slice(0, -1).join(', ');
   const lastAge = t('units.days', { count: agesDays.at(-1) ?? 0 });
   const ages = agesDays.length > 1 ? t('moderation.ageList', { otherAges, lastAge }) : lastAge;
+  const areAllNew = agesDays.every((ageDays) => ageDays === 0);
   return (
     <Row accessible gap="md">
       <IconDisc {...REASON_STYLES[reason]} size={32} isSquare />
@@ -24,7 +25,10 @@ export function ReasonRow({
         <Text variant="control">{t(`reports.reasons.${reason}.title`)}</Text>
         {agesDays.length > 0 && (
           <Text variant="caption" color="textSecondary">
-            {t('moderation.reporterAges', { count: agesDays.length, ages })}
+            {t(areAllNew ? 'moderation.newReporters' : 'moderation.reporterAges', {
+              count: agesDays.length,
+              ages,
+            })}
           </Text>
         )}
       </Column>

@@ -8,6 +8,8 @@ export const moderation = {
   emptyHistoryMessage: 'Every decision is recorded here.',
   reportCount_one: '{{count}} report',
   reportCount_other: '{{count}} reports',
+  newReporters_one: 'Reporter joined less than a day ago',
+  newReporters_other: 'Reporters joined less than a day ago',
   reporterAges_one: 'Reporter joined {{ages}} ago',
   reporterAges_other: 'Reporters joined {{ages}} ago',
   ageList: '{{otherAges}} and {{lastAge}}',

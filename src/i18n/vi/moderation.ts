@@ -10,6 +10,8 @@ export const moderation: typeof en.moderation = {
   emptyHistoryMessage: 'Mọi quyết định sẽ được ghi ở đây.',
   reportCount_one: '{{count}} báo cáo',
   reportCount_other: '{{count}} báo cáo',
+  newReporters_one: 'Người báo tham gia chưa tới một ngày',
+  newReporters_other: 'Người báo tham gia chưa tới một ngày',
   reporterAges_one: 'Người báo đã tham gia {{ages}}',
   reporterAges_other: 'Người báo đã tham gia {{ages}}',
   ageList: '{{otherAges}} và {{lastAge}}',
