@@ -42,6 +42,6 @@ export const errors: typeof en.errors = {
   out_of_order: 'Bạn mở các trạm theo đúng thứ tự nhé.',
   answer_incorrect: 'Chưa đúng rồi. Nhìn quanh thêm chút rồi thử lại nhé.',
   rate_limited: 'Bạn thao tác hơi nhiều. Lát nữa thử lại nhé.',
-  internal_error: 'Quanh đang gặp trục trặc. Bạn thử lại nhé.',
+  internal_error: 'Quanh gặp trục trặc. Bạn thử lại nhé.',
   service_unavailable: 'Quanh đang quá tải. Bạn chờ chút rồi thử lại nhé.',
 };
