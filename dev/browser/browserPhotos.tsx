@@ -5,14 +5,19 @@ import type { CameraPreviewProps, PhotoService } from '../../src/services/photos
 import type { FakeDevice } from '../fakes/FakeDevice';
 import { drawStreetPicture, PICTURE_SIZE } from './drawStreetPicture';
 
-function BrowserCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
-  const [uri] = useState(drawStreetPicture);
-  useImperativeHandle(ref, () => ({ takePicture: () => Promise.resolve(uri) }));
-  return <Image aria-hidden source={uri} onLoad={onReady} style={StyleSheet.absoluteFill} />;
-}
-
 /** The camera and the gallery yield a drawn picture. A data URL needs no file to persist. */
 export function createBrowserPhotos(device: FakeDevice): PhotoService {
+  function BrowserCameraPreview({ ref, onReady }: CameraPreviewProps): ReactElement {
+    const [uri] = useState(drawStreetPicture);
+    useImperativeHandle(ref, () => ({
+      takePicture: () =>
+        device.state.getState().hasCameraAccess
+          ? Promise.resolve(uri)
+          : Promise.reject(new Error('takePicture requires hasCameraAccess=true')),
+    }));
+    return <Image aria-hidden source={uri} onLoad={onReady} style={StyleSheet.absoluteFill} />;
+  }
+
   return {
     CameraPreview: BrowserCameraPreview,
     requestCameraAccess: () => Promise.resolve(device.state.getState().hasCameraAccess),
